@@ -1,0 +1,22 @@
+// System alert dialogs. Every text is passed in, localized.
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface AlertOptions {
+  title: string;
+  message?: string;
+  dismissLabel: string;
+}
+
+export interface DialogService {
+  /** Resolves to true only when the user presses the confirm button. */
+  confirm(options: ConfirmOptions): Promise<boolean>;
+  /** Resolves when the dialog closes. */
+  alert(options: AlertOptions): Promise<void>;
+}

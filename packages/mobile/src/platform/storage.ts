@@ -1,0 +1,15 @@
+// Persistent storage on the device.
+
+/** Holds the session token, readable by background tasks while the screen is locked. */
+export interface SecureStorage {
+  getSessionToken(): Promise<string | null>;
+  setSessionToken(token: string): Promise<void>;
+  removeSessionToken(): Promise<void>;
+}
+
+/** Unencrypted key-value storage, with the shape of redux-persist's `Storage`. */
+export interface CacheStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
