@@ -1,4 +1,4 @@
-// The state of the device: network, language, operating system and crash reports.
+// The state of the device: network, language, appearance, operating system and crash reports.
 import type { Language, Unsubscribe } from './common';
 
 export interface ConnectivityService {
@@ -9,6 +9,11 @@ export interface ConnectivityService {
 export interface LocaleService {
   /** The first of the system's preferred languages that the app supports, or English. */
   getPreferredLanguage(): Language;
+}
+
+export interface AppearanceService {
+  /** Makes the system's dialogs, keyboard and bars follow the app's appearance setting. */
+  setPreference(preference: 'light' | 'dark' | 'system'): void;
 }
 
 export interface DeviceInfo {

@@ -24,12 +24,13 @@ export interface LocationSharingOptions {
 }
 
 export interface LocationService {
+  /** Android reports an earlier refusal as `undetermined`; only a request reveals `denied`. */
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /**
    * Starts the one position watch, replacing a running one. It continues with the screen locked or
-   * another app in front. Call it in the foreground. Never prompts: resolves to false, having
-   * started nothing, without permission or with location switched off.
+   * another app in front. Never prompts: resolves to false, with nothing running, without
+   * permission, with location switched off, or when it would have to start in the background.
    */
   startSharing(options: LocationSharingOptions): Promise<boolean>;
   /** Does nothing when sharing has not started. */

@@ -2,7 +2,13 @@
 import type { ComponentType } from 'react';
 
 import type { AuthService } from './auth';
-import type { ConnectivityService, CrashReporter, DeviceInfo, LocaleService } from './device';
+import type {
+  AppearanceService,
+  ConnectivityService,
+  CrashReporter,
+  DeviceInfo,
+  LocaleService,
+} from './device';
 import type { DialogService } from './dialogs';
 import type { LocationService } from './location';
 import type { MapComponents } from './map';
@@ -14,6 +20,7 @@ import type { CacheStorage, SecureStorage } from './storage';
 export interface Platform {
   /** The absolute URL of the API, without a trailing slash. */
   apiUrl: string;
+  appearance: AppearanceService;
   auth: AuthService;
   backgroundFetch: BackgroundFetchService;
   cacheStorage: CacheStorage;
