@@ -1,0 +1,1 @@
+"""The Esquina server: HTTP and WebSocket API, Celery worker and operator CLI."""

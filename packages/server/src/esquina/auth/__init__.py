@@ -1,0 +1,1 @@
+"""Sign-in with an emailed code, and revocable sessions."""

@@ -1,0 +1,1 @@
+"""Infrastructure and value types that every domain uses."""

@@ -1,0 +1,1 @@
+"""The Los Angeles County gazetteer and its search."""

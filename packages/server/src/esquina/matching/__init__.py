@@ -1,0 +1,1 @@
+"""Finds the trips that go the same way at the same time."""

@@ -1,0 +1,1 @@
+"""Alembic migrations. Each revision is plain SQL and only upgrades."""

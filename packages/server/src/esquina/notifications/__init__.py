@@ -1,0 +1,1 @@
+"""Stored notifications and their delivery to devices and by mail."""

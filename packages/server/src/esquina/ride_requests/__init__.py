@@ -1,0 +1,1 @@
+"""Requests and offers between two matching trips."""

@@ -1,0 +1,1 @@
+"""Agreed rides: seats, state, the driver's location and the cost split."""

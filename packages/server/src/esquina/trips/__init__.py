@@ -1,0 +1,1 @@
+"""Posted commutes and their schedules."""

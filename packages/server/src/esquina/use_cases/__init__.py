@@ -1,0 +1,1 @@
+"""Operations that span domains, one per module."""

@@ -1,0 +1,1 @@
+"""Accounts, profiles, photos and blocks."""
