@@ -1,0 +1,11 @@
+// The preview's entry point: passes a fake of each device interface to <App>.
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../src/App';
+import { createFakePlatform } from './createFakePlatform';
+import './page.css';
+
+// A phone has its fonts before the first layout. The map also rasterizes each glyph only once.
+await Promise.all([...document.fonts].map(font => font.load()));
+
+createRoot(document.getElementById('root')!).render(<App platform={createFakePlatform()} />);

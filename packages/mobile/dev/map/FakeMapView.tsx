@@ -1,0 +1,117 @@
+// The map stand-in: MapLibre over local data, with no network access.
+import { Map as MapLibreMap, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import type { Coordinates, MapViewProps } from '../../src/platform';
+import { calculateCamera } from '../../src/platform/native/map/camera';
+import { createMapStyle, SIDE_STREET_MIN_ZOOM, SIDE_STREET_SOURCE } from './mapStyle';
+import { FakeMarker, MapContext } from './overlays';
+import { generateSideStreets } from './sideStreets';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './map.css';
+
+setWorkerUrl(workerUrl);
+
+/** The fake user stands about a block from the first framed point. */
+const USER_OFFSET_DEGREES = 0.0008;
+
+function updateSideStreets(map: MapLibreMap): void {
+  if (map.getZoom() >= SIDE_STREET_MIN_ZOOM) {
+    map.getSource<GeoJSONSource>(SIDE_STREET_SOURCE)?.setData(generateSideStreets(map.getCenter()));
+  }
+}
+
+export function FakeMapView({
+  framedPoints,
+  padding,
+  colorScheme,
+  showsUserLocation,
+  isInteractive = true,
+  onCenterChange,
+  accessibilityLabel,
+  style = StyleSheet.absoluteFill,
+  children,
+}: MapViewProps): ReactElement {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const reportCenter = useEffectEvent(({ lat, lng }: Coordinates) =>
+    onCenterChange?.({ lat, lng }),
+  );
+  const updateCamera = useEffectEvent(() => {
+    const { top = 0, right = 0, bottom = 0, left = 0 } = padding ?? {};
+    const insets = { top, right, bottom, left };
+    const { lat, lng, zoom } = calculateCamera(framedPoints, size, insets);
+    // MapLibre's tiles are twice the size of Google's, so its zoom levels are lower by one.
+    map?.jumpTo({ center: [lng, lat], zoom: zoom - 1, padding: insets });
+  });
+
+  useEffect(() => {
+    const instance = new MapLibreMap({
+      container: containerRef.current!,
+      style: createMapStyle(colorScheme),
+      center: [-118.3, 34.05],
+      zoom: 9,
+      minZoom: 6,
+      maxZoom: 17,
+      interactive: isInteractive,
+      dragRotate: false,
+      attributionControl: false,
+      fadeDuration: 0,
+      trackResize: false,
+    });
+    instance.on('style.load', () => updateSideStreets(instance));
+    instance.on('moveend', event => {
+      updateSideStreets(instance);
+      if (event.originalEvent) {
+        reportCenter(instance.getCenter());
+      }
+    });
+    setMap(instance);
+    return () => instance.remove();
+  }, [colorScheme, isInteractive]);
+
+  useEffect(() => {
+    map?.getCanvas().setAttribute('aria-label', accessibilityLabel);
+  }, [map, accessibilityLabel]);
+
+  // The camera follows the values of these props, not their identities.
+  const cameraKey = JSON.stringify([framedPoints, padding, size]);
+  useEffect(() => {
+    updateCamera();
+  }, [map, cameraKey]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen measures zero. Ignoring that keeps its camera where the user left it.
+    if (layout.width > 0) {
+      map?.resize();
+      setSize({ width: layout.width, height: layout.height });
+    }
+  }
+
+  const [firstPoint] = framedPoints;
+  return (
+    <View style={style} onLayout={handleLayout}>
+      <div ref={containerRef} className="map-canvas" />
+      <div className="map-overlays">
+        {map && (
+          <MapContext value={map}>
+            {showsUserLocation && firstPoint && (
+              <FakeMarker
+                coordinates={{
+                  lat: firstPoint.lat - USER_OFFSET_DEGREES,
+                  lng: firstPoint.lng + USER_OFFSET_DEGREES,
+                }}
+              >
+                <div className="map-user-location" />
+              </FakeMarker>
+            )}
+            {children}
+          </MapContext>
+        )}
+      </div>
+    </View>
+  );
+}

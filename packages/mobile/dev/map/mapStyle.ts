@@ -1,0 +1,130 @@
+// The MapLibre style. It has no `glyphs` URL, so labels are drawn with the page's own fonts.
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+
+import basemapUrl from './basemap.geojson?url';
+import { areaFeatures, streetFeatures } from './gazetteer';
+
+export const SIDE_STREET_SOURCE = 'sideStreets';
+export const SIDE_STREET_MIN_ZOOM = 12.2;
+
+const PALETTES = {
+  light: {
+    land: '#EFF0EC',
+    water: '#C3DDF2',
+    park: '#D5EBD0',
+    street: '#FFFFFF',
+    freeway: '#FBE0A2',
+    label: '#73767C',
+  },
+  dark: {
+    land: '#24262B',
+    water: '#142334',
+    park: '#1F3327',
+    street: '#383B43',
+    freeway: '#574D35',
+    label: '#999DA6',
+  },
+};
+
+/** Interpolates between `zoom, value` pairs. */
+function interpolateByZoom(...stops: number[]): ExpressionSpecification {
+  return ['interpolate', ['exponential', 1.4], ['zoom'], ...stops];
+}
+
+function matchKind(kind: string): ExpressionSpecification {
+  return ['==', ['get', 'kind'], kind];
+}
+
+function createFillLayer(kind: string, color: string): LayerSpecification {
+  return {
+    id: kind,
+    type: 'fill',
+    source: 'basemap',
+    filter: matchKind(kind),
+    paint: { 'fill-color': color },
+  };
+}
+
+export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecification {
+  const palette = PALETTES[colorScheme];
+  const lineLayout = { 'line-cap': 'round', 'line-join': 'round' } as const;
+  const labelPaint = {
+    'text-color': palette.label,
+    'text-halo-color': palette.land,
+    'text-halo-width': 1.5,
+  };
+  return {
+    version: 8,
+    transition: { duration: 0 },
+    sources: {
+      basemap: { type: 'geojson', data: new URL(basemapUrl, location.href).href },
+      gazetteer: {
+        type: 'geojson',
+        data: { type: 'FeatureCollection', features: [...streetFeatures, ...areaFeatures] },
+      },
+      [SIDE_STREET_SOURCE]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+    },
+    layers: [
+      { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+      {
+        id: 'sideStreet',
+        type: 'line',
+        source: SIDE_STREET_SOURCE,
+        minzoom: SIDE_STREET_MIN_ZOOM,
+        paint: { 'line-color': palette.street, 'line-width': interpolateByZoom(12, 0.5, 17, 8) },
+      },
+      createFillLayer('park', palette.park),
+      createFillLayer('water', palette.water),
+      {
+        id: 'street',
+        type: 'line',
+        source: 'gazetteer',
+        filter: matchKind('street'),
+        layout: lineLayout,
+        paint: {
+          'line-color': palette.street,
+          'line-width': interpolateByZoom(8, 0.4, 12, 2.5, 17, 20),
+        },
+      },
+      {
+        id: 'freeway',
+        type: 'line',
+        source: 'basemap',
+        filter: matchKind('freeway'),
+        layout: lineLayout,
+        paint: { 'line-color': palette.freeway, 'line-width': interpolateByZoom(8, 1.4, 17, 22) },
+      },
+      {
+        id: 'streetLabel',
+        type: 'symbol',
+        source: 'gazetteer',
+        filter: matchKind('street'),
+        minzoom: 12,
+        layout: {
+          'symbol-placement': 'line',
+          'text-field': ['get', 'name'],
+          'text-font': ['Inter-Medium'],
+          'text-size': interpolateByZoom(12, 10, 16, 12),
+        },
+        paint: labelPaint,
+      },
+      {
+        id: 'areaLabel',
+        type: 'symbol',
+        source: 'gazetteer',
+        filter: matchKind('area'),
+        maxzoom: 14.5,
+        layout: {
+          // A larger area has more points, and its label takes priority in a collision.
+          'symbol-sort-key': ['-', ['get', 'pointCount']],
+          'text-field': ['get', 'name'],
+          'text-font': ['Inter-Medium'],
+          'text-max-width': 7,
+          'text-padding': 14,
+          'text-size': interpolateByZoom(9, 11, 14, 14),
+        },
+        paint: labelPaint,
+      },
+    ],
+  };
+}

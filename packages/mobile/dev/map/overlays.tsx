@@ -1,0 +1,127 @@
+// Markers, lines and circles. They are DOM elements above the canvas, so that markers are the app's
+// own components and updating an overlay does not repaint the map.
+import type { Map as MapLibreMap, Point } from 'maplibre-gl';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useState,
+  type ReactElement,
+} from 'react';
+
+import type { CircleProps, Coordinates, MarkerProps, PolylineProps } from '../../src/platform';
+
+const METERS_PER_DEGREE_LATITUDE = 111_195;
+/** As on a phone, every marker is above every line and circle. */
+const MARKER_BASE_Z_INDEX = 1_000;
+
+export const MapContext = createContext<MapLibreMap | null>(null);
+
+/** Returns a function from coordinates to pixels, and renders again when the camera moves. */
+function useProjection(): (coordinates: Coordinates) => Point {
+  const map = useContext(MapContext);
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => map?.on('move', forceRender).unsubscribe, [map]);
+  if (map === null) {
+    throw new Error('A map overlay must be rendered inside <MapView>');
+  }
+  return ({ lng, lat }) => map.project([lng, lat]);
+}
+
+function useAnimatedCoordinates({ lat, lng }: Coordinates, durationMs: number): Coordinates {
+  const [current, setCurrent] = useState({ lat, lng });
+  const getCurrent = useEffectEvent(() => current);
+
+  useEffect(() => {
+    const start = getCurrent();
+    if (start.lat === lat && start.lng === lng) {
+      return;
+    }
+    const startedAt = performance.now();
+    let frameId = requestAnimationFrame(function renderFrame() {
+      const progress =
+        durationMs > 0 ? Math.min(1, (performance.now() - startedAt) / durationMs) : 1;
+      setCurrent({
+        lat: start.lat + (lat - start.lat) * progress,
+        lng: start.lng + (lng - start.lng) * progress,
+      });
+      if (progress < 1) {
+        frameId = requestAnimationFrame(renderFrame);
+      }
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [lat, lng, durationMs]);
+
+  return current;
+}
+
+export function FakeMarker({
+  coordinates,
+  anchor = { x: 0.5, y: 0.5 },
+  animationDurationMs = 0,
+  zIndex = 0,
+  accessibilityLabel,
+  onPress,
+  children,
+}: MarkerProps): ReactElement {
+  const project = useProjection();
+  const { x, y } = project(useAnimatedCoordinates(coordinates, animationDurationMs));
+  return (
+    <div
+      className="map-marker"
+      role={onPress ? 'button' : accessibilityLabel && 'img'}
+      aria-label={accessibilityLabel}
+      onClick={onPress}
+      style={{
+        zIndex: MARKER_BASE_Z_INDEX + zIndex,
+        transform: `translate(${x}px, ${y}px) translate(${-100 * anchor.x}%, ${-100 * anchor.y}%)`,
+      }}
+    >
+      {children}
+    </div>
+  );
+}
+
+export function FakePolyline({
+  points,
+  color,
+  width,
+  pattern,
+  zIndex,
+}: PolylineProps): ReactElement {
+  const project = useProjection();
+  return (
+    <svg aria-hidden style={{ zIndex }}>
+      <polyline
+        points={points
+          .map(project)
+          .map(({ x, y }) => `${x},${y}`)
+          .join(' ')}
+        fill="none"
+        stroke={color}
+        strokeWidth={width}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        strokeDasharray={pattern === 'dotted' ? `0 ${width * 2.5}` : undefined}
+      />
+    </svg>
+  );
+}
+
+export function FakeCircle({
+  center,
+  radiusMeters,
+  fillColor,
+  strokeColor,
+}: CircleProps): ReactElement {
+  const project = useProjection();
+  const { x, y } = project(center);
+  const north = project({ ...center, lat: center.lat + radiusMeters / METERS_PER_DEGREE_LATITUDE });
+  return (
+    <svg aria-hidden>
+      <circle cx={x} cy={y} r={y - north.y} fill={fillColor} stroke={strokeColor} />
+    </svg>
+  );
+}

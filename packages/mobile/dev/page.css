@@ -1,0 +1,44 @@
+/* The page, and Inter under the family names that it has on a phone. */
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../src/assets/fonts/Inter-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws neither scrollbar tracks nor a focus ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
+
+/* env(safe-area-inset-*) is zero in an iframe. These are the insets of frame.html's phone. */
+.framed [style*='env(safe-area-inset-top)'] {
+  padding: 47px 0 34px !important;
+}

@@ -1,0 +1,6 @@
+// The sessionStorage keys of the fakes. End-to-end tests set them before the app loads.
+export const STORAGE_KEYS = {
+  sessionToken: 'device.sessionToken',
+  location: 'device.locationPermission',
+  notifications: 'device.notificationsPermission',
+} as const;
