@@ -18,6 +18,7 @@ class TaskName(StrEnum):
 
     DISPATCH_NOTIFICATIONS = auto()
     NOTIFY_NEW_MATCHES = auto()
+    SEND_REPORT_MAILS = auto()
 
 
 @dataclass

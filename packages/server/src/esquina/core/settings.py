@@ -21,3 +21,4 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     photo_directory: Path
     operator_email: str
+    oauth_redirect_uris: list[str] = Field(default=["org.esquina.auth:/callback"])

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from decimal import Decimal
+from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
@@ -10,6 +11,21 @@ from esquina.core.database import Model
 from esquina.core.i18n import Locale
 
 DEFAULT_FUEL_PRICE_PER_GAL = Decimal("4.80")
+
+
+class CarColor(StrEnum):
+    WHITE = auto()
+    BLACK = auto()
+    SILVER = auto()
+    GRAY = auto()
+    BLUE = auto()
+    RED = auto()
+    GREEN = auto()
+    BROWN = auto()
+    BEIGE = auto()
+    YELLOW = auto()
+    ORANGE = auto()
+    PURPLE = auto()
 
 
 class User(Model):
@@ -29,7 +45,7 @@ class User(Model):
     home_lng: Mapped[float | None]
     car_make: Mapped[str | None]
     car_model: Mapped[str | None]
-    car_color: Mapped[str | None]
+    car_color: Mapped[CarColor | None]
     license_plate: Mapped[str | None]
     mpg: Mapped[Decimal | None]
     seats: Mapped[int | None]
