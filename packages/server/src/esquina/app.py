@@ -13,8 +13,10 @@ from esquina.core.mail import Mailer
 from esquina.core.push import PushGateway
 from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
+from esquina.notifications.router import router as notifications_router
 
 ROUTERS: list[APIRouter] = [
+    notifications_router,
 ]
 
 

@@ -6,8 +6,21 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from esquina.core.clock import get_now
+from esquina.auth.models import AuthSession
 from esquina.core.database import Model
+
+EMAIL_PREF_TYPE = "email"
+
+
+class NotificationType(StrEnum):
+    """The toggle in Settings, and the Android channel, that a notification belongs to."""
+
+    MATCH = auto()
+    REQUEST = auto()
+    RESPONSE = auto()
+    MESSAGE = auto()
+    SETOFF = auto()
+    SETTLED = auto()
 
 
 class NotificationKind(StrEnum):
@@ -28,12 +41,20 @@ class NotificationKind(StrEnum):
     SETTLEMENT_UNDONE = auto()
 
 
+class DevicePlatform(StrEnum):
+    ANDROID = auto()
+    IOS = auto()
+
+
 class Notification(Model):
+    """`push_due_at` and `mail_due_at` are null once that channel has nothing left to do."""
+
     __tablename__ = "notifications"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[NotificationKind]
+    type: Mapped[NotificationType]
     neighbor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     trip_id: Mapped[UUID | None]
     my_trip_id: Mapped[UUID | None]
@@ -41,4 +62,43 @@ class Notification(Model):
     ride_id: Mapped[UUID | None]
     ride_date: Mapped[date | None]
     amount: Mapped[Decimal | None]
-    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    message_id: Mapped[UUID | None]
+    message_excerpt: Mapped[str | None]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    push_due_at: Mapped[datetime | None]
+    push_failure_count: Mapped[int] = mapped_column(default=0)
+    mail_due_at: Mapped[datetime | None]
+    mail_failure_count: Mapped[int] = mapped_column(default=0)
+    mailed_at: Mapped[datetime | None]
+
+
+class NotificationReceipt(Model):
+    """One signed-in device's acknowledgement of a notification."""
+
+    __tablename__ = "notification_receipts"
+
+    notification_id: Mapped[UUID] = mapped_column(ForeignKey(Notification.id), primary_key=True)
+    auth_session_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class NotificationPref(Model):
+    """A toggle: a `NotificationType` or `EMAIL_PREF_TYPE`. One without a row is enabled."""
+
+    __tablename__ = "notification_prefs"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    type: Mapped[str] = mapped_column(primary_key=True)
+    enabled: Mapped[bool]
+
+
+class DeviceToken(Model):
+    """An app installation. The row is deleted with its `AuthSession`."""
+
+    __tablename__ = "device_tokens"
+
+    token: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    auth_session_id: Mapped[UUID] = mapped_column(ForeignKey(AuthSession.id))
+    platform: Mapped[DevicePlatform]
+    updated_at: Mapped[datetime]

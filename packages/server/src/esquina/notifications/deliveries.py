@@ -1,0 +1,92 @@
+"""Decides which stored notifications may be delivered now, and renders them for their recipients.
+
+The push, the inbox and the mail all load notifications through here.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy.orm import Session, aliased
+
+from esquina.core.clock import get_now
+from esquina.core.i18n import Locale
+from esquina.notifications.models import Notification, NotificationPref
+from esquina.notifications.policies import POLICIES
+from esquina.notifications.schemas import PushNotification
+from esquina.notifications.texts import ANONYMOUS_KINDS, TEXTS
+from esquina.users.models import Block, User
+
+_Recipient = aliased(User)
+_Neighbor = aliased(User)
+
+_IS_NEIGHBOR_VISIBLE = and_(
+    _Neighbor.suspended_at.is_(None),
+    ~exists().where(Block.blocker_id == _Recipient.id, Block.blocked_id == _Neighbor.id),
+    ~exists().where(Block.blocker_id == _Neighbor.id, Block.blocked_id == _Recipient.id),
+)
+
+
+@dataclass(frozen=True)
+class Delivery:
+    notification: Notification
+    locale: Locale
+    neighbor_name: str | None
+
+    def render_title(self) -> str:
+        text = TEXTS[self.notification.kind]
+        if self.neighbor_name is None and text.anonymous_title:
+            return text.anonymous_title.render(self.locale)
+        return text.title.render(
+            self.locale, name=self.neighbor_name, amount=self.notification.amount
+        )
+
+    def render_body(self) -> str:
+        """Return the body without any message text."""
+        body = TEXTS[self.notification.kind].body
+        return body.render(self.locale, ride_date=self.notification.ride_date)
+
+    def build_payload(self) -> PushNotification:
+        notification = self.notification
+        return PushNotification(
+            id=notification.id,
+            type=notification.type,
+            kind=notification.kind,
+            title=self.render_title(),
+            body=notification.message_excerpt or self.render_body(),
+            subject=POLICIES[notification.kind].subject,
+            trip_id=notification.trip_id,
+            my_trip_id=notification.my_trip_id,
+            request_id=notification.request_id,
+            ride_id=notification.ride_id,
+            created_at=notification.created_at,
+        )
+
+
+def build_pref_enabled_filter(pref_type: str | SQLColumnExpression[str]) -> ColumnElement[bool]:
+    return ~exists().where(
+        NotificationPref.user_id == Notification.user_id,
+        NotificationPref.type == pref_type,
+        ~NotificationPref.enabled,
+    )
+
+
+def list_deliveries(
+    session: Session, *conditions: ColumnElement[bool], limit: int | None = None
+) -> Sequence[Delivery]:
+    """Return the deliverable notifications that meet `conditions`, oldest first."""
+    statement = (
+        select(Notification, _Recipient.locale, _Neighbor.first_name)
+        .join(_Recipient, _Recipient.id == Notification.user_id)
+        .outerjoin(_Neighbor, and_(_Neighbor.id == Notification.neighbor_id, _IS_NEIGHBOR_VISIBLE))
+        .where(
+            *conditions,
+            Notification.expires_at > get_now(),
+            _Recipient.suspended_at.is_(None),
+            or_(_Neighbor.id.is_not(None), Notification.kind.in_(ANONYMOUS_KINDS)),
+            build_pref_enabled_filter(Notification.type),
+        )
+        .order_by(Notification.created_at, Notification.id)
+        .limit(limit)
+    )
+    return [Delivery(*row) for row in session.execute(statement)]

@@ -1,0 +1,52 @@
+"""Composition root of the Celery worker and its beat schedule."""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from celery import Celery
+
+from esquina.core.mail import Mailer
+from esquina.core.push import PushGateway
+from esquina.core.runtime import Runtime
+from esquina.core.settings import Settings
+from esquina.notifications import tasks as notification_tasks
+
+TaskFunction = Callable[[Runtime], None]
+
+# Every task, with its interval. A task is idempotent and finds its work in the database, so a run
+# that is lost or repeated does no harm. Its Celery name, and its `TaskName`, is its function name.
+PERIODIC_TASKS: dict[TaskFunction, timedelta] = {
+    notification_tasks.dispatch_notifications: timedelta(seconds=5),
+    notification_tasks.delete_expired_notifications: timedelta(hours=1),
+}
+
+
+def create_worker(settings: Settings, push_gateway: PushGateway, mailer: Mailer) -> Celery:
+    """Return the app for `celery worker` and `celery beat`. Run exactly one beat."""
+    # A `Runtime` connects on first use, so forked pool processes share no connection.
+    runtime = Runtime(settings, push_gateway, mailer)
+    worker = Celery("esquina", broker=settings.redis_url, set_as_current=False)
+    worker.conf.update(
+        broker_connection_max_retries=None,
+        broker_connection_retry_on_startup=True,
+        task_acks_late=True,
+        task_ignore_result=True,
+        task_reject_on_worker_lost=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
+        worker_prefetch_multiplier=1,
+    )
+    for function, interval in PERIODIC_TASKS.items():
+        _register_task(worker, runtime, function, interval)
+    return worker
+
+
+def _register_task(
+    worker: Celery, runtime: Runtime, function: TaskFunction, interval: timedelta
+) -> None:
+    @worker.task(name=function.__name__, shared=False)
+    def run_task() -> None:
+        function(runtime)
+
+    # The expiry keeps runs from accumulating in the queue while no worker is up.
+    seconds = interval.total_seconds()
+    worker.add_periodic_task(seconds, run_task.s(), name=function.__name__, expires=seconds)
