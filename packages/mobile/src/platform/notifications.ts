@@ -52,7 +52,8 @@ export interface NotificationService {
 export interface BackgroundFetchService {
   /**
    * Runs `task` in the background every 15 minutes at best. Resolves to false when the user has
-   * turned background refresh off.
+   * turned background refresh off. Call it outside any screen: iOS can launch the app for a fetch
+   * without a window, and then no screen renders.
    */
   start(task: () => Promise<void>): Promise<boolean>;
   stop(): Promise<void>;

@@ -1,4 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import { registerPressHandlers } from './notificationPresses';
 
@@ -12,6 +13,7 @@ let presses;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'android');
   notifee.getInitialNotification.mockResolvedValue(null);
   presses = registerPressHandlers();
 });
@@ -56,5 +58,11 @@ it('does not return a launch notification that a listener received', async () =>
   notifee.getInitialNotification.mockResolvedValue({ notification: { data } });
   presses.addPressListener(listener);
   emitEvent('onForegroundEvent', pressEvent);
+  expect(await presses.getInitialNotification()).toBeNull();
+});
+
+it('leaves the launch notification to its event on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  notifee.getInitialNotification.mockResolvedValue({ notification: { data } });
   expect(await presses.getInitialNotification()).toBeNull();
 });

@@ -1,5 +1,6 @@
 // Merges Notifee's three sources of presses: foreground events, background events and app launch.
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import type { NotificationData, NotificationService } from '../notifications';
 
@@ -17,7 +18,7 @@ function getNotificationData(notification: Notification | undefined): Notificati
 export function registerPressHandlers(): PressSource {
   const listeners = new Set<(data: NotificationData) => void>();
   let pendingData: NotificationData | null = null;
-  // The launch notification can also arrive as an event, and Android returns it on every call.
+  // Android returns the launch notification on every call, and can also send it as an event.
   let isLaunchHandled = false;
 
   function handleEvent({ type, detail }: Event): void {
@@ -42,7 +43,8 @@ export function registerPressHandlers(): PressSource {
     },
 
     async getInitialNotification() {
-      const launch = await notifee.getInitialNotification();
+      // iOS also sends the launch press as an event, a second later, which would open it twice.
+      const launch = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
       const data = isLaunchHandled ? pendingData : getNotificationData(launch?.notification);
       isLaunchHandled = true;
       pendingData = null;
