@@ -6,12 +6,14 @@ import pytest
 import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import select, text
+from sqlalchemy.orm import Session
 
 from esquina.app import create_app
 from esquina.auth.sessions import create_session_token
 from esquina.core.database import create_database_engine
 from esquina.core.i18n import Locale
 from esquina.core.settings import DatabaseSettings, Settings
+from esquina.geocoding.loading.bundled import load_bundled_gazetteer
 from esquina.migrations.runner import upgrade_database
 from esquina.notifications.models import Notification
 from esquina.users.models import User
@@ -29,6 +31,8 @@ def database_url():
     with create_temporary_database() as url:
         engine = create_database_engine(DatabaseSettings(database_url=url))
         upgrade_database(engine)
+        with Session(engine) as session, session.begin():
+            load_bundled_gazetteer(session)
         engine.dispose()
         yield url
 

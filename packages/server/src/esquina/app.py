@@ -13,9 +13,11 @@ from esquina.core.mail import Mailer
 from esquina.core.push import PushGateway
 from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
+from esquina.geocoding.router import router as geocoding_router
 from esquina.notifications.router import router as notifications_router
 
 ROUTERS: list[APIRouter] = [
+    geocoding_router,
     notifications_router,
 ]
 

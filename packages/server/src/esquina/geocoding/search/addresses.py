@@ -1,0 +1,61 @@
+"""Finds a house number by interpolating along the address range that holds it."""
+
+import polyline
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from esquina.core.geometry import Point
+from esquina.geocoding.models import Street, StreetSegment
+from esquina.geocoding.projection import project_path, unproject_point
+from esquina.geocoding.schemas import GeocodePrecision
+from esquina.geocoding.search.candidate import MAX_CANDIDATE_COUNT, Candidate
+from esquina.geocoding.search.query_cleanup import Words
+from esquina.geocoding.search.street_matcher import StreetMatcher
+
+# Ranges have gaps. A number within a block of one is placed at its end, as approximate.
+_MAX_HOUSE_NUMBER_GAP = 100
+
+
+def find_addresses(
+    session: Session, house_number: int, street_words: Words, *, allow_typo: bool
+) -> list[Candidate]:
+    matcher = StreetMatcher(street_words, allow_typo=allow_typo)
+    number_gap = func.greatest(
+        StreetSegment.low_number - house_number, house_number - StreetSegment.high_number, 0
+    ).label("number_gap")
+    rows = session.execute(
+        select(Street, StreetSegment, number_gap)
+        .join(StreetSegment, StreetSegment.street_id == Street.id)
+        .where(
+            matcher.build_condition(Street),
+            StreetSegment.low_number <= house_number + _MAX_HOUSE_NUMBER_GAP,
+            StreetSegment.high_number >= house_number - _MAX_HOUSE_NUMBER_GAP,
+        )
+        .order_by(func.length(Street.search_key), number_gap)
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    return [
+        Candidate(
+            f"{house_number} {street.name}",
+            _interpolate_house_number(segment, house_number),
+            GeocodePrecision.ADDRESS,
+            matcher.grade_match(street),
+            is_approximate=street.is_approximate or gap > 0,
+            priority=2 * gap + _is_on_other_side(street, segment, house_number),
+            zip_code=segment.zip_code,
+        )
+        for street, segment, gap in rows
+    ]
+
+
+def _is_on_other_side(street: Street, segment: StreetSegment, house_number: int) -> bool:
+    """A Census range covers the odd or the even side of a block. A bundled one covers both."""
+    return not street.is_approximate and segment.low_number % 2 != house_number % 2
+
+
+def _interpolate_house_number(segment: StreetSegment, house_number: int) -> Point:
+    number_span = segment.high_number - segment.low_number
+    fraction = (house_number - segment.low_number) / number_span if number_span else 0.5
+    line = project_path(Point(*vertex) for vertex in polyline.decode(segment.encoded_path))
+    position = line.interpolate(min(max(fraction, 0), 1), normalized=True)
+    return unproject_point(position.x, position.y)

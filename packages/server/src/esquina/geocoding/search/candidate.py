@@ -1,0 +1,24 @@
+from dataclasses import dataclass
+
+from esquina.core.geometry import Point
+from esquina.geocoding.schemas import GeocodePrecision
+from esquina.geocoding.search.spelling import MatchQuality
+
+# Bounds the work of a short prefix. Each query orders its rows so that the best ones are kept.
+MAX_CANDIDATE_COUNT = 100
+
+
+@dataclass(frozen=True)
+class Candidate:
+    """A gazetteer entry that matches the query, before ranking."""
+
+    label: str
+    point: Point
+    precision: GeocodePrecision
+    quality: MatchQuality = MatchQuality.EXACT
+    is_approximate: bool = True
+    priority: int = 0
+    """Orders equally good matches of one precision, lowest first."""
+    zip_code: str | None = None
+    area_name: str | None = None
+    """Set for a place that is its own area. Otherwise `point` decides."""

@@ -1,0 +1,109 @@
+"""Tries each interpretation of a query as typed, then with one typo, then falls back to an area."""
+
+from collections.abc import Iterator
+from typing import NamedTuple
+
+from sqlalchemy.orm import Session
+
+from esquina.geocoding.models import PlaceKind
+from esquina.geocoding.schemas import GeocodeResultPage
+from esquina.geocoding.search.addresses import find_addresses
+from esquina.geocoding.search.candidate import Candidate
+from esquina.geocoding.search.localities import LocalityResolver, SearchScope
+from esquina.geocoding.search.places import build_place_candidate, find_places
+from esquina.geocoding.search.query_cleanup import Words
+from esquina.geocoding.search.query_parser import (
+    ParsedQuery,
+    guess_street_pairs,
+    parse_address,
+    parse_query,
+    split_street_names,
+)
+from esquina.geocoding.search.ranking import build_results, rank_candidates
+from esquina.geocoding.search.streets import find_intersections_by_name, find_streets
+from esquina.geocoding.street_names import parse_street_name
+
+
+class _ScopedSubject(NamedTuple):
+    subject: Words
+    scope: SearchScope
+
+
+def search_gazetteer(session: Session, text: str) -> GeocodeResultPage:
+    query = parse_query(text)
+    for allow_typo in (False, True):
+        scoped_subjects = list(_resolve_scopes(session, query, allow_typo=allow_typo))
+        for subject, scope in scoped_subjects:
+            if scope.is_outside:
+                return _build_page(session, [], scope, is_outside=True)
+            candidates, is_outside = find_places(session, subject, allow_typo=allow_typo)
+            candidates += _find_on_streets(session, subject, scope, allow_typo=allow_typo)
+            candidates = rank_candidates(candidates, scope)
+            is_outside = is_outside and not scope.localities
+            if candidates or is_outside:
+                return _build_page(session, candidates, scope, is_outside=is_outside)
+
+    # Of equally specific scopes, the last has the longest name: "West Hollywood", not "Hollywood".
+    subject, scope = max(reversed(scoped_subjects), key=lambda item: len(item.scope.localities))
+    if not scope.localities:
+        subject, scope = scoped_subjects[0]
+    return _build_page(session, _find_fallbacks(session, subject, scope), scope)
+
+
+def _resolve_scopes(
+    session: Session, query: ParsedQuery, *, allow_typo: bool
+) -> Iterator[_ScopedSubject]:
+    """Yield the plausible interpretations, starting with the one split only at typed commas."""
+    resolver = LocalityResolver(session, query, allow_typo=allow_typo)
+    literal, *inferred = query.interpretations
+    known = [item for item in inferred if resolver.find_locality(item.locality_names[0])]
+    # Unknown words after a street suffix are a locality too, as in "200 Spring St Springfield".
+    unknown = [
+        item
+        for item in reversed(inferred)
+        if allow_typo and not known and parse_street_name(item.subject).suffix
+    ]
+    for item in [literal, *known, *unknown[:1]]:
+        yield _ScopedSubject(item.subject, resolver.build_scope(item.locality_names))
+
+
+def _find_on_streets(
+    session: Session, subject: Words, scope: SearchScope, *, allow_typo: bool
+) -> list[Candidate]:
+    street_names = split_street_names(subject)
+    if not street_names:
+        return []
+    if len(street_names) > 1:
+        return find_intersections_by_name(session, *street_names[:2], allow_typo=allow_typo)
+    (words,) = street_names
+    if address := parse_address(words):
+        return find_addresses(session, *address, allow_typo=allow_typo)
+    return find_streets(session, words, scope, allow_typo=allow_typo) or [
+        candidate
+        for pair in guess_street_pairs(words)
+        for candidate in find_intersections_by_name(session, *pair, allow_typo=allow_typo)
+    ]
+
+
+def _find_fallbacks(session: Session, subject: Words, scope: SearchScope) -> list[Candidate]:
+    """Return where to start placing a pin: the typed localities, and the known typed streets."""
+    address = parse_address(subject)
+    street_names = [address[1]] if address else split_street_names(subject)[:2]
+    streets = [
+        candidate
+        for words in street_names
+        for candidate in find_streets(session, words, scope, allow_typo=False)
+    ]
+    places = [locality.place for locality in scope.localities]
+    return [
+        *(build_place_candidate(place) for place in places if place.kind is not PlaceKind.REGION),
+        *rank_candidates(streets, scope),
+        *(build_place_candidate(place) for place in places if place.kind is PlaceKind.REGION),
+    ]
+
+
+def _build_page(
+    session: Session, candidates: list[Candidate], scope: SearchScope, *, is_outside: bool = False
+) -> GeocodeResultPage:
+    items = build_results(session, candidates, scope)
+    return GeocodeResultPage(items=items, is_outside_service_area=is_outside)

@@ -1,0 +1,46 @@
+"""Index conditions for a search key that is complete, still being typed, or mistyped."""
+
+from enum import IntEnum
+from string import ascii_lowercase
+
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, any_, literal
+
+_MIN_TYPO_KEY_LENGTH = 4
+_MAX_TYPO_KEY_LENGTH = 30
+
+
+class MatchQuality(IntEnum):
+    """Best first."""
+
+    EXACT = 0
+    PREFIX = 1
+    MISMATCH = 2
+    """The name has a typo, or a direction or suffix other than the typed one."""
+
+
+def list_typo_corrections(search_key: str) -> list[str]:
+    """Return every key at one deletion, transposition, substitution or insertion of a letter.
+
+    Looking these up costs the same in any size of gazetteer, and finds the transpositions
+    ("yrok", "sunest") that share too few trigrams with the real name.
+    """
+    if not (
+        search_key.isalpha() and _MIN_TYPO_KEY_LENGTH <= len(search_key) <= _MAX_TYPO_KEY_LENGTH
+    ):
+        return []
+    corrections = set()
+    for index in range(len(search_key) + 1):
+        head, tail = search_key[:index], search_key[index:]
+        corrections.update([head + tail[1:], head + tail[1:2] + tail[:1] + tail[2:]])
+        for letter in ascii_lowercase:
+            corrections.update([head + letter + tail[1:], head + letter + tail])
+    return list(corrections)
+
+
+def build_keys_condition(column: SQLColumnExpression[str], keys: list[str]) -> ColumnElement[bool]:
+    return column == any_(literal(keys, ARRAY(Text)))
+
+
+def build_prefix_condition(column: SQLColumnExpression[str], prefix: str) -> ColumnElement[bool]:
+    """A range, since LIKE cannot use the index in a prepared statement. "~" sorts after "z"."""
+    return column.between(prefix, f"{prefix}~")

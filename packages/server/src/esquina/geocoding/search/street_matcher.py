@@ -1,0 +1,66 @@
+"""Resolves a typed street name to stored streets, and grades how well each one matches."""
+
+from sqlalchemy import ColumnElement
+
+from esquina.geocoding.models import Street
+from esquina.geocoding.search.query_cleanup import Words
+from esquina.geocoding.search.spelling import (
+    MatchQuality,
+    build_keys_condition,
+    build_prefix_condition,
+    list_typo_corrections,
+)
+from esquina.geocoding.street_names import parse_street_name
+from esquina.geocoding.vocabulary import STREET_ALIASES, STREET_SUFFIXES
+
+_SPANISH_ARTICLES = ("la", "el")
+
+
+class StreetMatcher:
+    def __init__(self, words: Words, *, allow_typo: bool, min_prefix_length: int = 2) -> None:
+        self._name = parse_street_name(words)
+        key = self._name.search_key
+        self._exact_keys = [key, STREET_ALIASES.get(key, key)]
+        self._partial_keys = _list_partial_keys(words)
+        is_word = not self._name.is_sequential
+        self._prefix = key if is_word and len(key) >= min_prefix_length else None
+        self._typo_keys = list_typo_corrections(key) if is_word and allow_typo else []
+
+    def build_condition(self, street: type[Street]) -> ColumnElement[bool]:
+        keys = [*self._exact_keys, *self._partial_keys, *self._typo_keys]
+        condition = build_keys_condition(street.search_key, keys)
+        if self._prefix:
+            condition |= build_prefix_condition(street.search_key, self._prefix)
+        if self._name.is_sequential and self._name.suffix:
+            # "Sunset Ave" is a slip for Sunset Blvd, but "6th Ave" is never 6th St.
+            condition &= street.suffix == self._name.suffix
+        return condition
+
+    def grade_match(self, street: Street) -> MatchQuality:
+        if _are_different(self._name.direction, street.direction):
+            return MatchQuality.MISMATCH
+        if _are_different(self._name.suffix, street.suffix):
+            return MatchQuality.MISMATCH
+        if street.search_key in self._exact_keys:
+            return MatchQuality.EXACT
+        has_prefix = self._prefix is not None and street.search_key.startswith(self._prefix)
+        if has_prefix or street.search_key in self._partial_keys:
+            return MatchQuality.PREFIX
+        return MatchQuality.MISMATCH
+
+
+def _list_partial_keys(words: Words) -> list[str]:
+    """Return the keys without an article ("la Vermont") or a half-typed suffix ("York boul")."""
+    if len(words) < 2:
+        return []
+    variants = []
+    if words[0] in _SPANISH_ARTICLES:
+        variants.append(words[1:])
+    if any(suffix.startswith(words[-1]) for suffix in STREET_SUFFIXES):
+        variants.append((*words[:-1], "st"))
+    keys = [parse_street_name(variant).search_key for variant in variants]
+    return [STREET_ALIASES.get(key, key) for key in keys]
+
+
+def _are_different(typed_value: str | None, stored_value: str | None) -> bool:
+    return bool(typed_value and stored_value and typed_value != stored_value)

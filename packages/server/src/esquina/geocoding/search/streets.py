@@ -1,0 +1,77 @@
+"""Finds corners and streets. Each name is resolved to streets first, then the pair is joined."""
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from esquina.geocoding.intersections import (
+    INTERSECTIONS_WITH_STREETS,
+    CrossStreet,
+    format_intersection_label,
+)
+from esquina.geocoding.models import Street, StreetSection
+from esquina.geocoding.schemas import GeocodePrecision
+from esquina.geocoding.search.candidate import MAX_CANDIDATE_COUNT, Candidate
+from esquina.geocoding.search.localities import SearchScope
+from esquina.geocoding.search.query_cleanup import Words
+from esquina.geocoding.search.spelling import MatchQuality, build_keys_condition
+from esquina.geocoding.search.street_matcher import StreetMatcher
+
+
+def find_intersections_by_name(
+    session: Session, street_words: Words, cross_street_words: Words, *, allow_typo: bool
+) -> list[Candidate]:
+    matcher = StreetMatcher(street_words, allow_typo=allow_typo)
+    cross_matcher = StreetMatcher(cross_street_words, allow_typo=allow_typo)
+    rows = session.execute(
+        INTERSECTIONS_WITH_STREETS.where(
+            matcher.build_condition(Street), cross_matcher.build_condition(CrossStreet)
+        )
+        .order_by(func.length(Street.search_key + CrossStreet.search_key))
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    candidates = []
+    for intersection, street, cross_street in rows:
+        best_quality, worst_quality = sorted(
+            [matcher.grade_match(street), cross_matcher.grade_match(cross_street)]
+        )
+        if best_quality is not MatchQuality.MISMATCH:
+            candidates.append(
+                Candidate(
+                    format_intersection_label(street, cross_street),
+                    intersection.point,
+                    GeocodePrecision.INTERSECTION,
+                    worst_quality,
+                    street.is_approximate,
+                    priority=0 if intersection.is_on_main_street else 1,
+                )
+            )
+    return candidates
+
+
+def find_streets(
+    session: Session, words: Words, scope: SearchScope, *, allow_typo: bool
+) -> list[Candidate]:
+    """Return a candidate for each area that a matching street runs through, longest first."""
+    matcher = StreetMatcher(words, allow_typo=allow_typo, min_prefix_length=3)
+    area_names = [locality.place.name for locality in scope.localities]
+    rows = session.execute(
+        select(Street, StreetSection)
+        .join(StreetSection, StreetSection.street_id == Street.id)
+        .where(matcher.build_condition(Street))
+        .order_by(
+            build_keys_condition(StreetSection.area_name, area_names).desc(),
+            func.length(Street.search_key),
+            StreetSection.sample_count.desc(),
+        )
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    return [
+        Candidate(
+            street.short_name,
+            section.point,
+            GeocodePrecision.STREET,
+            matcher.grade_match(street),
+            priority=-section.sample_count,
+        )
+        for street, section in rows
+    ]
