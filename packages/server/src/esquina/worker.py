@@ -17,6 +17,8 @@ TaskFunction = Callable[[Runtime], None]
 # that is lost or repeated does no harm. Its Celery name, and its `TaskName`, is its function name.
 PERIODIC_TASKS: dict[TaskFunction, timedelta] = {
     notification_tasks.dispatch_notifications: timedelta(seconds=5),
+    notification_tasks.send_alert_mails: timedelta(seconds=3),
+    notification_tasks.send_digest_mails: timedelta(seconds=30),
     notification_tasks.delete_expired_notifications: timedelta(hours=1),
 }
 

@@ -3,10 +3,22 @@
 The push, the inbox and the mail all load notifications through here.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    exists,
+    literal,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session, aliased
 
 from esquina.core.clock import get_now
@@ -61,6 +73,11 @@ class Delivery:
             ride_id=notification.ride_id,
             created_at=notification.created_at,
         )
+
+
+def build_id_filter(notification_ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Bind `notification_ids` as one array, since `IN` takes a parameter for each of thousands."""
+    return Notification.id == any_(literal(list(notification_ids), ARRAY(Uuid)))
 
 
 def build_pref_enabled_filter(pref_type: str | SQLColumnExpression[str]) -> ColumnElement[bool]:

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.push import PushDeliveryError, PushGateway
-from esquina.notifications.deliveries import list_deliveries
+from esquina.notifications.deliveries import build_id_filter, list_deliveries
 from esquina.notifications.models import Notification
 from esquina.notifications.service import expire_notifications
 
@@ -34,7 +34,7 @@ def dispatch_push_batch(session: Session, gateway: PushGateway) -> int:
     if not due_ids:
         return 0
 
-    deliveries = list_deliveries(session, Notification.id.in_(due_ids))
+    deliveries = list_deliveries(session, build_id_filter(due_ids))
     sent_ids = []
     for delivery in deliveries:
         notification = delivery.notification
@@ -44,14 +44,11 @@ def dispatch_push_batch(session: Session, gateway: PushGateway) -> int:
             _schedule_retry(notification)
         else:
             sent_ids.append(notification.id)
-    session.execute(
-        update(Notification).where(Notification.id.in_(sent_ids)).values(push_due_at=None),
-        execution_options={"synchronize_session": False},
-    )
+    session.execute(update(Notification).where(build_id_filter(sent_ids)).values(push_due_at=None))
 
     # Without this, turning a toggle back on would deliver everything that it had muted.
     withheld_ids = set(due_ids) - {delivery.notification.id for delivery in deliveries}
-    expire_notifications(session, Notification.id.in_(withheld_ids))
+    expire_notifications(session, build_id_filter(withheld_ids))
     return len(due_ids)
 
 

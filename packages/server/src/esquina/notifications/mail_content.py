@@ -1,0 +1,52 @@
+"""Words the fallback mail. It holds no place and no message text."""
+
+from collections.abc import Sequence
+
+from esquina.core.i18n import LocalizedText
+from esquina.core.mail import Mail
+from esquina.core.mail_rendering import render_mail
+from esquina.notifications.deliveries import Delivery
+from esquina.notifications.models import NotificationKind
+from esquina.users.models import User
+
+MAX_LISTED_MATCH_COUNT = 5
+
+_SUMMARY_SUBJECT = LocalizedText("{title}, and {count:,} more", "{title}, y {count:,} más")
+_MORE_MATCHES = LocalizedText(
+    "More neighbors going your way: {count:,}.", "Más vecinos que van por tu rumbo: {count:,}."
+)
+_OPEN_APP = LocalizedText("Open Esquina for the details.", "Abre Esquina para ver los detalles.")
+_FOOTER = LocalizedText(
+    "We email you only when an alert hasn’t reached your phone. "
+    "You can turn these emails off in the app’s Settings.",
+    "Solo te escribimos cuando un aviso no llega a tu teléfono. "
+    "Puedes desactivar estos correos en los Ajustes de la app.",
+)
+
+
+def build_notification_mail(user: User, deliveries: Sequence[Delivery]) -> Mail:
+    """Return one mail for all of `deliveries`, which must not be empty."""
+    locale = user.locale
+    # Several messages in one chat, or matches with one neighbor, have the same text.
+    unique = {(item.render_title(), item.render_body()): item for item in deliveries}.values()
+    matches = [item for item in unique if item.notification.kind is NotificationKind.MATCH_FOUND]
+    others = [item for item in unique if item.notification.kind is not NotificationKind.MATCH_FOUND]
+    first, *remaining = [*others, *matches]
+
+    if remaining:
+        subject = _SUMMARY_SUBJECT.render(locale, title=first.render_title(), count=len(remaining))
+        paragraphs = [f"{item.render_title()}. {item.render_body()}" for item in others]
+        paragraphs += [f"{item.render_title()}." for item in matches[:MAX_LISTED_MATCH_COUNT]]
+    else:
+        subject = first.render_title()
+        paragraphs = [first.render_body()]
+    if unlisted_matches := matches[MAX_LISTED_MATCH_COUNT:]:
+        paragraphs.append(_MORE_MATCHES.render(locale, count=len(unlisted_matches)))
+
+    return render_mail(
+        recipient=user.email,
+        locale=locale,
+        subject=subject,
+        paragraphs=[*paragraphs, _OPEN_APP.render(locale)],
+        footer=_FOOTER.render(locale),
+    )
