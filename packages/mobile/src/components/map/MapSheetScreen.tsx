@@ -1,0 +1,132 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePlatform, type Coordinates } from '../../platform';
+import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { Footer } from '../layout/Footer';
+import { BackButton } from '../layout/Header';
+import { ScrollContent } from '../layout/ScrollContent';
+import { Row } from '../layout/Stack';
+import { OfflineBar } from '../states/OfflineBar';
+import type { QueryResult } from '../states/queryResult';
+import { COLLAPSED_SHEET_HEIGHT, Sheet } from './Sheet';
+import { useSheetLayout } from './useSheetLayout';
+
+interface MapSheetScreenProps {
+  /** Describes the map's content to screen readers. */
+  mapLabel: string;
+  /** The camera frames these between the floating controls and the sheet. */
+  framedPoints: readonly Coordinates[];
+  overlays?: ReactNode;
+  showsUserLocation?: boolean;
+  /** The fraction of the window's height that is above the sheet at its default snap point. */
+  mapRatio?: number;
+  /** Replaces the row of the back button and `actions`, for example with a floating Card. */
+  controls?: ReactNode;
+  /** Floating IconButtons opposite the back button. */
+  actions?: ReactNode;
+  /** A floating Button above the sheet's trailing corner. */
+  floatingAction?: ReactNode;
+  /** Stays at the top of the sheet while the content scrolls, such as UnderlinedTabs. */
+  sheetHeader?: ReactNode;
+  /** The primary action; stays below the sheet and above the keyboard. */
+  footer?: ReactNode;
+  /** The screen's main query, which gives the OfflineBar its data age and Retry. */
+  query?: QueryResult<unknown>;
+  /** False when the child scrolls and pads itself, like PagedList. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The scaffold of a full-screen map under a draggable sheet. */
+export function MapSheetScreen(props: MapSheetScreenProps) {
+  const { mapRatio = 0.38, isScrollable = true, controls, footer, children } = props;
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const { MapView } = usePlatform().map;
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { defaultPosition, ...layout } = useSheetLayout(mapRatio);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const sheetPosition = useSharedValue(defaultPosition);
+  // The floating action follows the sheet down; the expanding sheet covers it.
+  const floatingActionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(sheetPosition.get() - defaultPosition, 0) }],
+  }));
+  const hasFooter = Boolean(footer);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={styles.container} onLayout={layout.measureContainer}>
+        <MapView
+          accessibilityLabel={props.mapLabel}
+          framedPoints={props.framedPoints}
+          showsUserLocation={props.showsUserLocation}
+          colorScheme={scheme}
+          padding={{
+            top: layout.controlsHeight,
+            bottom: isCollapsed ? COLLAPSED_SHEET_HEIGHT : layout.defaultHeight,
+          }}
+        >
+          {props.overlays}
+        </MapView>
+        <View
+          onLayout={layout.measureControls}
+          style={[styles.controls, { paddingTop: insets.top + spacing.m }]}
+        >
+          {controls === undefined ? (
+            <Row justify="space-between" style={styles.buttonRow}>
+              <BackButton variant="floating" />
+              <Row gap="s">{props.actions}</Row>
+            </Row>
+          ) : (
+            controls
+          )}
+          <OfflineBar query={props.query} />
+        </View>
+        <Animated.View
+          style={[styles.floatingAction, { bottom: layout.defaultHeight }, floatingActionStyle]}
+        >
+          {props.floatingAction}
+        </Animated.View>
+        <Sheet
+          defaultHeight={layout.defaultHeight}
+          expandedHeight={layout.expandedHeight}
+          animatedPosition={sheetPosition}
+          onCollapsedChange={setIsCollapsed}
+        >
+          <View style={styles.sheetHeader}>{props.sheetHeader}</View>
+          {isScrollable ? (
+            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+              <ScrollContent scrollViewRef={scrollViewRef} hasFooter={hasFooter}>
+                {children}
+              </ScrollContent>
+            </BottomSheetScrollView>
+          ) : (
+            children
+          )}
+        </Sheet>
+      </View>
+      {hasFooter && <Footer>{footer}</Footer>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  container: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
+  controls: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.l,
+    right: spacing.l,
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
+  buttonRow: { pointerEvents: 'box-none' },
+  floatingAction: { position: 'absolute', right: spacing.l, marginBottom: 14 },
+  sheetHeader: { minHeight: spacing.xs, paddingHorizontal: spacing.page },
+}));

@@ -1,0 +1,11 @@
+export { auth } from './auth';
+export { chat } from './chat';
+export { common } from './common';
+export { notifications } from './notifications';
+export { places } from './places';
+export { profile } from './profile';
+export { requests } from './requests';
+export { rides } from './rides';
+export { safety } from './safety';
+export { settings } from './settings';
+export { trips } from './trips';

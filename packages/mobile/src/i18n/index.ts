@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './formatters';
+export * from './instance';
+export * from './types';

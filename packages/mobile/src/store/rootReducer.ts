@@ -1,0 +1,33 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import type { CacheStorage } from '../platform';
+import { api } from '../services/api';
+import { connectivitySlice } from './connectivitySlice';
+import { queryCacheTransform } from './persistence';
+import { preferencesSlice } from './preferencesSlice';
+import { endSession, sessionSlice } from './sessionSlice';
+
+/** Combines the slices. Ending the session resets every slice that holds account data. */
+export function createRootReducer(storage: CacheStorage) {
+  // With a timeout, slow storage would be overwritten with the initial state.
+  const persistConfig = { storage, timeout: 0 };
+  const combinedReducer = combineReducers({
+    api: persistReducer<ReturnType<typeof api.reducer>>(
+      { ...persistConfig, key: 'api', whitelist: ['queries'], transforms: [queryCacheTransform] },
+      api.reducer,
+    ),
+    preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),
+    connectivity: connectivitySlice.reducer,
+    session: sessionSlice.reducer,
+  });
+
+  return (state: ReturnType<typeof combinedReducer> | undefined, action: UnknownAction) => {
+    if (!state || !endSession.match(action)) return combinedReducer(state, action);
+    // listeners.ts resets `api` with resetApiState, which also aborts its requests.
+    const { preferences, connectivity } = state;
+    return combinedReducer({ api: state.api, preferences, connectivity }, action);
+  };
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -1,0 +1,3 @@
+export * from './createThemedStyles';
+export * from './ThemeProvider';
+export * from './tokens';

@@ -1,0 +1,4 @@
+export * from './createTestPlatform';
+export * from './factories';
+export * from './http';
+export * from './render';
