@@ -8,6 +8,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
+from dev.servers import create_temporary_database, run_redis_server
 from esquina.app import create_app
 from esquina.auth.sessions import create_session_token
 from esquina.core.database import create_database_engine
@@ -20,10 +21,9 @@ from esquina.users.models import User
 from tests.support.api_user import ApiUser, book_rides
 from tests.support.clock import Clock, parse_local_time
 from tests.support.doubles import RecordingMailer, RecordingPushGateway
-from tests.support.servers import create_temporary_database, run_redis_server
 
 # Deleting from these cascades to every other table that tests write, and spares the gazetteer.
-ROOT_TABLES = ["ride_requests", "users"]
+ROOT_TABLES = ["reports", "ride_requests", "sign_in_codes", "users"]
 
 
 @pytest.fixture(scope="session")

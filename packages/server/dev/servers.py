@@ -1,9 +1,10 @@
-"""A throwaway database and Redis server for one test process."""
+"""A throwaway database and Redis server for one test or benchmark process."""
 
 import os
 import socket
 import subprocess
 import time
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from uuid import uuid4
 
@@ -11,17 +12,17 @@ import psycopg
 from sqlalchemy import make_url
 
 
-def find_free_port():
+def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+        return int(listener.getsockname()[1])
 
 
-def is_port_open(port):
+def is_port_open(port: int) -> bool:
     with socket.socket() as connection:
         return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
-def wait_until(predicate, timeout_seconds=20):
+def wait_until(predicate: Callable[[], object], timeout_seconds: float = 20) -> None:
     deadline = time.monotonic() + timeout_seconds
     while not predicate():
         assert time.monotonic() < deadline, f"predicate still false after {timeout_seconds} s"
@@ -29,7 +30,7 @@ def wait_until(predicate, timeout_seconds=20):
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database() -> Iterator[str]:
     """Yield the URL of an empty database on the PostgreSQL server that DATABASE_URL names."""
     server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://"))
     admin_url = server_url.set(database="postgres").render_as_string(hide_password=False)
@@ -45,7 +46,7 @@ def create_temporary_database():
 
 
 @contextmanager
-def run_redis_server():
+def run_redis_server() -> Iterator[str]:
     """Yield the URL of a Redis server on a free loopback port."""
     port = find_free_port()
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
