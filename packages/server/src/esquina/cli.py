@@ -8,11 +8,13 @@ import typer
 from esquina.app import create_unconfigured_app
 from esquina.core.database import create_database_engine
 from esquina.core.settings import DatabaseSettings
+from esquina.geocoding.commands import gazetteer_cli
 from esquina.migrations.runner import upgrade_database
 
 cli = typer.Typer(
     help="Operate an Esquina server.", no_args_is_help=True, pretty_exceptions_enable=False
 )
+cli.add_typer(gazetteer_cli, name="gazetteer")
 
 
 @cli.command("migrate")

@@ -61,8 +61,9 @@ def find_places(session: Session, subject: Words, *, allow_typo: bool) -> PlaceM
         if place.kind is not PlaceKind.OUTSIDE:
             priority = _PRIORITIES_BY_KIND[place.kind] - len(PlaceKind) * stored_key.startswith(key)
             candidates.append(build_place_candidate(place, quality, priority))
-    exact_kinds = {place.kind for place, stored_key in rows if stored_key == key}
-    return PlaceMatches(candidates, is_outside=exact_kinds == {PlaceKind.OUTSIDE})
+    whole_keys = {key, *corrections}
+    named_kinds = {place.kind for place, stored_key in rows if stored_key in whole_keys}
+    return PlaceMatches(candidates, is_outside=named_kinds == {PlaceKind.OUTSIDE})
 
 
 def build_place_candidate(

@@ -43,10 +43,7 @@ def search_gazetteer(session: Session, text: str) -> GeocodeResultPage:
             if candidates or is_outside:
                 return _build_page(session, candidates, scope, is_outside=is_outside)
 
-    # Of equally specific scopes, the last has the longest name: "West Hollywood", not "Hollywood".
-    subject, scope = max(reversed(scoped_subjects), key=lambda item: len(item.scope.localities))
-    if not scope.localities:
-        subject, scope = scoped_subjects[0]
+    subject, scope = max(scoped_subjects, key=lambda item: len(item.scope.localities))
     return _build_page(session, _find_fallbacks(session, subject, scope), scope)
 
 

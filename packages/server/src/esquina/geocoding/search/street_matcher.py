@@ -44,7 +44,8 @@ class StreetMatcher:
         if street.search_key in self._exact_keys:
             return MatchQuality.EXACT
         has_prefix = self._prefix is not None and street.search_key.startswith(self._prefix)
-        if has_prefix or street.search_key in self._partial_keys:
+        # A typed suffix ends the name: "Park Ave" is not the start of "Parkman Ave".
+        if (has_prefix and not self._name.suffix) or street.search_key in self._partial_keys:
             return MatchQuality.PREFIX
         return MatchQuality.MISMATCH
 
