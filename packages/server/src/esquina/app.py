@@ -5,18 +5,30 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import APIRouter, FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
+from esquina.auth.router import router as auth_router
+from esquina.auth.sign_in_pages import router as sign_in_pages_router
 from esquina.core.error_handlers import add_error_handlers
 from esquina.core.errors import ErrorBody
 from esquina.core.mail import Mailer
 from esquina.core.push import PushGateway
 from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
+from esquina.core.templates import create_template_environment
 from esquina.geocoding.router import router as geocoding_router
+from esquina.moderation.router import router as moderation_router
 from esquina.notifications.router import router as notifications_router
+from esquina.pages.router import router as pages_router
+from esquina.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
+    auth_router,
+    sign_in_pages_router,
+    pages_router,
+    users_router,
+    moderation_router,
     geocoding_router,
     notifications_router,
 ]
@@ -25,6 +37,7 @@ ROUTERS: list[APIRouter] = [
 def create_app(settings: Settings, push_gateway: PushGateway, mailer: Mailer) -> FastAPI:
     app = create_unconfigured_app()
     app.state.runtime = Runtime(settings, push_gateway, mailer)
+    app.state.templates = create_template_environment()
     return app
 
 
@@ -41,6 +54,7 @@ def create_unconfigured_app() -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("esquina", "static")]))
     return app
 
 

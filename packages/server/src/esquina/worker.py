@@ -5,10 +5,12 @@ from datetime import timedelta
 
 from celery import Celery
 
+from esquina.auth import tasks as auth_tasks
 from esquina.core.mail import Mailer
 from esquina.core.push import PushGateway
 from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
+from esquina.moderation import tasks as moderation_tasks
 from esquina.notifications import tasks as notification_tasks
 
 TaskFunction = Callable[[Runtime], None]
@@ -16,6 +18,8 @@ TaskFunction = Callable[[Runtime], None]
 # Every task, with its interval. A task is idempotent and finds its work in the database, so a run
 # that is lost or repeated does no harm. Its Celery name, and its `TaskName`, is its function name.
 PERIODIC_TASKS: dict[TaskFunction, timedelta] = {
+    auth_tasks.delete_expired_codes: timedelta(hours=1),
+    moderation_tasks.send_report_mails: timedelta(minutes=1),
     notification_tasks.dispatch_notifications: timedelta(seconds=5),
     notification_tasks.send_alert_mails: timedelta(seconds=3),
     notification_tasks.send_digest_mails: timedelta(seconds=30),

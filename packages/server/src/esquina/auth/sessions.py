@@ -3,12 +3,14 @@
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from esquina.auth.errors import UNAUTHENTICATED
+from esquina.auth.events import SessionRevokedEvent
 from esquina.auth.models import AuthSession
 from esquina.core.errors import ApiError
+from esquina.core.outbox import publish_event
 from esquina.core.settings import Settings
 from esquina.users.models import User
 
@@ -46,3 +48,13 @@ def get_session_user(session: Session, auth_session_id: UUID) -> User:
     if user is None:
         raise ApiError(UNAUTHENTICATED)
     return user
+
+
+def revoke_session(session: Session, user: User, auth_session_id: UUID) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+    publish_event(session, SessionRevokedEvent(auth_session_id=auth_session_id), user.id)
+
+
+def revoke_sessions(session: Session, user: User) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
+    publish_event(session, SessionRevokedEvent(), user.id)

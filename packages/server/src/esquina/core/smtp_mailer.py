@@ -4,7 +4,13 @@ import asyncio
 from typing import Literal
 
 from aiosmtplib import SMTPException
-from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType, MultipartSubtypeEnum
+from fastapi_mail import (
+    ConnectionConfig,
+    FastMail,
+    MessageSchema,
+    MessageType,
+    MultipartSubtypeEnum,
+)
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import EmailStr, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict

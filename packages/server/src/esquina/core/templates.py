@@ -36,5 +36,11 @@ def render_page(
 
     root_url = "../" * (request.url.path.count("/") - 1) or "./"
     template = request.app.state.templates.get_template(template_name)
-    html = template.render(locale=locale, localize=localize, root_url=root_url, **context)
+    html = template.render(
+        locale=locale,
+        localize=localize,
+        operator_email=request.app.state.runtime.settings.operator_email,
+        root_url=root_url,
+        **context,
+    )
     return HTMLResponse(html, status, _PAGE_HEADERS)

@@ -1,5 +1,6 @@
 """Signed, expiring photo URLs. Each photo has its own key, so replacing it revokes its URLs."""
 
+import secrets
 from datetime import timedelta
 
 import jwt
@@ -18,3 +19,17 @@ def build_photo_url(user: User) -> str | None:
     issued_at = get_now().replace(hour=0, minute=0, second=0, microsecond=0)
     token = jwt.encode({"exp": issued_at + PHOTO_URL_LIFETIME}, user.photo_signing_key, _ALGORITHM)
     return f"/users/{user.id}/photo?token={token}"
+
+
+def rotate_photo_signing_key(user: User) -> None:
+    user.photo_signing_key = secrets.token_urlsafe(32)
+
+
+def is_photo_token_valid(user: User, token: str) -> bool:
+    if user.photo_signing_key is None:
+        return False
+    try:
+        jwt.decode(token, user.photo_signing_key, [_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return False
+    return True

@@ -19,6 +19,21 @@ CREATE TABLE blocks (
     CHECK (blocker_id <> blocked_id)
 );
 CREATE INDEX blocks_blocked_idx ON blocks (blocked_id, blocker_id);
+
+CREATE TABLE reports (
+    id uuid PRIMARY KEY,
+    reporter_id uuid REFERENCES users ON DELETE SET NULL,
+    reported_user_id uuid REFERENCES users ON DELETE SET NULL,
+    reason text NOT NULL,
+    details text NOT NULL,
+    created_at timestamptz NOT NULL,
+    mailed_at timestamptz,
+    resolved_at timestamptz,
+    resolution text
+);
+CREATE INDEX reports_reporter_idx ON reports (reporter_id);
+CREATE INDEX reports_reported_user_idx ON reports (reported_user_id);
+CREATE INDEX reports_unmailed_idx ON reports (created_at) WHERE mailed_at IS NULL;
 """
 
 

@@ -1,0 +1,1 @@
+"""The public web pages: privacy, terms, contact and account deletion."""
