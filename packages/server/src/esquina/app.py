@@ -18,9 +18,12 @@ from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
 from esquina.core.templates import create_template_environment
 from esquina.geocoding.router import router as geocoding_router
+from esquina.messages.router import router as messages_router
 from esquina.moderation.router import router as moderation_router
 from esquina.notifications.router import router as notifications_router
 from esquina.pages.router import router as pages_router
+from esquina.realtime.event_listener import run_event_listener
+from esquina.realtime.router import router as realtime_router
 from esquina.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
@@ -31,6 +34,8 @@ ROUTERS: list[APIRouter] = [
     moderation_router,
     geocoding_router,
     notifications_router,
+    messages_router,
+    realtime_router,
 ]
 
 
@@ -60,5 +65,7 @@ def create_unconfigured_app() -> FastAPI:
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with run_event_listener(app.state.runtime.settings) as event_listener:
+        app.state.event_listener = event_listener
+        yield
     app.state.runtime.close()

@@ -55,8 +55,11 @@ class Delivery:
 
     def render_body(self) -> str:
         """Return the body without any message text."""
-        body = TEXTS[self.notification.kind].body
-        return body.render(self.locale, ride_date=self.notification.ride_date)
+        text, ride_count = TEXTS[self.notification.kind], self.notification.ride_count
+        body = text.plural_body if text.plural_body and ride_count > 1 else text.body
+        return body.render(
+            self.locale, ride_date=self.notification.ride_date, ride_count=ride_count
+        )
 
     def build_payload(self) -> PushNotification:
         notification = self.notification

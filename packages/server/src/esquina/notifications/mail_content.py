@@ -27,16 +27,15 @@ _FOOTER = LocalizedText(
 def build_notification_mail(user: User, deliveries: Sequence[Delivery]) -> Mail:
     """Return one mail for all of `deliveries`, which must not be empty."""
     locale = user.locale
-    # Several messages in one chat, or matches with one neighbor, have the same text.
-    unique = {(item.render_title(), item.render_body()): item for item in deliveries}.values()
+    unique = {_get_deduplication_key(item): item for item in deliveries}.values()
     matches = [item for item in unique if item.notification.kind is NotificationKind.MATCH_FOUND]
     others = [item for item in unique if item.notification.kind is not NotificationKind.MATCH_FOUND]
     first, *remaining = [*others, *matches]
 
     if remaining:
         subject = _SUMMARY_SUBJECT.render(locale, title=first.render_title(), count=len(remaining))
-        paragraphs = [f"{item.render_title()}. {item.render_body()}" for item in others]
-        paragraphs += [f"{item.render_title()}." for item in matches[:MAX_LISTED_MATCH_COUNT]]
+        paragraphs = [f"{_render_sentence(item)} {item.render_body()}" for item in others]
+        paragraphs += [_render_sentence(item) for item in matches[:MAX_LISTED_MATCH_COUNT]]
     else:
         subject = first.render_title()
         paragraphs = [first.render_body()]
@@ -50,3 +49,16 @@ def build_notification_mail(user: User, deliveries: Sequence[Delivery]) -> Mail:
         paragraphs=[*paragraphs, _OPEN_APP.render(locale)],
         footer=_FOOTER.render(locale),
     )
+
+
+def _get_deduplication_key(delivery: Delivery) -> object:
+    """Several messages from one neighbor, or matches with them, make one line."""
+    notification = delivery.notification
+    if notification.kind in (NotificationKind.MATCH_FOUND, NotificationKind.MESSAGE_RECEIVED):
+        return notification.kind, notification.neighbor_id
+    return notification.id
+
+
+def _render_sentence(delivery: Delivery) -> str:
+    title = delivery.render_title()
+    return title if title.endswith("?") else f"{title}."

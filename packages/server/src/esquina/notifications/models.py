@@ -61,6 +61,7 @@ class Notification(Model):
     request_id: Mapped[UUID | None]
     ride_id: Mapped[UUID | None]
     ride_date: Mapped[date | None]
+    ride_count: Mapped[int]
     amount: Mapped[Decimal | None]
     message_id: Mapped[UUID | None]
     message_excerpt: Mapped[str | None]

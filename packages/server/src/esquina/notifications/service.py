@@ -26,6 +26,7 @@ class NotificationDraft:
     request_id: UUID | None = None
     ride_id: UUID | None = None
     ride_date: date | None = None
+    ride_count: int = 1
     amount: Decimal | None = None
     message_id: UUID | None = None
     message_excerpt: str | None = None

@@ -12,6 +12,8 @@ class NotificationText:
     body: LocalizedText
     anonymous_title: LocalizedText | None = None
     """Replaces `title` for a deleted, blocked or suspended neighbor. None withholds the kind."""
+    plural_body: LocalizedText | None = None
+    """Replaces `body` when the notification is about several rides."""
 
 
 TEXTS = {
@@ -66,6 +68,10 @@ TEXTS = {
             "Your ride on {ride_date} is cancelled.", "Se canceló tu viaje del {ride_date}."
         ),
         anonymous_title=LocalizedText("Ride cancelled", "Viaje cancelado"),
+        plural_body=LocalizedText(
+            "{ride_count} rides are cancelled, starting {ride_date}.",
+            "Se cancelaron {ride_count} viajes a partir del {ride_date}.",
+        ),
     ),
     NotificationKind.RIDE_UNCONFIRMED: NotificationText(
         title=LocalizedText("Did you ride with {name}?", "¿Viajaste con {name}?"),
@@ -88,14 +94,23 @@ TEXTS = {
         title=LocalizedText(
             "{name} marked ${amount} settled", "{name} marcó ${amount} como pagado"
         ),
-        body=LocalizedText("Thanks for splitting the gas.", "Gracias por compartir la gasolina."),
+        body=LocalizedText(
+            "You’re even for the ride on {ride_date}.", "Están a mano por el viaje del {ride_date}."
+        ),
+        plural_body=LocalizedText(
+            "You’re even for {ride_count} rides.", "Están a mano por {ride_count} viajes."
+        ),
     ),
     NotificationKind.SETTLEMENT_UNDONE: NotificationText(
         title=LocalizedText(
             "{name} marked ${amount} as not settled", "{name} marcó ${amount} como pendiente"
         ),
         body=LocalizedText(
-            "Check the gas split together.", "Revisen juntos la cuenta de la gasolina."
+            "Check the gas split for {ride_date}.", "Revisa la cuenta del {ride_date}."
+        ),
+        plural_body=LocalizedText(
+            "Check the gas split for {ride_count} rides.",
+            "Revisa la cuenta de {ride_count} viajes.",
         ),
     ),
 }

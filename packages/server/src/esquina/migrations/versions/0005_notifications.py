@@ -18,6 +18,7 @@ CREATE TABLE notifications (
     request_id uuid,
     ride_id uuid,
     ride_date date,
+    ride_count smallint NOT NULL,
     amount numeric(8, 2),
     created_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL,

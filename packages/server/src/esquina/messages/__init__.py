@@ -1,0 +1,1 @@
+"""Chat. A ride request and its rides share one thread."""

@@ -1,0 +1,1 @@
+"""The WebSocket that carries events to and from open apps."""
