@@ -62,7 +62,7 @@ async def _send_frames(websocket: WebSocket, subscription: Subscription) -> None
 async def _receive_frames(
     websocket: WebSocket, subscription: Subscription, handler: FrameHandler
 ) -> None:
-    """Handle one frame at a time, which keeps a client's messages in the order that it sent them."""
+    """Handle one frame at a time, which keeps a client's messages in order."""
     arrival_times: deque[float] = deque(maxlen=MAX_FRAME_COUNT_PER_MINUTE)
     while True:
         frame = await _receive_frame(websocket)

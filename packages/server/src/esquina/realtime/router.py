@@ -22,5 +22,5 @@ async def serve_socket(websocket: WebSocket, runtime: CurrentRuntime) -> None:
     response_description="The request is not a WebSocket handshake.",
 )
 async def open_socket() -> ErrorBody:
-    """Upgrade to the event socket. OpenAPI has no WebSocket operations, so this one describes it."""
+    """Upgrade to the event socket, which OpenAPI can describe only as this HTTP operation."""
     raise HTTPException(426, headers={"Upgrade": "websocket"})
