@@ -60,6 +60,12 @@ export function createFakePlatform(): Platform {
   const apiUrl = `${location.origin}/api`;
   return {
     apiUrl,
+    appearance: {
+      setPreference(preference) {
+        document.documentElement.style.colorScheme =
+          preference === 'system' ? 'light dark' : preference;
+      },
+    },
     auth: createFakeAuthService(apiUrl),
     backgroundFetch: createFakeBackgroundFetchService(),
     cacheStorage,

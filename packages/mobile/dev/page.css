@@ -42,3 +42,23 @@ textarea {
 .framed [style*='env(safe-area-inset-top)'] {
   padding: 47px 0 34px !important;
 }
+
+/* react-native-web draws a Switch as a track, a thumb and an input. These are a phone's sizes. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > div:nth-child(2) {
+    left: 2px !important;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+  }
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px !important;
+  }
+}

@@ -69,6 +69,7 @@ function Wheel({ label, options, selection, formatOption, onSelect }: WheelProps
         <button
           key={index}
           role="option"
+          value={option.toISOString()}
           aria-selected={index === selectedIndex}
           onClick={() => onSelect(option)}
         >
@@ -80,12 +81,12 @@ function Wheel({ label, options, selection, formatOption, onSelect }: WheelProps
 }
 
 export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, value, title, language, colorScheme, onConfirm, onCancel } = props;
+  const { mode, value, title, language, onConfirm, onCancel } = props;
   const [selection, setSelection] = useState(() => moment.utc(value, VALUE_FORMATS[mode]));
   const wheels = mode === 'time' ? listTimeWheels(selection, props) : listDateWheels(props);
 
   return (
-    <SystemModal variant="sheet" label={title} colorScheme={colorScheme} onDismiss={onCancel}>
+    <SystemModal variant="sheet" label={title} onDismiss={onCancel}>
       <header>
         <button onClick={onCancel}>{props.cancelLabel}</button>
         <h2>{title}</h2>

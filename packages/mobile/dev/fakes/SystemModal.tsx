@@ -6,7 +6,6 @@ import { createRoot } from 'react-dom/client';
 interface SystemModalProps {
   variant: 'alert' | 'sheet';
   label: string;
-  colorScheme?: 'light' | 'dark';
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -18,7 +17,6 @@ function openDialog(dialog: HTMLDialogElement | null): void {
 export function SystemModal({
   variant,
   label,
-  colorScheme,
   onDismiss,
   children,
 }: SystemModalProps): ReactElement {
@@ -28,7 +26,6 @@ export function SystemModal({
       role={variant === 'alert' ? 'alertdialog' : 'dialog'}
       aria-label={label}
       className={`system system-${variant}`}
-      style={{ colorScheme }}
       onCancel={onDismiss}
     >
       {children}

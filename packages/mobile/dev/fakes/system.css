@@ -2,7 +2,6 @@
 .system {
   --surface: light-dark(#f7f7f9, #2c2c2e);
   --separator: 1px solid light-dark(#d8d8dc, #48484a);
-  color-scheme: light dark;
   padding: 0;
   border: 0;
   color: light-dark(#1c1c1c, #fff);
