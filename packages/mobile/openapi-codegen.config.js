@@ -7,6 +7,8 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './src/services/api/generated.ts',
   exportName: 'generatedApi',
+  // customEndpoints.ts defines uploadPhoto, because the generated one builds no FormData.
+  filterEndpoints: name => name !== 'uploadPhoto',
   encodePathParams: true,
   useUnknown: true,
 };

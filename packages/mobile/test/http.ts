@@ -3,13 +3,13 @@
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
-import { buildBadges, buildMe } from './factories';
+import { buildBadges, buildAccount } from './factories';
 
 export const http = new MockAdapter(axios);
 
 beforeEach(() => {
   http.reset();
-  http.onGet('/me').reply(200, buildMe());
+  http.onGet('/me').reply(200, buildAccount());
   http.onGet('/badges').reply(200, buildBadges());
 });
 

@@ -10,7 +10,7 @@ import type { Language } from '../src/i18n';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import { api } from '../src/services/api';
-import { createAppStore, initializeStore, type AppStore } from '../src/store';
+import { createAppStore, initializeStore, setLanguage, type AppStore } from '../src/store';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 
 export const SESSION_TOKEN = 'test-session-token';
@@ -42,11 +42,11 @@ afterEach(() => {
 
 export async function createTestStore(options: StoreOptions = {}) {
   const { platform = createTestPlatform(), language, isSignedIn = true, isOnline = true } = options;
-  if (language) platform.locale.getPreferredLanguage.mockReturnValue(language);
   if (isSignedIn) await platform.secureStorage.setSessionToken(SESSION_TOKEN);
   platform.setIsOnline(isOnline);
   const store = createAppStore(platform);
   await initializeStore(store);
+  if (language) store.dispatch(setLanguage(language));
   return { platform, store };
 }
 
@@ -62,7 +62,8 @@ async function renderWithProviders(children: ReactNode, platform: TestPlatform, 
 
 /** Waits until mocked responses have reached the store and rendered. */
 export async function flushRequests() {
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  // React renders when `act` exits, and a render can start further requests.
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
 export async function renderApp(options?: StoreOptions) {

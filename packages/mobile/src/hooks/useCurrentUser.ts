@@ -1,8 +1,9 @@
-import { api, type GetMeApiResponse } from '../services/api';
+import { api, type Account } from '../services/api';
+import { useAppSelector } from '../store';
 
-/** Returns the cached `GET /me` response without a request; undefined only while signed out. */
-export function useCurrentUser(): GetMeApiResponse | undefined {
-  return api.endpoints.getMe.useQueryState(undefined, {
-    selectFromResult: ({ currentData }) => ({ currentData }),
-  }).currentData;
+const selectAccountQuery = api.endpoints.getMe.select();
+
+/** Returns the cached `GET /me` response without a request; undefined while signed out. */
+export function useCurrentUser(): Account | undefined {
+  return useAppSelector(state => selectAccountQuery(state).data);
 }

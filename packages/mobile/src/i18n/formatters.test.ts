@@ -22,9 +22,9 @@ describe('formatDistance', () => {
 
 describe('formatTime', () => {
   it.each([
-    ['07:10', '7:10 AM', '7:10 a. m.'],
-    ['00:05', '12:05 AM', '12:05 a. m.'],
-    ['12:00', '12:00 PM', '12:00 p. m.'],
+    ['07:10', '7:10 AM', '7:10 a.\u00A0m.'],
+    ['00:05', '12:05 AM', '12:05 a.\u00A0m.'],
+    ['12:00', '12:00 PM', '12:00 p.\u00A0m.'],
   ])('formats %s on a 12-hour clock', (time, ...expected) => {
     expect([en.formatTime(time), es.formatTime(time)]).toEqual(expected);
   });
@@ -36,7 +36,7 @@ describe('formatTimeWindow', () => {
   });
 
   it('writes both meridiems across midnight', () => {
-    expect(es.formatTimeWindow('23:30', '00:30')).toBe('11:30 p. m.–12:30 a. m.');
+    expect(es.formatTimeWindow('23:30', '00:30')).toBe('11:30 p.\u00A0m.–12:30 a.\u00A0m.');
   });
 });
 
@@ -120,7 +120,7 @@ describe('formatCar', () => {
   });
 
   it('puts the color last in Spanish', () => {
-    expect(es.formatCar({ ...car, carColor: 'Gris' })).toBe('Honda CR-V gris');
+    expect(es.formatCar({ ...car, carColor: 'gray' })).toBe('Honda CR-V gris');
   });
 
   it('returns an empty string when no field is set', () => {

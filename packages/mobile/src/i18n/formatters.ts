@@ -2,17 +2,14 @@
 
 import { useTranslation } from 'react-i18next';
 
+import type { PublicUser } from '../services/api/generated';
 import { capitalizeText, createDateFormatters } from './dateFormatters';
 import { i18n } from './instance';
 import type { Language } from './types';
 
 export { capitalizeText };
 
-interface CarDescription {
-  carMake?: string | null;
-  carModel?: string | null;
-  carColor?: string | null;
-}
+type CarDescription = Partial<Pick<PublicUser, 'carMake' | 'carModel' | 'carColor'>>;
 
 /** Returns the street names of a label such as "York Blvd & Avenue 50". */
 export function splitIntersectionLabel(label: string): string[] {
@@ -59,13 +56,14 @@ function createFormatters(language: Language) {
   const formatIntersection = (label: string): string =>
     splitIntersectionLabel(label).join(t('intersectionSeparator'));
 
-  /** "Silver Honda CR-V", "Honda CR-V gris"; empty when no field is set. */
+  /** "Silver Honda CR-V", "Honda CR-V plateado"; empty when no field is set. */
   const formatCar = ({ carMake, carModel, carColor }: CarDescription): string => {
-    const parts =
-      language === 'es'
-        ? [carMake, carModel, carColor?.toLowerCase()]
-        : [carColor, carMake, carModel];
-    return capitalizeText(parts.filter(Boolean).join(' '));
+    const color = carColor && t(`carColors.${carColor}`);
+    const name = [carMake, carModel].filter(Boolean).join(' ');
+    if (!color) return capitalizeText(name);
+    return capitalizeText(
+      t('carDescription', { color: color.toLowerCase(), name: name || t('car') }),
+    );
   };
 
   return {

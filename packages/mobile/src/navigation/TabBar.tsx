@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountBadge, Icon, Text, Touchable } from '../components';
-import { api } from '../services/api';
+import { api, type BadgeTab } from '../services/api';
 import { createThemedStyles, spacing } from '../theme';
 import type { TabParamList } from './types';
 
@@ -22,7 +22,13 @@ const TABS = {
 
 function useBadgeCounts(): Partial<Record<keyof TabParamList, number>> {
   const { data: badges } = api.useGetBadgesQuery();
-  return { Requests: badges?.requests, Rides: badges?.rides };
+  if (badges === undefined) return {};
+  const countUnreadChats = (tab: BadgeTab): number =>
+    badges.unreadChats.filter(chat => chat.tab === tab).length;
+  return {
+    Requests: badges.pendingRequestCount + countUnreadChats('requests'),
+    Rides: countUnreadChats('rides'),
+  };
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -6,10 +6,14 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useLanguageSync, useListSubscriptions } from './useAccountSync';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useListSubscriptions();
+  useLanguageSync();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Trips" component={TripsScreen} />

@@ -24,8 +24,11 @@ export const preferencesSlice = createSlice({
       state.appearance = action.payload;
     },
   },
-  selectors: { selectAppearance: state => state.appearance },
+  selectors: {
+    selectLanguagePreference: state => state.language,
+    selectAppearance: state => state.appearance,
+  },
 });
 
 export const { setLanguage, setAppearance } = preferencesSlice.actions;
-export const { selectAppearance } = preferencesSlice.selectors;
+export const { selectAppearance, selectLanguagePreference } = preferencesSlice.selectors;

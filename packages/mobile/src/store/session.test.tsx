@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import {
-  buildMe,
+  buildAccount,
   createTestPlatform,
   flushRequests,
   getCurrentRoute,
@@ -74,7 +74,7 @@ describe('session', () => {
 
   it('continues after a timeout when the user retries', async () => {
     http.resetHandlers();
-    http.onGet('/me').timeoutOnce().onGet('/me').reply(200, buildMe());
+    http.onGet('/me').timeoutOnce().onGet('/me').reply(200, buildAccount());
     const { user } = await renderApp();
     await user.press(screen.getByRole('button', { name: 'Retry' }));
     await flushRequests();

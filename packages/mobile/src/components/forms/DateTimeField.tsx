@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { capitalizeText, useFormatters } from '../../i18n';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { Card } from '../layout/Card';
 import { DateTimePicker, type DateTimePickerProps } from './DateTimePicker';
@@ -58,6 +58,6 @@ export function DateTimeField({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: 0, paddingVertical: 10 },
+  card: { flexGrow: 1, gap: 0, paddingVertical: 10, paddingRight: spacing.xs },
   invalid: { borderColor: colors.danger },
 }));

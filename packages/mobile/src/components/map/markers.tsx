@@ -75,7 +75,9 @@ export function IntersectionMarker({ coordinates, label, onPress }: Intersection
       onPress={onPress}
     >
       <View aria-hidden style={[styles.intersection, { height }]}>
-        <StreetSigns label={label} />
+        <View>
+          <StreetSigns label={label} />
+        </View>
         <PointSymbol kind="origin" />
       </View>
     </Marker>

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import {
   API_URL,
-  buildMe,
+  buildAccount,
+  createTestPlatform,
   getCurrentRoute,
   getRequestBodies,
   flushRequests,
@@ -36,7 +37,9 @@ describe('WelcomeScreen', () => {
   });
 
   it('starts in the system language', async () => {
-    await renderApp({ isSignedIn: false, language: 'es' });
+    const platform = createTestPlatform();
+    platform.locale.getPreferredLanguage.mockReturnValue('es');
+    await renderApp({ isSignedIn: false, platform });
     expect(screen.getByRole('button', { name: 'Iniciar sesión' })).toBeOnTheScreen();
   });
 
@@ -59,7 +62,7 @@ describe('WelcomeScreen', () => {
   });
 
   it('opens Profile setup after sign-in when the user has no profile', async () => {
-    http.onGet('/me').reply(200, buildMe({ profile: null }));
+    http.onGet('/me').reply(200, buildAccount({ profile: null }));
     const { pressSignIn } = await renderWelcome();
     await pressSignIn();
     expect(getCurrentRoute()?.name).toBe('ProfileSetup');

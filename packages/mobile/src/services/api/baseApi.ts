@@ -4,13 +4,13 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 
 import { baseQuery } from './baseQuery';
 
-export const CACHE_TAGS = [
+const CACHE_TAGS = [
   'Badges',
   'Blocks',
+  'Chats',
   'Matches',
   'Me',
   'Messages',
-  'Notifications',
   'Prefs',
   'Requests',
   'Rides',

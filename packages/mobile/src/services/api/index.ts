@@ -1,6 +1,7 @@
-export { generatedApi as api } from './generated';
-export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
-export const isPersistedEndpoint = (name: string) => name === 'getMe';
+// The API client: generated.ts, extended by customEndpoints.ts, with the rules of cachePolicy.ts.
+
+export type { CacheTag } from './baseApi';
+export * from './cachePolicy';
 export * from './errors';
 export type * from './generated';
 export * from './pagination';

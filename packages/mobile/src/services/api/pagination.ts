@@ -11,11 +11,6 @@ export interface Page<Item> {
 
 export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
-export const cursorOptions = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor,
-};
-
 /** Returns the items of every loaded page. */
 export function getPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];

@@ -1,0 +1,48 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildAccount,
+  buildBadges,
+  flushRequests,
+  getCurrentRoute,
+  getRequestBodies,
+  http,
+  renderApp,
+} from '../../test';
+import { setLanguage } from '../store';
+
+describe('TabNavigator', () => {
+  it('opens the pressed tab', async () => {
+    const { user } = await renderApp();
+    await user.press(screen.getByRole('tab', { name: 'Rides' }));
+    await flushRequests();
+    expect(getCurrentRoute()?.name).toBe('Rides');
+  });
+
+  it('counts pending requests and their unread chats on the Requests tab', async () => {
+    const badges = buildBadges({
+      pendingRequestCount: 2,
+      unreadChats: [
+        { requestId: 'request-1', unreadCount: 5, tab: 'requests' },
+        { requestId: 'request-2', unreadCount: 1, tab: 'rides' },
+      ],
+    });
+    http.onGet('/badges').reply(200, badges);
+    await renderApp();
+    expect(await screen.findByRole('tab', { name: 'Requests, 3 new' })).toBeOnTheScreen();
+  });
+
+  it("adopts the account's language on a device without a selection", async () => {
+    http.onGet('/me').reply(200, buildAccount({ locale: 'es' }));
+    await renderApp();
+    expect(screen.getByRole('tab', { name: 'Viajes' })).toBeOnTheScreen();
+  });
+
+  it('saves a newly selected language to the account once', async () => {
+    http.onPatch('/me').reply(200, buildAccount({ locale: 'es' }));
+    const { store } = await renderApp();
+    act(() => void store.dispatch(setLanguage('es')));
+    await flushRequests();
+    expect(getRequestBodies('patch', '/me')).toEqual([{ locale: 'es' }]);
+  });
+});

@@ -1,0 +1,128 @@
+// Which queries are persisted for offline use, and which mutations make which queries stale.
+
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
+import type { CacheTag } from './baseApi';
+import { extendedApi } from './customEndpoints';
+import type { Account } from './generated';
+
+export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
+
+const PERSISTED_ENDPOINTS: readonly string[] = [
+  'getBadges',
+  'getChat',
+  'getMatch',
+  'getMe',
+  'getPrefs',
+  'getRide',
+  'getRideSummary',
+  'listBalances',
+  'listBlocks',
+  'listMatchPages',
+  'listMessagePages',
+  'listRequestPages',
+  'listRidePages',
+  'listTrips',
+] satisfies (keyof typeof extendedApi.endpoints)[];
+
+/** A change to a trip, request or ride can affect seats, counts and chats in all of these. */
+export const BOOKING_TAGS: CacheTag[] = [
+  'Trips',
+  'Matches',
+  'Requests',
+  'Rides',
+  'Chats',
+  'Badges',
+];
+
+export function isPersistedEndpoint(endpointName: string): boolean {
+  return PERSISTED_ENDPOINTS.includes(endpointName);
+}
+
+interface AccountMutationLifecycle {
+  dispatch: ThunkDispatch<{ api: ReturnType<typeof extendedApi.reducer> }, unknown, UnknownAction>;
+  queryFulfilled: Promise<{ data: Account }>;
+}
+
+/** Every write to /me returns the account, which replaces the cached one without a refetch. */
+async function cacheAccount(_arg: unknown, lifecycle: AccountMutationLifecycle): Promise<void> {
+  // The mutation's caller handles the error.
+  const result = await lifecycle.queryFulfilled.catch(() => null);
+  if (result === null) return;
+  lifecycle.dispatch(
+    extendedApi.util.upsertQueryEntries([
+      { endpointName: 'getMe', arg: undefined, value: result.data },
+    ]),
+  );
+}
+
+const bookingMutation = { invalidatesTags: BOOKING_TAGS };
+const settlementMutation = { invalidatesTags: ['Rides', 'Chats'] } as const;
+
+export const api = extendedApi
+  .enhanceEndpoints({
+    endpoints: Object.fromEntries(
+      PERSISTED_ENDPOINTS.map(name => [name, { keepUnusedDataFor: CACHE_RETENTION_SECONDS }]),
+    ),
+  })
+  .enhanceEndpoints({
+    endpoints: {
+      getMe: { providesTags: ['Me'] },
+      updateProfile: { onQueryStarted: cacheAccount, invalidatesTags: ['Matches', 'Requests'] },
+      updateAccount: { onQueryStarted: cacheAccount, invalidatesTags: ['Matches', 'Requests'] },
+      uploadPhoto: { onQueryStarted: cacheAccount },
+      deletePhoto: { onQueryStarted: cacheAccount },
+      getPrefs: { providesTags: ['Prefs'] },
+      updatePrefs: { invalidatesTags: ['Prefs'] },
+
+      listBlocks: { providesTags: ['Blocks'] },
+      blockUser: { invalidatesTags: [...BOOKING_TAGS, 'Blocks', 'Me'] },
+      unblockUser: { invalidatesTags: [...BOOKING_TAGS, 'Blocks'] },
+
+      listTrips: { providesTags: ['Trips'] },
+      getTrip: { providesTags: ['Trips'] },
+      listTripOccurrences: { providesTags: ['Trips'] },
+      createTrip: bookingMutation,
+      createReturnTrip: bookingMutation,
+      updateTrip: bookingMutation,
+      deleteTrip: bookingMutation,
+      pauseTrip: bookingMutation,
+      resumeTrip: bookingMutation,
+      cancelTripOccurrence: bookingMutation,
+      restoreTripOccurrence: bookingMutation,
+
+      listMatches: { providesTags: ['Matches'] },
+      listMatchPages: { providesTags: ['Matches'] },
+      listMatchSuggestions: { providesTags: ['Matches'] },
+      getMatch: { providesTags: ['Matches'] },
+
+      listRequests: { providesTags: ['Requests'] },
+      listRequestPages: { providesTags: ['Requests'] },
+      listRepeatSuggestions: { providesTags: ['Requests', 'Rides'] },
+      getRequest: { providesTags: ['Requests'] },
+      createRequest: bookingMutation,
+      acceptRequest: bookingMutation,
+      declineRequest: bookingMutation,
+      cancelRequest: bookingMutation,
+
+      listRides: { providesTags: ['Rides'] },
+      listRidePages: { providesTags: ['Rides'] },
+      getRide: { providesTags: ['Rides'] },
+      getRideSummary: { providesTags: ['Rides'] },
+      listBalances: { providesTags: ['Rides'] },
+      getDriverLocation: { keepUnusedDataFor: 0 },
+      startRide: bookingMutation,
+      endRide: bookingMutation,
+      cancelRide: bookingMutation,
+      confirmRideCompletion: bookingMutation,
+      settleRide: settlementMutation,
+      unsettleRide: settlementMutation,
+      settleBalance: settlementMutation,
+      unsettleBalance: settlementMutation,
+
+      getBadges: { providesTags: ['Badges'] },
+      getChat: { providesTags: ['Chats'] },
+      listMessagePages: { providesTags: ['Messages'] },
+      markChatRead: { invalidatesTags: ['Badges'] },
+    },
+  });
