@@ -18,12 +18,16 @@ from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
 from esquina.core.templates import create_template_environment
 from esquina.geocoding.router import router as geocoding_router
+from esquina.matching.router import router as matching_router
 from esquina.messages.router import router as messages_router
 from esquina.moderation.router import router as moderation_router
 from esquina.notifications.router import router as notifications_router
 from esquina.pages.router import router as pages_router
 from esquina.realtime.event_listener import run_event_listener
 from esquina.realtime.router import router as realtime_router
+from esquina.ride_requests.router import router as ride_requests_router
+from esquina.rides.router import router as rides_router
+from esquina.trips.router import router as trips_router
 from esquina.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
@@ -33,6 +37,10 @@ ROUTERS: list[APIRouter] = [
     users_router,
     moderation_router,
     geocoding_router,
+    trips_router,
+    matching_router,
+    ride_requests_router,
+    rides_router,
     notifications_router,
     messages_router,
     realtime_router,

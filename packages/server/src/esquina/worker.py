@@ -10,14 +10,25 @@ from esquina.core.mail import Mailer
 from esquina.core.push import PushGateway
 from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
+from esquina.matching import tasks as matching_tasks
 from esquina.moderation import tasks as moderation_tasks
 from esquina.notifications import tasks as notification_tasks
+from esquina.ride_requests import tasks as request_tasks
+from esquina.rides import tasks as ride_tasks
+from esquina.trips import tasks as trip_tasks
 
 TaskFunction = Callable[[Runtime], None]
 
 # Every task, with its interval. A task is idempotent and finds its work in the database, so a run
 # that is lost or repeated does no harm. Its Celery name, and its `TaskName`, is its function name.
 PERIODIC_TASKS: dict[TaskFunction, timedelta] = {
+    trip_tasks.archive_past_trips: timedelta(minutes=5),
+    matching_tasks.notify_new_matches: timedelta(seconds=15),
+    request_tasks.expire_ride_requests: timedelta(seconds=30),
+    ride_tasks.end_abandoned_rides: timedelta(seconds=30),
+    ride_tasks.request_ride_confirmations: timedelta(minutes=1),
+    ride_tasks.cancel_unconfirmed_rides: timedelta(minutes=5),
+    ride_tasks.delete_orphaned_locations: timedelta(minutes=5),
     auth_tasks.delete_expired_codes: timedelta(hours=1),
     moderation_tasks.send_report_mails: timedelta(minutes=1),
     notification_tasks.dispatch_notifications: timedelta(seconds=5),

@@ -20,7 +20,9 @@ class Point(NamedTuple):
 
 
 def round_point(point: Point, decimals: int) -> Point:
-    return Point(round(point.lat, decimals), round(point.lng, decimals))
+    """Round as PostgreSQL's `round(value * scale) / scale` does, so that queries agree on ties."""
+    scale = 10.0**decimals
+    return Point(round(point.lat * scale) / scale, round(point.lng * scale) / scale)
 
 
 def calculate_distance_miles(start: Point, end: Point) -> float:
@@ -31,7 +33,7 @@ def calculate_distance_miles(start: Point, end: Point) -> float:
         * cos(radians(end.lat))
         * sin(radians(end.lng - start.lng) / 2) ** 2
     )
-    return 2 * EARTH_RADIUS_MILES * asin(sqrt(haversine))
+    return 2 * EARTH_RADIUS_MILES * asin(min(1, sqrt(haversine)))
 
 
 def encode_arc(start: Point, end: Point) -> str:

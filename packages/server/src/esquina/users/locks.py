@@ -11,8 +11,8 @@ from esquina.users.models import User
 def lock_users(session: Session, *user_ids: UUID | None) -> None:
     """Lock `user_ids` until the transaction ends.
 
-    To avoid deadlocks, a transaction locks users first, in one call, then ride requests, then trip
-    occurrences, then rides.
+    To avoid deadlocks, a transaction locks users first, in one call, and ride requests second.
+    The lock on a driver also covers that driver's trip occurrences and rides.
     """
     session.execute(
         select(User.id)

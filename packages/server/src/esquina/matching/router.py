@@ -1,0 +1,48 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Query
+
+from esquina.auth.dependencies import CurrentCaller
+from esquina.matching import presenters, schemas, service
+from esquina.matching.pairs import get_trip_pair
+from esquina.matching.suggestions import find_match_suggestions
+from esquina.trips.service import get_own_trip
+
+router = APIRouter(prefix="/matches", tags=["matches"])
+
+
+@router.get("")
+def list_matches(
+    query: Annotated[schemas.MatchQuery, Query()], caller: CurrentCaller
+) -> schemas.MatchPage:
+    """List the trips that match the caller's, nearest first."""
+    with caller.begin_transaction() as (session, user):
+        matches = service.find_user_matches(session, user, query.trip_id, query.date)
+        page_matches, next_cursor = service.paginate_matches(matches, query)
+        return schemas.MatchPage(
+            items=presenters.present_matches(session, user, page_matches),
+            next_cursor=next_cursor,
+            total_count=len(matches),
+        )
+
+
+@router.get("/suggestions")
+def list_match_suggestions(
+    trip_id: Annotated[UUID, Query(alias="tripId")], caller: CurrentCaller
+) -> schemas.MatchSuggestionPage:
+    with caller.begin_transaction() as (session, user):
+        suggestions = find_match_suggestions(session, get_own_trip(session, user, trip_id))
+        items = [presenters.present_suggestion(suggestion) for suggestion in suggestions]
+        return schemas.MatchSuggestionPage(items=items)
+
+
+@router.get("/{myTripId}/{tripId}")
+def get_match(
+    my_trip_id: Annotated[UUID, Path(alias="myTripId")],
+    trip_id: Annotated[UUID, Path(alias="tripId")],
+    caller: CurrentCaller,
+) -> schemas.MatchDetail:
+    with caller.begin_transaction() as (session, user):
+        pair = get_trip_pair(session, get_own_trip(session, user, my_trip_id), trip_id)
+        return presenters.present_match_detail(session, user, pair)

@@ -1,0 +1,95 @@
+"""Proposes, for each pair that rides together, the same days and corner in the following week."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from esquina.core.clock import get_now
+from esquina.matching.pairs import AvailabilityCalendar, TripPair
+from esquina.ride_requests import queries
+from esquina.ride_requests.models import RideRequest
+from esquina.rides.models import Ride, RideState
+from esquina.rides.queries import build_participant_filter, find_rides
+from esquina.trips.schedule import get_day_index, get_first_open_date
+from esquina.users.models import User
+
+REPEAT_LOOKBACK = timedelta(days=14)
+_WEEK = timedelta(weeks=1)
+
+
+class RepeatSuggestion(NamedTuple):
+    request: RideRequest
+    """The request whose stops and meeting time are proposed again."""
+    pair: TripPair
+    ride_dates: list[date]
+
+
+def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggestion]:
+    week_dates_by_request_id = _find_last_booked_weeks(session, user)
+    if not week_dates_by_request_id:
+        return []
+    requests = session.scalars(
+        select(RideRequest)
+        .where(RideRequest.id.in_(week_dates_by_request_id))
+        .order_by(RideRequest.meet_minute, RideRequest.id)
+    ).all()
+    pairs = queries.load_trip_pairs(session, requests)
+    calendar = AvailabilityCalendar(session, pairs.values())
+    pending_trip_ids = _list_pending_trip_ids(session, user)
+
+    suggestions = []
+    for request in requests:
+        pair = pairs.get(request.id)
+        is_pending = set(request.trip_ids) in pending_trip_ids
+        if pair is None or is_pending or not pair.includes_minute(request.meet_minute):
+            continue
+        next_dates = _advance_week(week_dates_by_request_id[request.id], pair)
+        if ride_dates := [day for day in calendar.list_available_dates(pair) if day in next_dates]:
+            suggestions.append(RepeatSuggestion(request, pair, ride_dates))
+    return suggestions
+
+
+def _find_last_booked_weeks(session: Session, user: User) -> dict[UUID, set[date]]:
+    """Return each trip pair's agreed dates in its last week, by the ID of that week's request.
+
+    A cancelled date counts as agreed, since one day off does not change the routine.
+    """
+    rides = find_rides(
+        session, build_participant_filter(user.id), Ride.meet_at >= get_now() - REPEAT_LOOKBACK
+    )
+    rides_by_pair: dict[object, list[Ride]] = defaultdict(list)
+    for ride in rides:
+        rides_by_pair[ride.trip_ids].append(ride)
+
+    weeks = {}
+    for pair_rides in rides_by_pair.values():
+        if kept_rides := [ride for ride in pair_rides if ride.state is not RideState.CANCELLED]:
+            last_ride = kept_rides[-1]
+            weeks[last_ride.request_id] = _select_week_dates(pair_rides, last_ride.ride_date)
+    return weeks
+
+
+def _select_week_dates(rides: Sequence[Ride], day: date) -> set[date]:
+    sunday = day - timedelta(days=get_day_index(day))
+    return {ride.ride_date for ride in rides if sunday <= ride.ride_date < sunday + _WEEK}
+
+
+def _advance_week(week_dates: set[date], pair: TripPair) -> set[date]:
+    """Move `week_dates` on by the fewest whole weeks, at least one, that leave a date ahead."""
+    first_open_date = get_first_open_date(pair.driver_trip.start_minute, get_now())
+    offset = _WEEK
+    while max(week_dates) + offset < first_open_date:
+        offset += _WEEK
+    return {day + offset for day in week_dates}
+
+
+def _list_pending_trip_ids(session: Session, user: User) -> list[set[UUID | None]]:
+    query = select(RideRequest.from_trip_id, RideRequest.to_trip_id).where(
+        queries.build_pending_filter(), queries.build_participant_filter(user.id)
+    )
+    return [set(row) for row in session.execute(query)]

@@ -1,0 +1,176 @@
+"""Reads and writes trips. Changes that affect requests or rides are in `use_cases`."""
+
+from collections.abc import Iterable, Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import Session, joinedload
+
+from esquina.core.clock import get_local_date, get_now
+from esquina.core.errors import ID_CONFLICT, ApiError
+from esquina.core.outbox import TaskName, enqueue_task
+from esquina.geocoding.areas import get_area_name
+from esquina.trips import errors
+from esquina.trips.cost import estimate_road_miles
+from esquina.trips.models import MatchScan, Role, Trip, TripStatus
+from esquina.trips.route_grid import calculate_route_key
+from esquina.trips.schedule import (
+    build_schedule,
+    has_schedule_ended,
+    list_day_indexes,
+    shift_days,
+)
+from esquina.trips.schemas import ReturnTripCreate, TripCreate, TripUpdate
+from esquina.trips.validation import parse_schedule, validate_trip, validate_window
+from esquina.users.locks import lock_users
+from esquina.users.models import User
+
+MAX_TRIPS_PER_USER = 20
+ARCHIVED_TRIP_VISIBILITY = timedelta(days=7)
+
+
+def get_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
+    trip = session.get(Trip, trip_id)
+    if trip is None or trip.owner_id != owner.id or trip.deleted_at:
+        raise ApiError(errors.TRIP_NOT_FOUND)
+    return trip
+
+
+def list_own_trips(session: Session, owner: User) -> Sequence[Trip]:
+    """Return the owner's trips by departure time, followed by the recently archived ones."""
+    oldest_date = get_local_date(get_now()) - ARCHIVED_TRIP_VISIBILITY
+    return session.scalars(
+        select(Trip)
+        .where(
+            Trip.owner_id == owner.id,
+            Trip.deleted_at.is_(None),
+            or_(Trip.single_date.is_(None), Trip.single_date >= oldest_date),
+        )
+        .order_by(Trip.status == TripStatus.ARCHIVED, Trip.start_minute, Trip.created_at)
+    ).all()
+
+
+def load_trips(session: Session, trip_ids: Iterable[UUID | None]) -> dict[UUID | None, Trip]:
+    """Return the trips, with their owners, by ID."""
+    query = select(Trip).where(Trip.id.in_(set(trip_ids)))
+    trips = session.scalars(query.options(joinedload(Trip.owner, innerjoin=True)))
+    return {trip.id: trip for trip in trips}
+
+
+def create_trip(session: Session, owner: User, body: TripCreate) -> Trip:
+    lock_users(session, owner.id)
+    if existing_trip := _find_retried_trip(session, owner, body.id):
+        return existing_trip
+    validate_trip(body)
+    trip = Trip(id=body.id, owner_id=owner.id, status=TripStatus.OPEN)
+    apply_trip_fields(session, trip, body)
+    _insert_trip(session, owner, trip)
+    if body.return_trip:
+        create_return_trip(session, owner, trip.id, body.return_trip, "returnTrip.windowEnd")
+    return trip
+
+
+def create_return_trip(
+    session: Session,
+    owner: User,
+    outbound_trip_id: UUID,
+    body: ReturnTripCreate,
+    window_field: str = "windowEnd",
+) -> Trip:
+    lock_users(session, owner.id)
+    outbound = get_own_trip(session, owner, outbound_trip_id)
+    if existing_trip := _find_retried_trip(session, owner, body.id):
+        return existing_trip
+    if any(trip.outbound_trip_id == outbound.id for trip in list_own_trips(session, owner)):
+        raise ApiError(errors.RETURN_TRIP_EXISTS)
+
+    days = outbound.single_date or list_day_indexes(outbound.day_mask)
+    schedule = build_schedule(body.window_start, body.window_end, days)
+    validate_window(schedule, window_field)
+    is_next_day = schedule.start_minute <= outbound.start_minute
+    trip = Trip(
+        id=body.id,
+        owner_id=owner.id,
+        outbound_trip_id=outbound.id,
+        status=TripStatus.OPEN,
+        role=outbound.role,
+        origin_label=outbound.dest_label,
+        origin_area=outbound.dest_area,
+        origin_lat=outbound.dest_lat,
+        origin_lng=outbound.dest_lng,
+        dest_label=outbound.origin_label,
+        dest_area=outbound.origin_area,
+        dest_lat=outbound.origin_lat,
+        dest_lng=outbound.origin_lng,
+        route_key=calculate_route_key(outbound.destination, outbound.origin),
+        schedule=shift_days(schedule, 1) if is_next_day else schedule,
+        seats_total=outbound.seats_total,
+        distance_miles=outbound.distance_miles,
+    )
+    if has_schedule_ended(trip.schedule, get_now()):
+        raise ApiError(errors.DATE_IN_PAST, window_field)
+    _insert_trip(session, owner, trip)
+    return trip
+
+
+def apply_trip_fields(session: Session, trip: Trip, body: TripUpdate) -> None:
+    """Copy a validated `body` to `trip`, with the columns that derive from it."""
+    trip.origin_area = get_area_name(session, body.origin)
+    trip.dest_area = get_area_name(session, body.destination)
+    trip.origin_label, trip.dest_label = body.origin_label, body.dest_label
+    trip.origin_lat, trip.origin_lng = body.origin
+    trip.dest_lat, trip.dest_lng = body.destination
+    trip.route_key = calculate_route_key(body.origin, body.destination)
+    trip.distance_miles = estimate_road_miles(body.origin, body.destination)
+    trip.schedule = parse_schedule(body)
+    trip.role = body.role
+    trip.seats_total = body.seats_total if body.role is Role.DRIVER else None
+
+
+def resume_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
+    lock_users(session, owner.id)
+    trip = get_own_trip(session, owner, trip_id)
+    if trip.status is TripStatus.PAUSED:
+        trip.status = TripStatus.OPEN
+        enqueue_match_scan(session, trip.id)
+    return trip
+
+
+def validate_trip_count(session: Session, owner: User) -> None:
+    """Raise unless `owner` can have one more trip that is not archived."""
+    trips = list_own_trips(session, owner)
+    if sum(trip.status is not TripStatus.ARCHIVED for trip in trips) >= MAX_TRIPS_PER_USER:
+        raise ApiError(errors.TRIP_LIMIT_REACHED, limit=MAX_TRIPS_PER_USER)
+
+
+def enqueue_match_scan(session: Session, trip_id: UUID) -> None:
+    """Have the worker notify the new matches of `trip_id`, so that the request does not wait."""
+    session.add(MatchScan(trip_id=trip_id))
+    enqueue_task(session, TaskName.NOTIFY_NEW_MATCHES)
+
+
+def archive_past_trips(session: Session) -> None:
+    now = get_now()
+    query = select(Trip).where(
+        Trip.single_date <= get_local_date(now), Trip.status != TripStatus.ARCHIVED
+    )
+    for trip in session.scalars(query.with_for_update(key_share=True, skip_locked=True)):
+        if has_schedule_ended(trip.schedule, now):
+            trip.status = TripStatus.ARCHIVED
+
+
+def _find_retried_trip(session: Session, owner: User, trip_id: UUID) -> Trip | None:
+    trip = session.get(Trip, trip_id)
+    if trip and trip.owner_id != owner.id:
+        raise ApiError(ID_CONFLICT)
+    return trip
+
+
+def _insert_trip(session: Session, owner: User, trip: Trip) -> None:
+    if owner.first_name is None:
+        raise ApiError(errors.PROFILE_REQUIRED)
+    validate_trip_count(session, owner)
+    session.add(trip)
+    session.flush()
+    enqueue_match_scan(session, trip.id)
