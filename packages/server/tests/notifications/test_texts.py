@@ -64,3 +64,19 @@ def test_braces_in_a_name_stay_text(runtime, create_user, rider):
     store_notifications(runtime, rider, NotificationKind.RIDE_STARTED, create_user("{amount}"))
 
     assert list_titles(rider) == ["{amount} set off"]
+
+
+def test_notification_about_several_rides_has_their_count(notify_rider, rider):
+    notify_rider(NotificationKind.RIDE_CANCELLED, ride_count=3)
+
+    [notification] = rider.list_items("/notifications")
+
+    assert notification["body"] == "3 rides are cancelled, starting Mon, Jan 11."
+
+
+def test_text_follows_a_later_change_of_language(notify_rider, rider):
+    notify_rider(NotificationKind.RIDE_STARTED)
+
+    rider.patch("/me", json={"locale": "es"})
+
+    assert list_titles(rider) == ["Marisol ya va en camino"]
