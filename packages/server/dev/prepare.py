@@ -10,6 +10,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
+from dev.seed.loader import load_seed_data
 from dev.settings import DevEnvironment, create_dev_settings
 from esquina.core.database import CONNECT_TIMEOUT_SECONDS, create_database_engine
 from esquina.geocoding.loading.bundled import load_bundled_gazetteer
@@ -34,6 +35,8 @@ def prepare_database(
     upgrade_database(engine)
     with Session(engine) as session, session.begin():
         load_bundled_gazetteer(session)
+        if seed:
+            load_seed_data(session)
     engine.dispose()
     typer.echo(f"The database {environment.database_name} is ready.")
 

@@ -14,7 +14,6 @@
   grid-template-columns: 1fr 1fr;
 }
 .card {
-  position: relative;
   display: grid;
   padding: 10px 14px;
   border: 1px solid var(--border);
@@ -29,8 +28,6 @@
 .card strong {
   font-size: 1rem;
 }
-.card::before {
-  position: absolute;
-  top: 12px;
-  right: 12px;
+.card[aria-busy='true']::before {
+  display: none;
 }

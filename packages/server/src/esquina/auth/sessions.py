@@ -29,15 +29,13 @@ def create_session_token(session: Session, settings: Settings, user: User) -> st
     session.add(auth_session)
     session.flush()
     claims = {"aud": _AUDIENCE, "sub": user.auth_subject, "sid": str(auth_session.id)}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> UUID:
     """Return the ID of the `AuthSession` that `token` names, without a database query."""
     try:
-        claims = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [_ALGORITHM], audience=_AUDIENCE
-        )
+        claims = jwt.decode(token, _load_signing_key(settings), [_ALGORITHM], audience=_AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise ApiError(UNAUTHENTICATED) from error
     return UUID(claims["sid"])
@@ -58,3 +56,7 @@ def revoke_session(session: Session, user: User, auth_session_id: UUID) -> None:
 def revoke_sessions(session: Session, user: User) -> None:
     session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
     publish_event(session, SessionRevokedEvent(), user.id)
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), _ALGORITHM)

@@ -1,15 +1,19 @@
 """Deletes an account. Its neighbors keep their rides and amounts, with a null user."""
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from esquina.auth.sessions import revoke_sessions
 from esquina.core.settings import Settings
+from esquina.ride_requests.models import RideRequest
+from esquina.use_cases.cancel_commitments import cancel_user_commitments
 from esquina.users.models import User
 from esquina.users.photos import delete_photo
 
 
 def delete_account(session: Session, settings: Settings, user: User) -> None:
+    cancel_user_commitments(session, user.id)
+    session.execute(update(RideRequest).where(RideRequest.from_user_id == user.id).values(note=""))
     revoke_sessions(session, user)
     delete_photo(session, settings, user)
     # Foreign keys delete the user's trips, messages, notifications and blocks.

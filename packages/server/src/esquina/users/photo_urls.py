@@ -17,7 +17,8 @@ def build_photo_url(user: User) -> str | None:
     if user.photo_signing_key is None:
         return None
     issued_at = get_now().replace(hour=0, minute=0, second=0, microsecond=0)
-    token = jwt.encode({"exp": issued_at + PHOTO_URL_LIFETIME}, user.photo_signing_key, _ALGORITHM)
+    key = jwt.Key.from_secret(user.photo_signing_key, _ALGORITHM)
+    token = jwt.encode({"exp": issued_at + PHOTO_URL_LIFETIME}, key, _ALGORITHM)
     return f"/users/{user.id}/photo?token={token}"
 
 
@@ -29,7 +30,7 @@ def is_photo_token_valid(user: User, token: str) -> bool:
     if user.photo_signing_key is None:
         return False
     try:
-        jwt.decode(token, user.photo_signing_key, [_ALGORITHM])
+        jwt.decode(token, jwt.Key.from_secret(user.photo_signing_key, _ALGORITHM), [_ALGORITHM])
     except jwt.InvalidTokenError:
         return False
     return True

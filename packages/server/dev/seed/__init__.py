@@ -1,0 +1,1 @@
+"""Model-written sample neighbors and their history, created through the real services."""

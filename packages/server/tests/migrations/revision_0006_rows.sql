@@ -1,0 +1,51 @@
+-- A driver and a rider with one ended ride, in the schema of revision 0006.
+-- To keep the references short, rows in different tables share IDs.
+INSERT INTO users (id, auth_subject, email, locale, first_name, seats, fuel_price_per_gal, created_at)
+VALUES (gen_random_uuid(), 'driver', 'marisol@example.org', 'es', 'Marisol', 3, 4.80, now()),
+       (gen_random_uuid(), 'rider', 'jordan@example.org', 'en', 'Jordan', NULL, 4.80, now());
+
+INSERT INTO auth_sessions (id, user_id, created_at) SELECT id, id, now() FROM users;
+
+INSERT INTO device_tokens (token, user_id, auth_session_id, platform, updated_at)
+SELECT id, id, id, 'ios', now() FROM users;
+
+INSERT INTO notification_prefs (user_id, type, enabled) SELECT id, 'match', false FROM users;
+
+INSERT INTO notifications (id, user_id, kind, type, ride_count, created_at, expires_at)
+SELECT id, id, 'match_found', 'match', 1, now(), now() FROM users;
+
+INSERT INTO trips (
+    id, owner_id, role, origin_label, origin_area, origin_lat, origin_lng,
+    dest_label, dest_area, dest_lat, dest_lng, route_key, start_minute, end_minute, day_mask,
+    seats_total, distance_miles, status, created_at
+)
+SELECT id, id, auth_subject, '5420 York Blvd', 'Highland Park', 34.119, -118.197,
+       '2425 Olympic Blvd', 'Santa Monica', 34.029, -118.471, 1, 420, 450, 62,
+       seats, 10, 'open', now()
+FROM users;
+
+INSERT INTO trip_occurrences (trip_id, ride_date, seats_total, seats_booked, has_departed, is_cancelled)
+SELECT id, '2027-01-11', 3, 1, true, false FROM trips WHERE role = 'driver';
+
+INSERT INTO ride_requests (
+    id, from_user_id, to_user_id, from_trip_id, to_trip_id, from_role, origin_area, dest_area,
+    meet_label, meet_lat, meet_lng, meet_minute, note, ride_dates, driver_start_minute,
+    status, created_at, expires_at
+)
+SELECT rider.id, rider.id, driver.id, rider.id, driver.id, 'rider', 'Highland Park', 'Santa Monica',
+       'York Blvd & Avenue 50', 34.1213, -118.2065, 430, 'Hola', '{2027-01-11}', 420,
+       'accepted', now(), now()
+FROM trips AS rider, trips AS driver WHERE rider.role = 'rider' AND driver.role = 'driver';
+
+INSERT INTO rides (
+    id, request_id, driver_id, rider_id, driver_trip_id, rider_trip_id, ride_date, rider_date,
+    origin_area, dest_area, meet_label, meet_lat, meet_lng, meet_at, arrive_at, window_end_at,
+    state, distance_miles, mpg, fuel_price_per_gal, rider_count, cost_total, share_each
+)
+SELECT id, id, to_user_id, from_user_id, to_trip_id, from_trip_id, ride_dates[1], ride_dates[1],
+       origin_area, dest_area, meet_label, meet_lat, meet_lng, now(), now(), now(),
+       'ended', 10, 25, 4.80, 1, 2.92, 1.46
+FROM ride_requests;
+
+INSERT INTO messages (id, request_id, sequence, sender_id, recipient_id, body, sent_at, is_read)
+SELECT id, id, 1, from_user_id, to_user_id, 'I’m at the corner', now(), true FROM ride_requests;
