@@ -1,9 +1,11 @@
 // Mocks of the native UI libraries, for every test file.
 
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// The bottom sheet passes web-only dependency arrays, and Reanimated warns about each one.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 5000 });
 
 jest.mock(

@@ -34,8 +34,10 @@ export const common = {
   car: 'car',
   carDescription: '{{color}} {{name}}',
   carColors: {
+    /* eslint-disable no-restricted-syntax -- These are color names for users, not styles. */
     white: 'White',
     black: 'Black',
+    /* eslint-enable no-restricted-syntax */
     silver: 'Silver',
     gray: 'Gray',
     blue: 'Blue',

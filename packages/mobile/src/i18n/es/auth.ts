@@ -13,5 +13,5 @@ export const auth: Translation<typeof source> = {
   signOut: 'Cerrar sesión',
   signInFailed: 'No pudimos iniciar tu sesión. Inténtalo de nuevo.',
   sessionExpired: 'Tu sesión se cerró. Vuelve a entrar para continuar.',
-  serviceArea: 'Para ir al trabajo en el condado de Los Ángeles',
+  serviceArea: 'Para rutas en el condado de Los Ángeles',
 };
