@@ -40,7 +40,7 @@ def present_rides(session: Session, viewer: User, rides: Sequence[Ride]) -> list
         user_ids = {role: viewer.id, role.opposite: neighbor.id if neighbor else None}
         presented_rides.append(
             schemas.Ride(
-                **vars(schemas.RideColumns.model_validate(ride, by_alias=False)),
+                **vars(schemas.RideColumns.model_validate(ride)),
                 driver_id=user_ids[Role.DRIVER],
                 rider_id=user_ids[Role.RIDER],
                 role=role,
