@@ -19,11 +19,11 @@ get_command() {
         '--no-access-log --ws-max-size 65536 --ws-per-message-deflate false'
       ;;
     worker)
-      echo "$poetry_run celery --app dev.worker --quiet worker --beat --concurrency 3" \
+      echo "$poetry_run celery --app dev.worker --quiet worker --beat --pool threads --concurrency 3" \
         '--without-gossip --without-heartbeat --without-mingle'
       ;;
     preview) echo 'vite packages/mobile/dev --logLevel warn' ;;
-    metro) echo 'npm start --silent --workspace packages/mobile' ;;
+    metro) echo 'npm start --silent --workspace packages/mobile -- --host 127.0.0.1' ;;
     *)
       echo "Unknown process name: $1" >&2
       return 1

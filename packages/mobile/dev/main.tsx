@@ -3,9 +3,15 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
 import { createFakePlatform } from './createFakePlatform';
+import { applyServerClockOffset } from './fakes/clock';
 import './page.css';
 
 // A phone has its fonts before the first layout. The map also rasterizes each glyph only once.
 await Promise.all([...document.fonts].map(font => font.load()));
+
+// End-to-end tests run the production build and set the browser's clock themselves.
+if (import.meta.env.DEV) {
+  await applyServerClockOffset().catch(console.warn);
+}
 
 createRoot(document.getElementById('root')!).render(<App platform={createFakePlatform()} />);

@@ -1,11 +1,11 @@
 // A position that drives to the meeting corner of the user's live ride and stops there.
 import {
   LOCATION_UPDATE_INTERVAL_MS,
-  type Coordinates,
   type DevicePosition,
   type LocationService,
   type SecureStorage,
 } from '../../src/platform';
+import type { ListRidesApiResponse, Ride } from '../../src/services/api';
 import { getPermissionStatus, requestPermission } from './permissions';
 
 /** The drive starts about a mile northwest of the corner. */
@@ -13,25 +13,21 @@ const START_OFFSET = { lat: 0.011, lng: -0.013 };
 const HEADING_DEGREES = 135;
 const DRIVE_DURATION_MS = 120_000;
 
-async function fetchMeetingPoint(
-  apiUrl: string,
-  token: string | null,
-): Promise<Coordinates | null> {
+async function fetchLiveRide(apiUrl: string, storage: SecureStorage): Promise<Ride | undefined> {
   const response = await fetch(`${apiUrl}/rides?scope=upcoming`, {
-    headers: { Authorization: `Bearer ${token}` },
+    headers: { Authorization: `Bearer ${await storage.getSessionToken()}` },
   });
-  const page: { items: { state: string; meetLat: number; meetLng: number }[] } =
-    await response.json();
-  const ride = page.items.find(({ state }) => state === 'live');
-  return ride ? { lat: ride.meetLat, lng: ride.meetLng } : null;
+  const page: ListRidesApiResponse = await response.json();
+  return page.items.find(({ state }) => state === 'live');
 }
 
-function calculatePosition(destination: Coordinates, startedAt: number): DevicePosition {
+function calculatePosition(ride: Ride): DevicePosition {
   const timestamp = Date.now();
+  const startedAt = ride.startedAt ? Date.parse(ride.startedAt) : timestamp;
   const remainingFraction = Math.max(0, 1 - (timestamp - startedAt) / DRIVE_DURATION_MS);
   return {
-    lat: destination.lat + START_OFFSET.lat * remainingFraction,
-    lng: destination.lng + START_OFFSET.lng * remainingFraction,
+    lat: ride.meetLat + START_OFFSET.lat * remainingFraction,
+    lng: ride.meetLng + START_OFFSET.lng * remainingFraction,
     heading: HEADING_DEGREES,
     timestamp,
   };
@@ -52,19 +48,16 @@ export function createFakeLocationService(apiUrl: string, storage: SecureStorage
       if (getPermissionStatus('location') !== 'granted') {
         return false;
       }
-      const startedAt = Date.now();
-      let destination: Coordinates | null = null;
+      let ride: Ride | undefined;
 
       async function emitPosition(): Promise<void> {
         // A failed request is like a missing GPS fix: the next interval tries again.
-        destination ??= await fetchMeetingPoint(apiUrl, await storage.getSessionToken()).catch(
-          () => null,
-        );
+        ride ??= await fetchLiveRide(apiUrl, storage).catch(() => undefined);
         if (getPermissionStatus('location') !== 'granted') {
           await stopSharing();
           onPermissionRevoked?.();
-        } else if (destination && intervalId !== undefined) {
-          onPosition(calculatePosition(destination, startedAt));
+        } else if (ride && intervalId !== undefined) {
+          onPosition(calculatePosition(ride));
         }
       }
 

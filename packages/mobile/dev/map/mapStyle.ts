@@ -1,30 +1,12 @@
 // The MapLibre style. It has no `glyphs` URL, so labels are drawn with the page's own fonts.
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
+import { themes } from '../../src/theme';
 import basemapUrl from './basemap.geojson?url';
 import { areaFeatures, streetFeatures } from './gazetteer';
 
 export const SIDE_STREET_SOURCE = 'sideStreets';
 export const SIDE_STREET_MIN_ZOOM = 12.2;
-
-const PALETTES = {
-  light: {
-    land: '#EFF0EC',
-    water: '#C3DDF2',
-    park: '#D5EBD0',
-    street: '#FFFFFF',
-    freeway: '#FBE0A2',
-    label: '#73767C',
-  },
-  dark: {
-    land: '#24262B',
-    water: '#142334',
-    park: '#1F3327',
-    street: '#383B43',
-    freeway: '#574D35',
-    label: '#999DA6',
-  },
-};
 
 /** Interpolates between `zoom, value` pairs. */
 function interpolateByZoom(...stops: number[]): ExpressionSpecification {
@@ -46,11 +28,11 @@ function createFillLayer(kind: string, color: string): LayerSpecification {
 }
 
 export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecification {
-  const palette = PALETTES[colorScheme];
+  const { colors } = themes[colorScheme];
   const lineLayout = { 'line-cap': 'round', 'line-join': 'round' } as const;
   const labelPaint = {
-    'text-color': palette.label,
-    'text-halo-color': palette.land,
+    'text-color': colors.textMuted,
+    'text-halo-color': colors.mapLand,
     'text-halo-width': 1.5,
   };
   return {
@@ -65,16 +47,16 @@ export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecificatio
       [SIDE_STREET_SOURCE]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
     },
     layers: [
-      { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+      { id: 'land', type: 'background', paint: { 'background-color': colors.mapLand } },
       {
         id: 'sideStreet',
         type: 'line',
         source: SIDE_STREET_SOURCE,
         minzoom: SIDE_STREET_MIN_ZOOM,
-        paint: { 'line-color': palette.street, 'line-width': interpolateByZoom(12, 0.5, 17, 8) },
+        paint: { 'line-color': colors.mapRoad, 'line-width': interpolateByZoom(12, 0.5, 17, 8) },
       },
-      createFillLayer('park', palette.park),
-      createFillLayer('water', palette.water),
+      createFillLayer('park', colors.mapPark),
+      createFillLayer('water', colors.mapWater),
       {
         id: 'street',
         type: 'line',
@@ -82,7 +64,7 @@ export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecificatio
         filter: matchKind('street'),
         layout: lineLayout,
         paint: {
-          'line-color': palette.street,
+          'line-color': colors.mapRoad,
           'line-width': interpolateByZoom(8, 0.4, 12, 2.5, 17, 20),
         },
       },
@@ -92,7 +74,7 @@ export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecificatio
         source: 'basemap',
         filter: matchKind('freeway'),
         layout: lineLayout,
-        paint: { 'line-color': palette.freeway, 'line-width': interpolateByZoom(8, 1.4, 17, 22) },
+        paint: { 'line-color': colors.mapFreeway, 'line-width': interpolateByZoom(8, 1.4, 17, 22) },
       },
       {
         id: 'streetLabel',
