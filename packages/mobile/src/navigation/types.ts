@@ -21,7 +21,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Ride: { rideId: string };
   Settle: { rideId: string };
-  Balance: { userId: string };
+  Balance: { balanceId: string };
   Chat: { requestId: string };
   EditProfile: undefined;
   Report: { userId: string; firstName: string };

@@ -1,5 +1,6 @@
 export * from './connectivitySlice';
 export * from './createAppStore';
+export * from './driverLocationSlice';
 export * from './hooks';
 export * from './preferencesSlice';
 export type { RootState } from './rootReducer';

@@ -4,6 +4,7 @@ import { persistReducer } from 'redux-persist';
 import type { CacheStorage } from '../platform';
 import { api } from '../services/api';
 import { connectivitySlice } from './connectivitySlice';
+import { driverLocationSlice } from './driverLocationSlice';
 import { queryCacheTransform } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { endSession, sessionSlice } from './sessionSlice';
@@ -19,6 +20,7 @@ export function createRootReducer(storage: CacheStorage) {
     ),
     preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),
     connectivity: connectivitySlice.reducer,
+    driverLocation: driverLocationSlice.reducer,
     session: sessionSlice.reducer,
   });
 

@@ -1,0 +1,111 @@
+// The driver's latest point for each live ride, and this device's sharing state. Never persisted.
+
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import {
+  api,
+  getPagedItems,
+  type DriverLocation,
+  type PagedData,
+  type Ride,
+  type RideStateEvent,
+} from '../services/api';
+
+/** `unavailable`: the user drives a live ride, but the device provides no position. */
+export type SharingStatus = 'inactive' | 'active' | 'unavailable';
+
+interface DriverLocationState {
+  /** Null when the server has no point for the ride; absent until the server has answered. */
+  locationsByRideId: Record<string, DriverLocation | null>;
+  /** The live rides that the current user drives. Sharing runs while this is not empty. */
+  drivenRideIds: string[];
+  sharingStatus: SharingStatus;
+}
+
+const initialState: DriverLocationState = {
+  locationsByRideId: {},
+  drivenRideIds: [],
+  sharingStatus: 'inactive',
+};
+
+function removeRide(state: DriverLocationState, rideId: string): void {
+  delete state.locationsByRideId[rideId];
+  state.drivenRideIds = state.drivenRideIds.filter(id => id !== rideId);
+}
+
+function trackRides(state: DriverLocationState, rides: readonly Ride[]): void {
+  for (const ride of rides) {
+    if (ride.state !== 'live') {
+      removeRide(state, ride.id);
+    } else if (ride.role === 'driver' && !state.drivenRideIds.includes(ride.id)) {
+      state.drivenRideIds.push(ride.id);
+    }
+  }
+}
+
+function trackUpcomingRides(state: DriverLocationState, data: PagedData<Ride>): void {
+  // A ride that is absent from the complete list has ended or was cancelled.
+  if (data.pages.at(-1)?.nextCursor === null) state.drivenRideIds = [];
+  trackRides(state, getPagedItems(data));
+}
+
+function storeLocation(state: DriverLocationState, location: DriverLocation): void {
+  const previous = state.locationsByRideId[location.rideId];
+  // A slow REST response must not replace a newer point from the socket.
+  if (previous && Date.parse(previous.updatedAt) >= Date.parse(location.updatedAt)) return;
+  state.locationsByRideId[location.rideId] = location;
+}
+
+const { cancelRide, endRide, getDriverLocation, getRide, listRidePages, startRide } = api.endpoints;
+
+export const driverLocationSlice = createSlice({
+  name: 'driverLocation',
+  initialState,
+  reducers: {
+    setDriverLocation: (state, action: PayloadAction<DriverLocation>) =>
+      storeLocation(state, action.payload),
+    applyRideStateEvent: (state, { payload: event }: PayloadAction<RideStateEvent>) => {
+      if (event.state !== 'live') removeRide(state, event.rideId);
+    },
+    removeLiveRide: (state, action: PayloadAction<string>) => removeRide(state, action.payload),
+    restoreLiveRides: (state, action: PayloadAction<Ride[]>) => trackRides(state, action.payload),
+    setSharingStatus: (state, action: PayloadAction<SharingStatus>) => {
+      state.sharingStatus = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addMatcher(getDriverLocation.matchFulfilled, (state, { payload: { location }, meta }) => {
+        if (location) storeLocation(state, location);
+        else state.locationsByRideId[meta.arg.originalArgs.rideId] ??= null;
+      })
+      .addMatcher(listRidePages.matchFulfilled, (state, { payload, meta }) => {
+        if (meta.arg.originalArgs.scope === 'upcoming') trackUpcomingRides(state, payload);
+      })
+      .addMatcher(
+        isAnyOf(
+          getRide.matchFulfilled,
+          startRide.matchFulfilled,
+          endRide.matchFulfilled,
+          cancelRide.matchFulfilled,
+        ),
+        (state, { payload: ride }) => trackRides(state, [ride, ...ride.otherRides]),
+      );
+  },
+  selectors: {
+    selectDriverLocation: (state, rideId: string) => state.locationsByRideId[rideId],
+    /** The server shares a point sent for one live ride with all of the driver's live rides. */
+    selectDrivenRideId: state => state.drivenRideIds[0],
+    selectSharingStatus: state => state.sharingStatus,
+  },
+});
+
+export const {
+  applyRideStateEvent,
+  removeLiveRide,
+  restoreLiveRides,
+  setDriverLocation,
+  setSharingStatus,
+} = driverLocationSlice.actions;
+export const { selectDriverLocation, selectDrivenRideId, selectSharingStatus } =
+  driverLocationSlice.selectors;
