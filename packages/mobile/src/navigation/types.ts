@@ -7,8 +7,20 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Coordinates } from '../platform';
+import type { GeocodeResult, MatchSuggestion } from '../services/api';
+
+export interface PlacePickerParams {
+  pickerId: string;
+  /** Determines the title. `meeting` and `dropOff` select an intersection instead of an address. */
+  purpose: 'home' | 'origin' | 'destination' | 'meeting' | 'dropOff';
+  /** Where the map opens; defaults to the user's home. Never the device's position. */
+  center?: Coordinates;
+}
+
 export type TabParamList = {
-  Trips: undefined;
+  /** `tripId` selects the own trip whose matches are listed. */
+  Trips: { tripId?: string; list?: 'matches' | 'myTrips' } | undefined;
   Requests: undefined;
   Rides: undefined;
   Settings: undefined;
@@ -19,11 +31,20 @@ export type RootStackParamList = {
   AccountLoading: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** Without params, creates a trip. `suggestion` prefills a change to the trip. */
+  TripForm: { tripId: string; suggestion?: MatchSuggestion } | undefined;
+  ReturnTripForm: { tripId: string };
+  MyTrip: { tripId: string };
+  TripOccurrences: { tripId: string };
   Ride: { rideId: string };
   Settle: { rideId: string };
   Balance: { balanceId: string };
   Chat: { requestId: string };
+  PlaceSearch: PlacePickerParams;
+  PinPicker: PlacePickerParams & { result?: GeocodeResult };
   EditProfile: undefined;
+  FuelPrice: undefined;
+  DeleteAccount: undefined;
   Report: { userId: string; firstName: string };
   BlockedUsers: undefined;
 };

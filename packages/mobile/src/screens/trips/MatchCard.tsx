@@ -1,0 +1,64 @@
+import Armchair from 'lucide-react-native/icons/armchair';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Badge, Card, RouteSummary, Row, Stack, Text } from '../../components';
+import { useFormatters } from '../../i18n';
+import type { Match } from '../../services/api';
+import { TripDays } from './TripDays';
+
+interface MatchCardProps {
+  match: Match;
+  onPress: () => void;
+}
+
+/** A neighbor's matching trip, with the most that its rider would owe. */
+export function MatchCard({ match, onPress }: MatchCardProps) {
+  const { neighbor, trip } = match;
+  const { t } = useTranslation('trips');
+  const { formatMoney, formatMonth, formatTimeWindow } = useFormatters();
+  const history =
+    neighbor.ridesTogetherCount > 0
+      ? t('match.ridesTogether', { count: neighbor.ridesTogetherCount })
+      : t('match.joined', { month: formatMonth(neighbor.joinedMonth) });
+
+  return (
+    <Card onPress={onPress}>
+      <Row gap="m" align="flex-start">
+        <Avatar user={neighbor} />
+        <Stack flex={1}>
+          <Row gap="s" justify="space-between">
+            <Text variant="bodyStrong">{neighbor.firstName}</Text>
+            <Stack>
+              <Text variant="header">{formatMoney(match.maxShare)}</Text>
+            </Stack>
+          </Row>
+          <Row gap="s" align="flex-start" justify="space-between">
+            <Text variant="caption" color="textMuted">
+              {`${t(`match.roles.${trip.role}`)} · ${history}`}
+            </Text>
+            <Stack>
+              <Text variant="caption" color="textMuted">
+                {t(`match.shareCaptions.${trip.role}`)}
+              </Text>
+            </Stack>
+          </Row>
+        </Stack>
+      </Row>
+      <RouteSummary
+        origin={{ title: trip.originArea }}
+        destination={{ title: trip.destArea }}
+        trailing={
+          <Text variant="smallStrong">{formatTimeWindow(trip.windowStart, trip.windowEnd)}</Text>
+        }
+      />
+      <Row isWrapping gap="s" justify="space-between">
+        <TripDays schedule={trip} />
+        <Badge
+          tone="success"
+          icon={Armchair}
+          label={t('match.seatsFree', { count: match.seatsFree })}
+        />
+      </Row>
+    </Card>
+  );
+}
