@@ -52,6 +52,7 @@ div:has(> input[role='switch']) {
     border-radius: 16px !important;
   }
   > div:nth-child(2) {
+    top: 2px;
     left: 2px !important;
     width: 27px !important;
     height: 27px !important;

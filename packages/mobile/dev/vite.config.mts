@@ -53,7 +53,12 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: { resolve: { extensions }, plugins: [createWorkletsPlugin()] },
   },
   worker: { format: 'es' },
-  build: { chunkSizeWarningLimit: Infinity, reportCompressedSize: false },
+  build: {
+    // For an older target, light-dark() is compiled into a form that ignores runtime changes.
+    cssTarget: 'chrome123',
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+  },
   server: {
     host: '127.0.0.1',
     port: previewPort,

@@ -19,7 +19,9 @@ const USER_OFFSET_DEGREES = 0.0008;
 
 function updateSideStreets(map: MapLibreMap): void {
   if (map.getZoom() >= SIDE_STREET_MIN_ZOOM) {
-    map.getSource<GeoJSONSource>(SIDE_STREET_SOURCE)?.setData(generateSideStreets(map.getCenter()));
+    const center = map.getCenter();
+    const radius = center.distanceTo(map.getBounds().getNorthWest());
+    map.getSource<GeoJSONSource>(SIDE_STREET_SOURCE)?.setData(generateSideStreets(center, radius));
   }
 }
 

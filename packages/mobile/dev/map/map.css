@@ -16,7 +16,6 @@
   position: absolute;
   display: flex;
   width: max-content;
-  will-change: transform;
   &[role='button'] {
     cursor: pointer;
     pointer-events: auto;

@@ -8,7 +8,7 @@ import { streets } from './gazetteer';
 /** Lengths are in meters. */
 const SPACING = 135;
 const MAX_LENGTH = 900;
-const RADIUS = 4_000;
+const MAX_SEARCH_RADIUS = 4_000;
 const METER = MercatorCoordinate.fromLngLat([-118.3, 34.1]).meterInMercatorCoordinateUnits();
 /** Side streets cross only where the sine of their angle exceeds this; otherwise one ends. */
 const MIN_CROSSING_SINE = 0.985;
@@ -82,16 +82,18 @@ function measureSideStreet(ray: Segment, mainStreets: Segment[], sideStreets: Se
   return hasParallel ? 0 : length;
 }
 
-export function generateSideStreets(center: LngLatLike): MultiLineString {
+/** Returns the side streets within `radius` meters of `center`. */
+export function generateSideStreets(center: LngLatLike, radius: number): MultiLineString {
   const origin = projectPoint(center);
-  const mainStreets = mainSegments.filter(main => calculateDistance(origin, main) < RADIUS);
+  const searchRadius = Math.min(radius + MAX_LENGTH, MAX_SEARCH_RADIUS);
+  const mainStreets = mainSegments.filter(main => calculateDistance(origin, main) < searchRadius);
   const sideStreets: Segment[] = [];
   for (const main of mainStreets) {
     const count = Math.round(main.length / SPACING);
     const starts = Array.from({ length: count }, (_, index) =>
       getPointAlong(main, ((index + 0.5) * main.length) / count),
     );
-    for (const start of starts.filter(point => point.dist(origin) < RADIUS)) {
+    for (const start of starts.filter(point => point.dist(origin) < searchRadius)) {
       for (const direction of [main.direction.perp(), main.direction.perp().mult(-1)]) {
         const length = measureSideStreet(
           { start, direction, length: MAX_LENGTH },
