@@ -36,7 +36,8 @@ def import_gazetteer(file: Annotated[Path, typer.Argument(exists=True, dir_okay=
         typer.echo(f"Error: {error}. The gazetteer is unchanged.", err=True)
         raise typer.Exit(1) from error
     typer.echo(
-        f"Imported {counts.street_count:,} streets and {counts.intersection_count:,} intersections."
+        f"Import complete. Streets: {counts.street_count:,}. "
+        f"Intersections: {counts.intersection_count:,}."
     )
 
 

@@ -2,8 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from itertools import pairwise
-from math import dist
+from itertools import combinations, pairwise
+from math import cos, dist, radians
 from typing import NamedTuple
 
 import shapely
@@ -15,6 +15,8 @@ from esquina.geocoding.projection import project_path, project_point, unproject_
 
 # The polylines are approximate, so one that stops this short of another still meets it.
 _JUNCTION_TOLERANCE_METERS = 120
+# Streets that end at one vertex and turn by less than this are one road under two names.
+_MIN_CORNER_DEGREES = 20
 _SAMPLE_SPACING_METERS = 400
 
 
@@ -75,12 +77,30 @@ def _find_crossings(streets: Sequence[BundledStreet]) -> defaultdict[int, list[P
     crossings = shapely.intersection(lines[first_indexes], lines[second_indexes])
     coordinates, pair_indexes = shapely.get_coordinates(crossings, return_index=True)
 
+    continuations = _find_continuations(list(lines))
     crossings_by_index: defaultdict[int, list[Point]] = defaultdict(list)
     for (x, y), pair_index in zip(coordinates.tolist(), pair_indexes.tolist(), strict=True):
-        point = unproject_point(x, y)
-        crossings_by_index[int(first_indexes[pair_index])].append(point)
-        crossings_by_index[int(second_indexes[pair_index])].append(point)
+        index_pair = int(first_indexes[pair_index]), int(second_indexes[pair_index])
+        if index_pair not in continuations:
+            for index in index_pair:
+                crossings_by_index[index].append(unproject_point(x, y))
     return crossings_by_index
+
+
+def _find_continuations(extended_lines: Sequence[shapely.LineString]) -> set[tuple[int, int]]:
+    """Return the index pairs of lines that share an end vertex and point in opposite directions."""
+    tips_by_end_vertex = defaultdict(list)
+    for index, line in enumerate(extended_lines):
+        vertices = list(line.coords)
+        tips_by_end_vertex[vertices[1]].append((index, vertices[0]))
+        tips_by_end_vertex[vertices[-2]].append((index, vertices[-1]))
+    min_tip_distance = 2 * _JUNCTION_TOLERANCE_METERS * cos(radians(_MIN_CORNER_DEGREES / 2))
+    return {
+        (index, other_index)
+        for tips in tips_by_end_vertex.values()
+        for (index, tip), (other_index, other_tip) in combinations(tips, 2)
+        if dist(tip, other_tip) > min_tip_distance
+    }
 
 
 def _extend_path(path: Sequence[Point]) -> shapely.LineString:

@@ -10,7 +10,7 @@ from esquina.geocoding.projection import project_path, unproject_point
 from esquina.geocoding.schemas import GeocodePrecision
 from esquina.geocoding.search.candidate import MAX_CANDIDATE_COUNT, Candidate
 from esquina.geocoding.search.query_cleanup import Words
-from esquina.geocoding.search.street_matcher import StreetMatcher
+from esquina.geocoding.search.street_matcher import MAX_MISMATCH_COUNT, StreetMatcher
 
 # Ranges have gaps. A number within a block of one is placed at its end, as approximate.
 _MAX_HOUSE_NUMBER_GAP = 100
@@ -45,6 +45,9 @@ def find_addresses(
             zip_code=segment.zip_code,
         )
         for street, segment, gap in rows
+        if matcher.count_mismatches(street) <= MAX_MISMATCH_COUNT
+        # 5000 N Figueroa St and 5000 S Figueroa St are nine miles apart.
+        and not matcher.has_other_direction(street)
     ]
 
 

@@ -30,13 +30,16 @@ class Locality:
     def calculate_distance_miles(self, point: Point) -> float:
         return min(calculate_distance_miles(point, own_point) for own_point in self.points)
 
+    def contains_point(self, point: Point) -> bool:
+        return self.calculate_distance_miles(point) <= self.place.radius_miles
+
 
 @dataclass(frozen=True)
 class SearchScope:
     """Where one interpretation of the query says that its subject is."""
 
     localities: list[Locality]
-    """The typed ones that are in the county, most specific first."""
+    """The typed ones that are in the county, starting with the ZIP code."""
     is_outside: bool
     has_unknown_locality: bool
 
@@ -45,9 +48,17 @@ class SearchScope:
 
     def contains_point(self, point: Point) -> bool:
         """One locality is enough, since postal cities and ZIP codes often disagree with areas."""
-        return not self.localities or any(
-            locality.calculate_distance_miles(point) <= locality.place.radius_miles
-            for locality in self.localities
+        return not self.localities or any(item.contains_point(point) for item in self.localities)
+
+    def list_places(self) -> list[Place]:
+        """A ZIP code goes last if it is centered outside the typed city."""
+        places = [locality.place for locality in self.localities]
+        return sorted(
+            places,
+            key=lambda place: (
+                place.kind is PlaceKind.ZIP
+                and not all(locality.contains_point(place.point) for locality in self.localities)
+            ),
         )
 
 
@@ -56,6 +67,8 @@ class LocalityResolver:
 
     def __init__(self, session: Session, query: ParsedQuery, *, allow_typo: bool) -> None:
         names = {name for item in query.interpretations for name in item.locality_names}
+        if query.zip_code:
+            names.add(query.interpretations[0].subject)
         keys = [build_place_key(name) for name in names]
         self._zip_code = query.zip_code
         self._corrections_by_key = {
@@ -89,7 +102,7 @@ class LocalityResolver:
         return SearchScope(
             localities=specific or inside,
             is_outside=not inside and (bool(known) or has_outside_zip),
-            has_unknown_locality=not known and bool(names or self._zip_code),
+            has_unknown_locality=not (known or has_outside_zip) and bool(names or self._zip_code),
         )
 
     def _load_localities(self, session: Session, keys: list[str]) -> dict[str, Locality]:

@@ -11,8 +11,9 @@ from esquina.geocoding.search.addresses import find_addresses
 from esquina.geocoding.search.candidate import Candidate
 from esquina.geocoding.search.localities import LocalityResolver, SearchScope
 from esquina.geocoding.search.places import build_place_candidate, find_places
-from esquina.geocoding.search.query_cleanup import Words
+from esquina.geocoding.search.query_cleanup import CONNECTOR, Words
 from esquina.geocoding.search.query_parser import (
+    Interpretation,
     ParsedQuery,
     guess_street_pairs,
     parse_address,
@@ -50,18 +51,27 @@ def search_gazetteer(session: Session, text: str) -> GeocodeResultPage:
 def _resolve_scopes(
     session: Session, query: ParsedQuery, *, allow_typo: bool
 ) -> Iterator[_ScopedSubject]:
-    """Yield the plausible interpretations, starting with the one split only at typed commas."""
+    """Yield the plausible interpretations, the most literal first."""
     resolver = LocalityResolver(session, query, allow_typo=allow_typo)
     literal, *inferred = query.interpretations
+    names = literal.locality_names
+    if query.zip_code and resolver.find_locality(literal.subject):
+        # "Los Angeles, CA 90042" has no subject.
+        yield _ScopedSubject((), resolver.build_scope((literal.subject, *names)))
+        return
+
     known = [item for item in inferred if resolver.find_locality(item.locality_names[0])]
-    # Unknown words after a street suffix are a locality too, as in "200 Spring St Springfield".
-    unknown = [
-        item
-        for item in reversed(inferred)
-        if allow_typo and not known and parse_street_name(item.subject).suffix
-    ]
-    for item in [literal, *known, *unknown[:1]]:
-        yield _ScopedSubject(item.subject, resolver.build_scope(item.locality_names))
+    interpretations = [literal, *known]
+    if names and not resolver.find_locality(names[0]):
+        # The comma of "Sunset, Alvarado" is a connector.
+        interpretations.append(Interpretation((*literal.subject, CONNECTOR, *names[0]), names[1:]))
+    if not known:
+        # The words after the suffix of "200 Spring St Springfield" are an unknown locality.
+        interpretations += [item for item in inferred if parse_street_name(item.subject).suffix][:1]
+    for item in interpretations:
+        scope = resolver.build_scope(item.locality_names)
+        if allow_typo or not scope.has_unknown_locality:
+            yield _ScopedSubject(item.subject, scope)
 
 
 def _find_on_streets(
@@ -91,7 +101,7 @@ def _find_fallbacks(session: Session, subject: Words, scope: SearchScope) -> lis
         for words in street_names
         for candidate in find_streets(session, words, scope, allow_typo=False)
     ]
-    places = [locality.place for locality in scope.localities]
+    places = scope.list_places()
     return [
         *(build_place_candidate(place) for place in places if place.kind is not PlaceKind.REGION),
         *rank_candidates(streets, scope),

@@ -13,6 +13,9 @@ from esquina.geocoding.search.spelling import (
 from esquina.geocoding.street_names import parse_street_name
 from esquina.geocoding.vocabulary import STREET_ALIASES, STREET_SUFFIXES
 
+# One slip in a query is forgiven. With more, it names a street that the gazetteer lacks.
+MAX_MISMATCH_COUNT = 1
+
 _SPANISH_ARTICLES = ("la", "el")
 
 
@@ -36,16 +39,28 @@ class StreetMatcher:
             condition &= street.suffix == self._name.suffix
         return condition
 
+    def has_other_direction(self, street: Street) -> bool:
+        return _are_different(self._name.direction, street.direction)
+
+    def count_mismatches(self, street: Street) -> int:
+        """Count how many of the typed direction, base name and suffix `street` contradicts."""
+        return (
+            self.has_other_direction(street)
+            + (self._grade_search_key(street.search_key) is MatchQuality.MISMATCH)
+            + _are_different(self._name.suffix, street.suffix)
+        )
+
     def grade_match(self, street: Street) -> MatchQuality:
-        if _are_different(self._name.direction, street.direction):
+        if self.count_mismatches(street):
             return MatchQuality.MISMATCH
-        if _are_different(self._name.suffix, street.suffix):
-            return MatchQuality.MISMATCH
-        if street.search_key in self._exact_keys:
+        return self._grade_search_key(street.search_key)
+
+    def _grade_search_key(self, search_key: str) -> MatchQuality:
+        if search_key in self._exact_keys:
             return MatchQuality.EXACT
-        has_prefix = self._prefix is not None and street.search_key.startswith(self._prefix)
+        has_prefix = self._prefix is not None and search_key.startswith(self._prefix)
         # A typed suffix ends the name: "Park Ave" is not the start of "Parkman Ave".
-        if (has_prefix and not self._name.suffix) or street.search_key in self._partial_keys:
+        if (has_prefix and not self._name.suffix) or search_key in self._partial_keys:
             return MatchQuality.PREFIX
         return MatchQuality.MISMATCH
 

@@ -13,8 +13,8 @@ from esquina.geocoding.schemas import GeocodePrecision
 from esquina.geocoding.search.candidate import MAX_CANDIDATE_COUNT, Candidate
 from esquina.geocoding.search.localities import SearchScope
 from esquina.geocoding.search.query_cleanup import Words
-from esquina.geocoding.search.spelling import MatchQuality, build_keys_condition
-from esquina.geocoding.search.street_matcher import StreetMatcher
+from esquina.geocoding.search.spelling import build_keys_condition
+from esquina.geocoding.search.street_matcher import MAX_MISMATCH_COUNT, StreetMatcher
 
 
 def find_intersections_by_name(
@@ -29,23 +29,19 @@ def find_intersections_by_name(
         .order_by(func.length(Street.search_key + CrossStreet.search_key))
         .limit(MAX_CANDIDATE_COUNT)
     )
-    candidates = []
-    for intersection, street, cross_street in rows:
-        best_quality, worst_quality = sorted(
-            [matcher.grade_match(street), cross_matcher.grade_match(cross_street)]
+    return [
+        Candidate(
+            format_intersection_label(street, cross_street),
+            intersection.point,
+            GeocodePrecision.INTERSECTION,
+            max(matcher.grade_match(street), cross_matcher.grade_match(cross_street)),
+            street.is_approximate,
+            priority=0 if intersection.is_on_main_street else 1,
         )
-        if best_quality is not MatchQuality.MISMATCH:
-            candidates.append(
-                Candidate(
-                    format_intersection_label(street, cross_street),
-                    intersection.point,
-                    GeocodePrecision.INTERSECTION,
-                    worst_quality,
-                    street.is_approximate,
-                    priority=0 if intersection.is_on_main_street else 1,
-                )
-            )
-    return candidates
+        for intersection, street, cross_street in rows
+        if matcher.count_mismatches(street) + cross_matcher.count_mismatches(cross_street)
+        <= MAX_MISMATCH_COUNT
+    ]
 
 
 def find_streets(
