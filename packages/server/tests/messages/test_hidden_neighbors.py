@@ -2,22 +2,21 @@
 
 import pytest
 
-from esquina.core.clock import get_now
-from esquina.notifications.models import NotificationKind
 from esquina.notifications.tasks import dispatch_notifications, send_alert_mails
+from esquina.use_cases.suspend_user import suspend_user
 from esquina.users.models import User
 from tests.support.api_user import read_error, read_json
 from tests.support.messages import get_chat, list_bodies, post_message, send_message
-from tests.support.notifications import list_titles, store_notifications
+from tests.support.notifications import list_titles
 
 
 def block_user(blocker, blocked):
     assert blocker.put(f"/blocks/{blocked.id}").is_success
 
 
-def mark_suspended(runtime, user):
+def suspend_account(runtime, user):
     with runtime.begin_transaction() as session:
-        session.get_one(User, user.id).suspended_at = get_now()
+        suspend_user(session, session.get_one(User, user.id))
 
 
 @pytest.fixture(params=["blocked", "blocker", "suspended", "deleted"])
@@ -25,7 +24,7 @@ def hide_driver(request, runtime, driver, rider):
     return {
         "blocked": lambda: block_user(rider, driver),
         "blocker": lambda: block_user(driver, rider),
-        "suspended": lambda: mark_suspended(runtime, driver),
+        "suspended": lambda: suspend_account(runtime, driver),
         "deleted": lambda: driver.delete("/me"),
     }[request.param]
 
@@ -87,9 +86,7 @@ def test_deleted_drivers_cancellation_arrives_without_a_name(driver, rider, ride
     assert list_titles(rider) == ["Ride cancelled"]
 
 
-def test_suspended_drivers_cancellation_arrives_without_a_name(runtime, driver, rider):
-    store_notifications(runtime, rider, NotificationKind.RIDE_CANCELLED, driver)
-
-    mark_suspended(runtime, driver)
+def test_suspended_drivers_cancellation_arrives_without_a_name(runtime, driver, rider, ride):
+    suspend_account(runtime, driver)
 
     assert list_titles(rider) == ["Ride cancelled"]

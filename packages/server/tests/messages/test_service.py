@@ -1,3 +1,4 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -108,3 +109,12 @@ def test_chat_routes_return_404_to_the_other_rider_in_the_car(ride, second_rider
     ]
 
     assert [response.status_code for response in responses] == [404] * 4
+
+
+def test_send_returns_422_for_an_unpaired_surrogate(client, rider, ride_request):
+    content = json.dumps(build_message_body(ride_request["id"], "\ud83d"))
+    headers = {**rider.headers, "Content-Type": "application/json"}
+
+    response = client.post("/messages", content=content, headers=headers)
+
+    assert read_error(response) == (422, "invalid_value")

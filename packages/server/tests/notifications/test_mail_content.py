@@ -57,3 +57,13 @@ def test_html_body_escapes_a_name(runtime, clock, create_user, rider):
 
     assert "&lt;b&gt;Ana" in mail.html_body
     assert "<b>Ana" not in mail.html_body
+
+
+def test_request_is_not_mailed_after_its_cancellation(runtime, clock, rider, ride_request):
+    rider.post(f"/requests/{ride_request['id']}/cancel")
+    clock.advance(seconds=3)
+    send_alert_mails(runtime)
+
+    [mail] = send_all_mails(runtime, clock)
+
+    assert mail.subject == "The request with Jordan was cancelled, and 1 more"

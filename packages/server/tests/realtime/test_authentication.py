@@ -2,6 +2,8 @@ from sqlalchemy import delete
 
 from esquina.auth.models import AuthSession
 from esquina.realtime import connection
+from esquina.use_cases.suspend_user import suspend_user
+from esquina.users.models import User
 from tests.support.messages import build_message_body, list_bodies, send_message
 from tests.support.notifications import sign_in_another_device
 
@@ -70,6 +72,15 @@ def test_account_deletion_closes_the_sockets_of_all_devices(open_socket, runtime
     rider.delete("/me")
 
     assert [socket.receive_close_code() for socket in sockets] == [4401, 4401]
+
+
+def test_suspension_closes_an_open_socket(open_socket, runtime, rider):
+    socket = open_socket(rider)
+
+    with runtime.begin_transaction() as session:
+        suspend_user(session, session.get_one(User, rider.id))
+
+    assert socket.receive_close_code() == 4401
 
 
 def test_revoked_session_cannot_send_when_the_revocation_event_was_lost(

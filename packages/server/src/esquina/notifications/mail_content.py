@@ -1,12 +1,14 @@
-"""Words the fallback mail. It holds no place and no message text."""
+"""Builds the fallback mail. It holds no place and no message text."""
 
 from collections.abc import Sequence
+from datetime import datetime
 
 from esquina.core.i18n import LocalizedText
 from esquina.core.mail import Mail
 from esquina.core.mail_rendering import render_mail
 from esquina.notifications.deliveries import Delivery
 from esquina.notifications.models import NotificationKind
+from esquina.notifications.policies import POLICIES, MailSchedule
 from esquina.users.models import User
 
 MAX_LISTED_MATCH_COUNT = 5
@@ -30,15 +32,15 @@ def build_notification_mail(user: User, deliveries: Sequence[Delivery]) -> Mail:
     unique = {_get_deduplication_key(item): item for item in deliveries}.values()
     matches = [item for item in unique if item.notification.kind is NotificationKind.MATCH_FOUND]
     others = [item for item in unique if item.notification.kind is not NotificationKind.MATCH_FOUND]
-    first, *remaining = [*others, *matches]
+    title = max(others or matches[:1], key=_get_priority).render_title()
 
-    if remaining:
-        subject = _SUMMARY_SUBJECT.render(locale, title=first.render_title(), count=len(remaining))
+    if len(unique) > 1:
+        subject = _SUMMARY_SUBJECT.render(locale, title=title, count=len(unique) - 1)
         paragraphs = [f"{_render_sentence(item)} {item.render_body()}" for item in others]
         paragraphs += [_render_sentence(item) for item in matches[:MAX_LISTED_MATCH_COUNT]]
     else:
-        subject = first.render_title()
-        paragraphs = [first.render_body()]
+        subject = title
+        paragraphs = [deliveries[0].render_body()]
     if unlisted_matches := matches[MAX_LISTED_MATCH_COUNT:]:
         paragraphs.append(_MORE_MATCHES.render(locale, count=len(unlisted_matches)))
 
@@ -57,6 +59,12 @@ def _get_deduplication_key(delivery: Delivery) -> object:
     if notification.kind in (NotificationKind.MATCH_FOUND, NotificationKind.MESSAGE_RECEIVED):
         return notification.kind, notification.neighbor_id
     return notification.id
+
+
+def _get_priority(delivery: Delivery) -> tuple[bool, datetime]:
+    notification = delivery.notification
+    is_urgent = POLICIES[notification.kind].mail_schedule is MailSchedule.IMMEDIATE
+    return is_urgent, notification.created_at
 
 
 def _render_sentence(delivery: Delivery) -> str:

@@ -40,29 +40,33 @@ def send_next_mail(session: Session, mailer: Mailer, kinds: Sequence[Notificatio
     lock_key = func.hashtext(",".join(kinds))
     if not session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
         return False
-    is_due = _build_due_filter(kinds)
-    user_id = select(Notification.user_id).where(is_due).order_by(Notification.mail_due_at).limit(1)
-    user = session.scalar(select(User).where(User.id == user_id.scalar_subquery()))
+    user = session.scalar(
+        select(User)
+        .join(Notification, Notification.user_id == User.id)
+        .where(Notification.kind.in_(kinds), _build_due_filter())
+        .order_by(Notification.mail_due_at)
+        .limit(1)
+    )
     if user is None:
         return False
 
-    is_in_batch = build_id_filter(_list_batch_ids(session, user, is_due))
+    batch_ids = _find_batch_ids(session, user, kinds)
     deliveries = list_deliveries(
         session,
-        is_in_batch,
+        build_id_filter(batch_ids),
         build_pref_enabled_filter(EMAIL_PREF_TYPE),
         ~exists().where(NotificationReceipt.notification_id == Notification.id),
     )
-    outcome = _send_mail(mailer, user, deliveries) if deliveries else None
-    # The updates come last, so that no row stays locked while the SMTP server answers.
-    session.execute(update(Notification).where(is_in_batch).values(mail_due_at=None))
-    if outcome:
-        is_in_mail = build_id_filter(delivery.notification.id for delivery in deliveries)
-        session.execute(update(Notification).where(is_in_mail).values(outcome))
+    delivery_ids = {delivery.notification.id for delivery in deliveries}
+    # The updates follow the send, so that no row stays locked while the SMTP server answers.
+    if deliveries:
+        column_values = _send_mail(mailer, user, deliveries)
+        _update_notifications(session, delivery_ids, column_values)
+    _update_notifications(session, batch_ids - delivery_ids, {"mail_due_at": None})
     return True
 
 
-def _build_due_filter(kinds: Sequence[NotificationKind]) -> ColumnElement[bool]:
+def _build_due_filter() -> ColumnElement[bool]:
     now = get_now()
     earlier = aliased(Notification)
     is_chat_mailed_recently = exists().where(
@@ -73,24 +77,26 @@ def _build_due_filter(kinds: Sequence[NotificationKind]) -> ColumnElement[bool]:
     )
     return and_(
         Notification.mail_due_at <= now,
-        Notification.kind.in_(kinds),
         or_(Notification.kind != NotificationKind.MESSAGE_RECEIVED, ~is_chat_mailed_recently),
     )
 
 
-def _list_batch_ids(session: Session, user: User, is_due: ColumnElement[bool]) -> list[UUID]:
-    """Return `user`'s due notifications, and later messages in the same chats: one mail has all."""
+def _find_batch_ids(session: Session, user: User, kinds: Sequence[NotificationKind]) -> set[UUID]:
+    """Return `user`'s due notifications, plus those not yet due from the same request or chat.
+
+    Otherwise the mail for a request could arrive after the mail for its cancellation.
+    """
+    is_message = (Notification.kind == NotificationKind.MESSAGE_RECEIVED).label("is_message")
+    is_due = _build_due_filter().label("is_due")
     rows = session.execute(
-        select(
-            Notification.id, Notification.kind, Notification.request_id, is_due.label("is_due")
-        ).where(Notification.user_id == user.id, Notification.mail_due_at.is_not(None))
+        select(Notification.id, Notification.request_id, is_message, is_due).where(
+            Notification.user_id == user.id,
+            Notification.kind.in_(kinds),
+            Notification.mail_due_at.is_not(None),
+        )
     ).all()
-    message_rows = [row for row in rows if row.kind is NotificationKind.MESSAGE_RECEIVED]
-    due_request_ids = {row.request_id for row in message_rows if row.is_due}
-    return [
-        *(row.id for row in rows if row.is_due),
-        *(row.id for row in message_rows if row.request_id in due_request_ids),
-    ]
+    due_keys = {(row.request_id, row.is_message) for row in rows if row.is_due and row.request_id}
+    return {row.id for row in rows if row.is_due or (row.request_id, row.is_message) in due_keys}
 
 
 def _send_mail(mailer: Mailer, user: User, deliveries: Sequence[Delivery]) -> dict[str, object]:
@@ -102,4 +108,11 @@ def _send_mail(mailer: Mailer, user: User, deliveries: Sequence[Delivery]) -> di
         logger.warning("notification_mail_failed", user_id=str(user.id))
         retry_delay = MAIL_RETRY_DELAYS[min(failure_count, len(MAIL_RETRY_DELAYS) - 1)]
         return {"mail_due_at": get_now() + retry_delay, "mail_failure_count": failure_count + 1}
-    return {"mailed_at": get_now()}
+    return {"mail_due_at": None, "mailed_at": get_now()}
+
+
+def _update_notifications(
+    session: Session, notification_ids: set[UUID], column_values: dict[str, object]
+) -> None:
+    statement = update(Notification).where(build_id_filter(notification_ids))
+    session.execute(statement.values(column_values))

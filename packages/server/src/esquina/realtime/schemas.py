@@ -33,7 +33,7 @@ class LocationUpdateFrame(DriverLocationUpdate):
 
 
 class ReadyFrame(Schema):
-    """The server's first frame. No event is missed from here until the socket closes."""
+    """The server's first frame. The socket carries every event that is published after it."""
 
     type: Literal["ready"] = "ready"
     heartbeat_interval_seconds: float

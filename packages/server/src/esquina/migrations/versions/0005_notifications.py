@@ -35,8 +35,9 @@ CREATE INDEX notifications_push_due_idx ON notifications (push_due_at)
     WHERE push_due_at IS NOT NULL;
 CREATE INDEX notifications_mail_due_idx ON notifications (mail_due_at)
     WHERE mail_due_at IS NOT NULL;
+CREATE INDEX notifications_mailed_idx ON notifications (mailed_at) WHERE mailed_at IS NOT NULL;
 
--- auth_session_id is no foreign key: a receipt keeps suppressing the mail after a sign-out.
+-- auth_session_id has no foreign key: a receipt keeps suppressing the mail after a sign-out.
 CREATE TABLE notification_receipts (
     notification_id uuid REFERENCES notifications ON DELETE CASCADE,
     auth_session_id uuid,
