@@ -1,4 +1,5 @@
 export * from './createTestPlatform';
 export * from './factories';
 export * from './http';
+export * from './places';
 export * from './render';

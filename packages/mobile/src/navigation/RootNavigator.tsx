@@ -4,7 +4,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { PinPickerScreen } from '../screens/places/PinPickerScreen';
+import { PlaceSearchScreen } from '../screens/places/PlaceSearchScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { BlockedUsersScreen } from '../screens/safety/BlockedUsersScreen';
+import { ReportScreen } from '../screens/safety/ReportScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { FuelPriceScreen } from '../screens/settings/FuelPriceScreen';
+import { MyTripScreen } from '../screens/trips/MyTripScreen';
+import { ReturnTripFormScreen } from '../screens/trips/ReturnTripFormScreen';
+import { TripFormScreen } from '../screens/trips/TripFormScreen';
+import { TripOccurrencesScreen } from '../screens/trips/TripOccurrencesScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 import { useAccountStatus } from './useAccountStatus';
@@ -33,6 +44,27 @@ export function RootNavigator() {
       {status === 'ready' && (
         <Stack.Group navigationKey={status}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+          <Stack.Screen name="MyTrip" component={MyTripScreen} />
+          <Stack.Screen name="TripOccurrences" component={TripOccurrencesScreen} />
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="TripForm" component={TripFormScreen} />
+            <Stack.Screen name="ReturnTripForm" component={ReturnTripFormScreen} />
+          </Stack.Group>
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="FuelPrice" component={FuelPriceScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen
+            name="Report"
+            component={ReportScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+        </Stack.Group>
+      )}
+      {(status === 'needsProfile' || status === 'ready') && (
+        <Stack.Group navigationKey={status}>
+          <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+          <Stack.Screen name="PinPicker" component={PinPickerScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

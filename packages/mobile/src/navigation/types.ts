@@ -36,6 +36,7 @@ export type RootStackParamList = {
   ReturnTripForm: { tripId: string };
   MyTrip: { tripId: string };
   TripOccurrences: { tripId: string };
+  TripDetail: { myTripId: string; tripId: string; rideDate?: string };
   Ride: { rideId: string };
   Settle: { rideId: string };
   Balance: { balanceId: string };

@@ -1,8 +1,13 @@
+export * from './bannerSlice';
+export * from './chatSlice';
 export * from './connectivitySlice';
 export * from './createAppStore';
 export * from './driverLocationSlice';
 export * from './hooks';
+export * from './placesSlice';
 export * from './preferencesSlice';
+export * from './realtimeSlice';
 export type { RootState } from './rootReducer';
 export * from './sessionSlice';
 export * from './sessionThunks';
+export * from './subscriptions';

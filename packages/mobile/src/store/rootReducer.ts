@@ -3,10 +3,14 @@ import { persistReducer } from 'redux-persist';
 
 import type { CacheStorage } from '../platform';
 import { api } from '../services/api';
+import { bannerSlice } from './bannerSlice';
+import { chatSlice } from './chatSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { driverLocationSlice } from './driverLocationSlice';
 import { queryCacheTransform } from './persistence';
+import { placesSlice } from './placesSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { realtimeSlice } from './realtimeSlice';
 import { endSession, sessionSlice } from './sessionSlice';
 
 /** Combines the slices. Ending the session resets every slice that holds account data. */
@@ -19,16 +23,24 @@ export function createRootReducer(storage: CacheStorage) {
       api.reducer,
     ),
     preferences: persistReducer({ ...persistConfig, key: 'preferences' }, preferencesSlice.reducer),
+    places: persistReducer({ ...persistConfig, key: 'places' }, placesSlice.reducer),
+    chat: persistReducer(
+      { ...persistConfig, key: 'chat', whitelist: ['drafts', 'outbox'] },
+      chatSlice.reducer,
+    ),
+    banner: bannerSlice.reducer,
     connectivity: connectivitySlice.reducer,
+    realtime: realtimeSlice.reducer,
     driverLocation: driverLocationSlice.reducer,
     session: sessionSlice.reducer,
   });
 
   return (state: ReturnType<typeof combinedReducer> | undefined, action: UnknownAction) => {
     if (!state || !endSession.match(action)) return combinedReducer(state, action);
-    // listeners.ts resets `api` with resetApiState, which also aborts its requests.
-    const { preferences, connectivity } = state;
-    return combinedReducer({ api: state.api, preferences, connectivity }, action);
+    // listeners.ts resets `api` and `chat` with resetApiState, which also aborts the requests.
+    // `places` resets itself: without its redux-persist state, the reset would not be stored.
+    const { places, preferences, connectivity } = state;
+    return combinedReducer({ api: state.api, chat: state.chat, places, preferences, connectivity }, action);
   };
 }
 

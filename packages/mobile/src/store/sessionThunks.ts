@@ -5,6 +5,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Language } from '../i18n';
 import type { Platform } from '../platform';
 import { api } from '../services/api';
+import { clearRecentPlaces } from './placesSlice';
 import type { RootState } from './rootReducer';
 import { endSession, skipSessionRestore, startSession } from './sessionSlice';
 
@@ -33,6 +34,7 @@ export function signIn(language: Language): AppThunk<Promise<void>> {
     await secureStorage.setSessionToken(token);
     // After skipSessionRestore, the cache can still hold another account's data.
     dispatch(api.util.resetApiState());
+    dispatch(clearRecentPlaces());
     dispatch(startSession(token));
   };
 }

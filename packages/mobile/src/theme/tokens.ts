@@ -131,6 +131,21 @@ export const avatarColors = [
   { background: '#D5F2F1', text: '#08615E' },
 ] as const;
 
+export const carColors = {
+  white: '#FFFFFF',
+  silver: '#C9CDD3',
+  gray: '#7C8188',
+  black: '#141416',
+  blue: '#2559C7',
+  red: '#C9302C',
+  green: '#2F7D4B',
+  brown: '#75502F',
+  beige: '#DCC9A3',
+  yellow: '#F5CB2E',
+  orange: '#EE7F22',
+  purple: '#7247B0',
+} as const;
+
 export type ColorName = keyof typeof lightColors;
 export type ColorScheme = 'light' | 'dark';
 export type TextVariant = keyof typeof typography;

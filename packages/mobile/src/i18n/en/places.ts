@@ -1,1 +1,57 @@
-export const places = {} as const;
+export const places = {
+  titles: {
+    home: 'Where do you live?',
+    origin: 'Where do you start?',
+    destination: 'Where are you going?',
+    meeting: 'Where will you meet?',
+    dropOff: 'Where’s the drop-off?',
+  },
+  search: {
+    label: 'Search for a place',
+    placeholder: { address: 'Address, corner or place', intersection: 'Two streets or a landmark' },
+    clear: 'Clear search',
+    results: 'Results',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+    emptyTitle: 'We couldn’t find that',
+    emptyMessage: 'Try the nearest corner, like “Sunset and Alvarado”, or add the city or ZIP.',
+    tip: {
+      address:
+        'Type it as you’d say it: “York and Figueroa”, “200 N Spring St”, “UCLA” or “90042”.',
+      intersection: 'Try “York and Figueroa”. Your neighbor will see the corner you choose.',
+    },
+  },
+  home: 'Home',
+  chooseOnMap: 'Choose on the map',
+  recent: 'Recent',
+  clearRecent: 'Clear',
+  precision: {
+    address: 'Address',
+    intersection: 'Corner',
+    landmark: 'Landmark',
+    street: 'Street',
+    area: 'Area',
+    zip: 'ZIP code',
+  },
+  approximate: 'Approximate',
+  needsPin: 'Needs a pin',
+  outside: {
+    title: 'Not available here yet',
+    message: 'Esquina is only in Los Angeles County for now.',
+  },
+  pin: {
+    mapLabel: 'Map. Drag it to move the pin.',
+    hints: {
+      confirm: 'This spot is approximate. If the pin is off, move the map.',
+      address: 'Move the map to put the pin on the exact spot.',
+      intersection: 'Move the map to put the pin on a corner where a car can stop.',
+    },
+    unplacedTitle: 'Move the map',
+    unplacedMessage: 'We’ll name the nearest corner.',
+    unnamed: 'Pin in {{area}}',
+    near: 'Near {{intersection}}',
+    errorTitle: 'We couldn’t name this spot',
+    confirm: { address: 'Use this place', intersection: 'Use this corner' },
+    selectNearest: 'Use {{intersection}}',
+  },
+} as const;

@@ -1,1 +1,41 @@
-export const profile = { setupTitle: 'About you' } as const;
+export const profile = {
+  setup: {
+    title: 'Set up your profile',
+    message: 'So your neighbors know who they’re riding with.',
+    signedInAs: 'Signed in as {{email}}',
+  },
+  edit: { title: 'Edit profile', saved: 'Profile saved' },
+  photo: {
+    title: 'Your photo',
+    add: 'Add a photo',
+    change: 'Change photo',
+    choose: 'Choose another photo',
+    remove: 'Remove photo',
+    hint: 'Optional. It helps people spot you at the corner.',
+    pickFailed: 'We couldn’t open your photos. Try again.',
+  },
+  firstName: {
+    label: 'First name',
+    invalidLength: 'Enter your first name, in 2 to 30 characters.',
+  },
+  home: {
+    label: 'Home',
+    placeholder: 'Choose where you live',
+    hint: 'Others see only your neighborhood, never your address.',
+    visibility: 'Others see “{{area}}”',
+    required: 'Choose your address or a corner near it.',
+  },
+  language: 'Language',
+  car: {
+    toggle: 'I have a car',
+    toggleHint: 'Optional. For the days you drive.',
+    make: 'Make',
+    model: 'Model',
+    color: 'Color',
+    mpg: 'Miles per gallon',
+    mpgHint: 'For the gas split. If it’s blank, we use 25.',
+    licensePlate: 'License plate',
+    licensePlateHint: 'Only riders you’ve agreed to drive can see it.',
+    seats: 'Seats to share',
+  },
+} as const;

@@ -1,8 +1,71 @@
-import { useTranslation } from 'react-i18next';
+// The first screen of a new account. Saving the profile replaces it with the tabs.
 
-import { LargeHeader, Screen } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, ErrorNotice, Screen, Stack, Text, TextLink } from '../../components';
+import { useCurrentUser } from '../../hooks';
+import { usePlatform } from '../../platform';
+import { signOut, useAppDispatch } from '../../store';
+import { spacing } from '../../theme';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
 
 export function ProfileSetupScreen() {
-  const { t } = useTranslation('profile');
-  return <Screen header={<LargeHeader title={t('setupTitle')} />} />;
+  const { t } = useTranslation(['profile', 'auth', 'common']);
+  const dispatch = useAppDispatch();
+  const { dialogs } = usePlatform();
+  const email = useCurrentUser()?.email ?? '';
+  const { form, formError, submitForm } = useProfileForm();
+  const { isDirty, isSubmitting } = form.formState;
+
+  const confirmDiscard = (): Promise<boolean> =>
+    dialogs.confirm({
+      title: t('common:discard.title'),
+      message: t('common:discard.message'),
+      confirmLabel: t('auth:signOut'),
+      cancelLabel: t('common:discard.cancel'),
+      isDestructive: true,
+    });
+
+  const cancelSetup = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) await dispatch(signOut());
+  };
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice message={formError} onRetry={submitForm} />
+          <Button
+            requiresNetwork
+            label={t('common:actions.continue')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Stack gap="xs" style={styles.introduction}>
+        <Text role="heading" variant="title">
+          {t('setup.title')}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {t('setup.message')}
+        </Text>
+      </Stack>
+      <ProfileFields form={form} />
+      <Stack align="center" style={styles.account}>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('setup.signedInAs', { email })}
+        </Text>
+        <TextLink label={t('auth:signOut')} onPress={cancelSetup} />
+      </Stack>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: spacing.s },
+  account: { marginTop: 'auto', paddingTop: spacing.s },
+});

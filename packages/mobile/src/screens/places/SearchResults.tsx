@@ -1,0 +1,115 @@
+import Building from 'lucide-react-native/icons/building';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Milestone from 'lucide-react-native/icons/milestone';
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Card,
+  EmptyState,
+  ListGroup,
+  QueryContent,
+  RowSkeletons,
+  type IconComponent,
+} from '../../components';
+import { useAnnouncement } from '../../hooks';
+import { useFormatters } from '../../i18n';
+import type { GeocodePrecision, GeocodeResult, GeocodeResultPage } from '../../services/api';
+import type { PlaceMode } from '../../store';
+import { requiresPin } from './pinLabels';
+import { OutsideSummary } from './PinSummary';
+import { PlaceRow } from './PlaceRow';
+import { usePlaceSearch } from './usePlaceSearch';
+
+const PRECISION_ICONS: Record<GeocodePrecision, IconComponent> = {
+  address: MapPin,
+  intersection: Milestone,
+  landmark: Building,
+  street: Route,
+  area: LandPlot,
+  zip: LandPlot,
+};
+
+interface ResultListProps {
+  mode: PlaceMode;
+  onSelect: (result: GeocodeResult) => void;
+  onOpenMap: () => void;
+}
+
+/** The results for `text`, with their loading, empty and error states. */
+export function SearchResults({ text, ...list }: ResultListProps & { text: string }) {
+  const query = usePlaceSearch(text);
+  return (
+    <QueryContent query={query} skeleton={<RowSkeletons />}>
+      {page => <ResultList {...list} page={page} />}
+    </QueryContent>
+  );
+}
+
+function ResultList({
+  page,
+  mode,
+  onSelect,
+  onOpenMap,
+}: ResultListProps & { page: GeocodeResultPage }) {
+  const { t } = useTranslation('places');
+  const { formatIntersection } = useFormatters();
+  const { items, isOutsideServiceArea } = page;
+  useAnnouncement(
+    isOutsideServiceArea ? t('outside.title') : t('search.resultCount', { count: items.length }),
+  );
+
+  const describeResult = (result: GeocodeResult): string => {
+    const area = result.area !== result.label && result.area;
+    const accuracy = requiresPin(result, mode)
+      ? t('needsPin')
+      : result.isApproximate && t('approximate');
+    return [area, t(`precision.${result.precision}`), accuracy].filter(Boolean).join(' · ');
+  };
+
+  if (items.length === 0 && isOutsideServiceArea) {
+    return (
+      <EmptyState
+        illustration="trafficCone"
+        title={t('outside.title')}
+        message={t('outside.message')}
+      />
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('search.emptyTitle')}
+        message={t('search.emptyMessage')}
+        action={{ label: t('chooseOnMap'), icon: MapIcon, variant: 'tinted', onPress: onOpenMap }}
+      />
+    );
+  }
+  return (
+    <>
+      {isOutsideServiceArea && (
+        <Card>
+          <OutsideSummary />
+        </Card>
+      )}
+      <View role="group" aria-label={t('search.results')}>
+        <ListGroup>
+          {items.map(result => (
+            <PlaceRow
+              key={`${result.label} ${result.lat} ${result.lng}`}
+              icon={PRECISION_ICONS[result.precision]}
+              title={formatIntersection(result.label)}
+              subtitle={describeResult(result)}
+              onPress={() => onSelect(result)}
+            />
+          ))}
+          <PlaceRow icon={MapIcon} tone="primary" title={t('chooseOnMap')} onPress={onOpenMap} />
+        </ListGroup>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import Siren from 'lucide-react-native/icons/siren';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ErrorNotice,
+  FormTextField,
+  Header,
+  Notice,
+  OptionCard,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
+import { useClientId, useDiscardConfirmation, useServerError } from '../../hooks';
+import { api, type ReportReason } from '../../services/api';
+import type { Neighbor } from './useBlockUser';
+
+const REPORT_REASONS: readonly ReportReason[] = [
+  'unsafe_driving',
+  'harassment',
+  'no_show',
+  'overcharging',
+  'fake_profile',
+  'other',
+];
+
+interface ReportValues {
+  reason: ReportReason | null;
+  details: string;
+}
+
+export function ReportForm({ neighbor, onSent }: { neighbor: Neighbor; onSent: () => void }) {
+  const { t } = useTranslation('safety');
+  const { clientId } = useClientId();
+  const form = useForm<ReportValues>({ defaultValues: { reason: null, details: '' } });
+  const { control, formState } = form;
+  const { formError, showServerError } = useServerError(form);
+  const [createReport] = api.useCreateReportMutation();
+  const { field: reasonField, fieldState: reasonState } = useController({
+    control,
+    name: 'reason',
+    rules: { required: t('report.reasonRequired') },
+  });
+  useDiscardConfirmation(formState.isDirty);
+  const name = neighbor.firstName;
+
+  const validateDetails = (details: string, { reason }: ReportValues): true | string =>
+    reason !== 'other' || details.trim() !== '' || t('report.detailsRequired');
+
+  const submitForm = form.handleSubmit(async ({ reason, details }) => {
+    if (reason === null) return;
+    const reportCreate = { id: clientId, userId: neighbor.id, reason, details };
+    await createReport({ reportCreate }).unwrap().then(onSent, showServerError);
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('report.action', { name })} backKind="close" />}
+      footer={
+        <>
+          {/* On a small screen, the end of the reason list is scrolled out of view. */}
+          <ErrorNotice message={reasonState.error?.message} />
+          <ErrorNotice message={formError} onRetry={submitForm} />
+          <Button
+            requiresNetwork
+            label={t('report.send')}
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Notice tone="warning" icon={Siren} message={t('report.emergency')} />
+      <Stack gap="xs">
+        <Text role="heading" variant="header">
+          {t('report.heading')}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {t('report.message', { name })}
+        </Text>
+      </Stack>
+      <Stack role="radiogroup" aria-label={t('report.heading')} gap="s">
+        {REPORT_REASONS.map(reason => (
+          <OptionCard
+            key={reason}
+            title={t(`report.reasons.${reason}`)}
+            isSelected={reason === reasonField.value}
+            onPress={() => reasonField.onChange(reason)}
+          />
+        ))}
+      </Stack>
+      <FormTextField
+        multiline
+        control={control}
+        name="details"
+        rules={{ validate: validateDetails }}
+        label={t('report.details')}
+        placeholder={t('report.detailsPlaceholder')}
+        isOptional={reasonField.value !== 'other'}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { useNeighborActions } from './useNeighborActions';

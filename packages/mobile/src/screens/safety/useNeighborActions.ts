@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '../../components';
+import type { RootNavigation } from '../../navigation/types';
+import { useBlockUser, type Neighbor } from './useBlockUser';
+
+/** Returns the Report and Block entries of an action menu; none for a deleted account. */
+export function useNeighborActions(neighbor: Neighbor | null | undefined): MenuAction[] {
+  const { t } = useTranslation('safety');
+  const navigation = useNavigation<RootNavigation>();
+  const blockUser = useBlockUser();
+  if (!neighbor) return [];
+
+  const { id: userId, firstName } = neighbor;
+  return [
+    {
+      label: t('report.action', { name: firstName }),
+      icon: Flag,
+      onPress: () => navigation.navigate('Report', { userId, firstName }),
+    },
+    {
+      label: t('block.action', { name: firstName }),
+      icon: Ban,
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: () => blockUser(neighbor),
+    },
+  ];
+}
