@@ -1,6 +1,7 @@
 """Moves the clock of the API and the worker together, so that weeks can pass in minutes."""
 
 import time
+from contextlib import ExitStack
 from datetime import datetime, timedelta
 from pathlib import Path
 from threading import Lock
@@ -27,6 +28,7 @@ class FakeClock:
         self.offset_seconds = 0.0
         self._offset_path = data_directory / "clock_offset"
         self._traveller: time_machine.Traveller | None = None
+        self._exit_stack = ExitStack()
         self._lock = Lock()
 
     def save_offset(self, offset_seconds: float) -> None:
@@ -40,9 +42,14 @@ class FakeClock:
             return
         with self._lock:
             offset_seconds = float(self._offset_path.read_text())
-            self._traveller = self._traveller or time_machine.travel(time.time()).start()
+            if self._traveller is None:
+                self._traveller = self._exit_stack.enter_context(time_machine.travel(time.time()))
             self._traveller.shift(offset_seconds - self.offset_seconds)
             self.offset_seconds = offset_seconds
+
+    def close(self) -> None:
+        """Return this process to the real time."""
+        self._exit_stack.close()
 
 
 class ClockState(Schema):

@@ -484,7 +484,7 @@ export type ListMatchesApiArg = {
 export type ListMatchSuggestionsApiResponse =
   /** status 200 Successful Response */ MatchSuggestionPage;
 export type ListMatchSuggestionsApiArg = {
-  tripId: string;
+  tripId?: string | null;
 };
 export type GetMatchApiResponse = /** status 200 Successful Response */ MatchDetail;
 export type GetMatchApiArg = {
@@ -839,6 +839,8 @@ export type TripOccurrence = {
   seatsBooked: number;
   seatsAvailable: number;
   isCancelled: boolean;
+  /** The first names of the riders who are notified if the date is cancelled. */
+  riderNames: string[];
 };
 export type TripOccurrencePage = {
   items: TripOccurrence[];
@@ -902,6 +904,7 @@ export type TripSchedule = {
   date: string | null;
 };
 export type MatchSuggestion = {
+  myTripId: string;
   kind: MatchSuggestionKind;
   /** Negative is earlier. */
   shiftMinutes: number;
@@ -1060,7 +1063,6 @@ export type Ride = {
   dropOffLng: number | null;
   id: string;
   requestId: string;
-  driverTripId: string | null;
   /** The date of the driver's window. Display `meetAt`, which can be after midnight. */
   rideDate: string;
   meetAt: string;
@@ -1077,6 +1079,7 @@ export type Ride = {
   shareEach: string;
   settledAt: string | null;
   driverId: string | null;
+  driverTripId: string | null;
   riderId: string | null;
   /** The caller's role. */
   role: Role;
@@ -1113,7 +1116,6 @@ export type RideDetail = {
   dropOffLng: number | null;
   id: string;
   requestId: string;
-  driverTripId: string | null;
   /** The date of the driver's window. Display `meetAt`, which can be after midnight. */
   rideDate: string;
   meetAt: string;
@@ -1130,6 +1132,7 @@ export type RideDetail = {
   shareEach: string;
   settledAt: string | null;
   driverId: string | null;
+  driverTripId: string | null;
   riderId: string | null;
   /** The caller's role. */
   role: Role;

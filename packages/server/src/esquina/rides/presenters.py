@@ -42,6 +42,7 @@ def present_rides(session: Session, viewer: User, rides: Sequence[Ride]) -> list
             schemas.Ride(
                 **vars(schemas.RideColumns.model_validate(ride)),
                 driver_id=user_ids[Role.DRIVER],
+                driver_trip_id=ride.driver_trip_id if user_ids[Role.DRIVER] else None,
                 rider_id=user_ids[Role.RIDER],
                 role=role,
                 neighbor=neighbor,

@@ -58,7 +58,6 @@ class RideColumns(Stops):
 
     id: UUID
     request_id: UUID
-    driver_trip_id: UUID | None
     ride_date: date
     """The date of the driver's window. Display `meetAt`, which can be after midnight."""
     meet_at: datetime
@@ -76,6 +75,7 @@ class RideColumns(Stops):
 
 class Ride(RideColumns):
     driver_id: UUID | None
+    driver_trip_id: UUID | None
     rider_id: UUID | None
     role: Role
     """The caller's role."""
