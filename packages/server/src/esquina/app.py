@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 
 from esquina.auth.router import router as auth_router
 from esquina.auth.sign_in_pages import router as sign_in_pages_router
+from esquina.core.body_limit import add_body_limit
 from esquina.core.error_handlers import add_error_handlers
 from esquina.core.errors import ErrorBody
 from esquina.core.mail import Mailer
@@ -65,6 +66,7 @@ def create_unconfigured_app() -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
     add_error_handlers(app)
+    add_body_limit(app)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", StaticFiles(packages=[("esquina", "static")]))

@@ -25,32 +25,32 @@ _ERROR_TYPES_BY_STATUS = {404: errors.NOT_FOUND, 413: errors.BODY_TOO_LARGE}
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        return _build_response(request, error)
+        return build_error_response(request, error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
         details = error.errors()[0]
-        return _build_response(request, convert_validation_error(details, details["loc"][1:]))
+        return build_error_response(request, convert_validation_error(details, details["loc"][1:]))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
         error_type = _ERROR_TYPES_BY_STATUS.get(error.status_code, errors.INVALID_VALUE)
         api_error = ApiError(replace(error_type, status=error.status_code))
-        return _build_response(request, api_error, error.headers)
+        return build_error_response(request, api_error, error.headers)
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(RedisError)
     async def handle_outage(request: Request, error: Exception) -> JSONResponse:
         logger.warning("dependency_unavailable", error_class=type(error).__name__)
-        return _build_response(request, ApiError(errors.SERVICE_UNAVAILABLE))
+        return build_error_response(request, ApiError(errors.SERVICE_UNAVAILABLE))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return _build_response(request, ApiError(errors.INTERNAL_ERROR))
+        return build_error_response(request, ApiError(errors.INTERNAL_ERROR))
 
 
-def _build_response(
+def build_error_response(
     request: Request, error: ApiError, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     body = error.build_body(parse_locale(request.headers.get("accept-language")))

@@ -2,7 +2,8 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from authlib.common.security import is_secure_transport
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,3 +23,11 @@ class Settings(DatabaseSettings):
     photo_directory: Path
     operator_email: str
     oauth_redirect_uris: list[str] = Field(default=["org.esquina.auth:/callback"])
+
+    @field_validator("public_url")
+    @classmethod
+    def validate_public_url(cls, public_url: str) -> str:
+        """Fail at startup, since Authlib would otherwise refuse every sign-in."""
+        if not is_secure_transport(public_url):
+            raise ValueError("PUBLIC_URL must start with https:// unless its host is loopback")
+        return public_url

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Path, Response, UploadFile
 from limits import RateLimitItemPerDay, RateLimitItemPerHour
 
 from esquina.auth.dependencies import CurrentCaller
+from esquina.core.body_limit import MAX_BODY_BYTES
 from esquina.core.runtime import CurrentRuntime
 from esquina.use_cases import block_user as block_user_use_case
 from esquina.use_cases.delete_account import delete_account
@@ -49,7 +50,7 @@ def delete_me(caller: CurrentCaller) -> None:
         delete_account(session, caller.runtime.settings, user)
 
 
-@router.put("/me/photo")
+@router.put("/me/photo", max_body_size=photos.MAX_PHOTO_BYTES + MAX_BODY_BYTES)
 def upload_photo(photo: UploadFile, caller: CurrentCaller) -> Account:
     with caller.begin_transaction(PHOTO_RATE_LIMIT) as (session, user):
         photos.save_photo(session, caller.runtime.settings, user, photo.file)
