@@ -29,6 +29,7 @@ def test_suggestion_holds_a_count_and_the_changed_trip_but_no_person(rider, driv
 
     assert list_suggestions(rider, trip) == [
         {
+            "myTripId": trip["id"],
             "kind": "shift_window",
             "shiftMinutes": -15,
             "neighborCount": 1,
@@ -50,3 +51,12 @@ def test_driver_is_told_how_many_neighbors_also_drive(create_user, driver, drive
 
 def test_shift_that_adds_no_neighbor_is_not_suggested(rider, rider_trip, driver_trip):
     assert list_suggestions(rider, rider_trip) == []
+
+
+def test_suggestions_cover_every_open_trip_without_a_trip_id(rider, driver_trip):
+    early_trip = rider.post_trip("rider", windowStart="06:30", windowEnd="07:00")
+    late_trip = rider.post_trip("rider", windowStart="07:30", windowEnd="08:00")
+
+    suggestions = rider.list_items("/matches/suggestions")
+
+    assert [item["myTripId"] for item in suggestions] == [early_trip["id"], late_trip["id"]]

@@ -47,3 +47,12 @@ def test_date_outside_the_schedule_is_not_found(driver, driver_trip):
     response = change_occurrence(driver, driver_trip, "cancel", "2027-01-16")
 
     assert read_error(response) == (404, "occurrence_not_found")
+
+
+def test_occurrence_names_only_the_riders_of_its_date(driver, driver_trip, rider, ride):
+    rider_name = rider.get("/me").json()["profile"]["firstName"]
+
+    occurrences = driver.list_items(f"/trips/{driver_trip['id']}/occurrences")
+
+    names_by_date = {item["rideDate"]: item["riderNames"] for item in occurrences}
+    assert (names_by_date[MONDAY], names_by_date[TUESDAY]) == ([rider_name], [])

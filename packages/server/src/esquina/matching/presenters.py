@@ -54,6 +54,7 @@ def present_match_detail(session: Session, viewer: User, pair: TripPair) -> sche
 
 def present_suggestion(suggestion: MatchSuggestion) -> schemas.MatchSuggestion:
     return schemas.MatchSuggestion(
+        my_trip_id=suggestion.criteria.trip_id,
         kind=suggestion.kind,
         shift_minutes=suggestion.shift_minutes,
         neighbor_count=suggestion.neighbor_count,

@@ -7,7 +7,7 @@ from esquina.auth.dependencies import CurrentCaller
 from esquina.matching import presenters, schemas, service
 from esquina.matching.pairs import get_trip_pair
 from esquina.matching.suggestions import find_match_suggestions
-from esquina.trips.service import get_own_trip
+from esquina.trips.service import get_own_trip, list_own_trips
 
 router = APIRouter(prefix="/matches", tags=["matches"])
 
@@ -29,11 +29,16 @@ def list_matches(
 
 @router.get("/suggestions")
 def list_match_suggestions(
-    trip_id: Annotated[UUID, Query(alias="tripId")], caller: CurrentCaller
+    caller: CurrentCaller, trip_id: Annotated[UUID | None, Query(alias="tripId")] = None
 ) -> schemas.MatchSuggestionPage:
+    """List the suggestions for one of the caller's trips; by default, for all that are open."""
     with caller.begin_transaction() as (session, user):
-        suggestions = find_match_suggestions(session, get_own_trip(session, user, trip_id))
-        items = [presenters.present_suggestion(suggestion) for suggestion in suggestions]
+        trips = [get_own_trip(session, user, trip_id)] if trip_id else list_own_trips(session, user)
+        items = [
+            presenters.present_suggestion(suggestion)
+            for trip in trips
+            for suggestion in find_match_suggestions(session, trip)
+        ]
         return schemas.MatchSuggestionPage(items=items)
 
 

@@ -75,6 +75,7 @@ class MatchSuggestionKind(StrEnum):
 class MatchSuggestion(Schema):
     """A change to the caller's trip, with the number of neighbors who would then match."""
 
+    my_trip_id: UUID
     kind: MatchSuggestionKind
     shift_minutes: int
     """Negative is earlier."""

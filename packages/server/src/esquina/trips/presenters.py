@@ -8,6 +8,7 @@ from esquina.core.clock import get_now
 from esquina.core.geometry import PUBLIC_DECIMALS, encode_arc, round_point
 from esquina.ride_requests.queries import count_pending_requests_by_trip
 from esquina.rides.occurrences import OccurrenceMap, count_available_seats, load_occurrences
+from esquina.rides.public_users import load_public_users
 from esquina.rides.queries import list_committed_rides
 from esquina.rides.timing import is_upcoming
 from esquina.trips import schemas
@@ -101,6 +102,8 @@ def present_estimate(route: schemas.RouteInput, driver: User) -> schemas.TripEst
 def present_occurrences(session: Session, trip: Trip) -> schemas.TripOccurrencePage:
     occurrences = load_occurrences(session, [trip.id])
     ride_dates = list_bookable_dates(trip.schedule, get_now()) if trip.role is Role.DRIVER else []
+    rides = list_committed_rides(session, [trip.id])
+    riders = load_public_users(session, trip.owner_id, (ride.rider_id for ride in rides))
     items = []
     for ride_date in ride_dates:
         occurrence = occurrences.get((trip.id, ride_date))
@@ -110,6 +113,11 @@ def present_occurrences(session: Session, trip: Trip) -> schemas.TripOccurrenceP
                 seats_booked=occurrence.seats_booked if occurrence else 0,
                 seats_available=count_available_seats(trip, ride_date, occurrences),
                 is_cancelled=occurrence is not None and occurrence.is_cancelled,
+                rider_names=[
+                    riders[ride.rider_id].first_name
+                    for ride in rides
+                    if ride.ride_date == ride_date and ride.rider_id in riders
+                ],
             )
         )
     return schemas.TripOccurrencePage(items=items)

@@ -106,6 +106,8 @@ class TripOccurrence(Schema):
     seats_booked: int
     seats_available: int
     is_cancelled: bool
+    rider_names: list[str]
+    """The first names of the riders who are notified if the date is cancelled."""
 
 
 class TripOccurrencePage(Page[TripOccurrence]):
