@@ -4,10 +4,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { ChatScreen } from '../screens/chat';
 import { PinPickerScreen } from '../screens/places/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/places/PlaceSearchScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { RideScreen } from '../screens/rides/ride/RideScreen';
+import { BalanceScreen } from '../screens/rides/settle/BalanceScreen';
+import { SettleScreen } from '../screens/rides/settle/SettleScreen';
 import { BlockedUsersScreen } from '../screens/safety/BlockedUsersScreen';
 import { ReportScreen } from '../screens/safety/ReportScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -44,6 +48,10 @@ export function RootNavigator() {
       {status === 'ready' && (
         <Stack.Group navigationKey={status}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Ride" component={RideScreen} />
+          <Stack.Screen name="Settle" component={SettleScreen} />
+          <Stack.Screen name="Balance" component={BalanceScreen} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="MyTrip" component={MyTripScreen} />
           <Stack.Screen name="TripOccurrences" component={TripOccurrencesScreen} />
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

@@ -21,7 +21,7 @@ export interface PlacePickerParams {
 export type TabParamList = {
   /** `tripId` selects the own trip whose matches are listed. */
   Trips: { tripId?: string; list?: 'matches' | 'myTrips' } | undefined;
-  Requests: undefined;
+  Requests: { direction: 'incoming' | 'outgoing' } | undefined;
   Rides: undefined;
   Settings: undefined;
 };

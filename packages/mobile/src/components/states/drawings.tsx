@@ -8,6 +8,23 @@ import type { Theme } from '../../theme';
 const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 export const drawings = {
+  bell: colors => (
+    <G>
+      <Circle cx={66} cy={84} r={9} fill={colors.brandAccent} />
+      <Path
+        d="M66 26q22 0 22 24 0 14 7 23 4 8-5 8H42q-9 0-5-8 7-9 7-23 0-24 22-24Z"
+        fill={colors.primaryFill}
+      />
+      <Path d="M58 68V55q0-6 6-6h11" {...STROKE} stroke={colors.onFill} strokeWidth={4.5} />
+      <Circle cx={71} cy={63} r={4.5} fill={colors.brandAccent} />
+      <Path
+        d="M31 48q0-11 8-19M101 48q0-11-8-19"
+        {...STROKE}
+        stroke={colors.streetSignPole}
+        strokeWidth={3.5}
+      />
+    </G>
+  ),
   car: colors => (
     <G>
       <Path d="M20 85h92" {...STROKE} stroke={colors.streetSignPole} strokeWidth={3} />

@@ -4,7 +4,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import type { CacheTag } from './baseApi';
 import { extendedApi } from './customEndpoints';
-import type { Account } from './generated';
+import type { Account, RideDetail } from './generated';
 
 export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
 
@@ -19,6 +19,7 @@ const PERSISTED_ENDPOINTS: readonly string[] = [
   'listBalances',
   'listBlocks',
   'listMatchPages',
+  'listMatchSuggestions',
   'listMessagePages',
   'listRequestPages',
   'listRidePages',
@@ -39,13 +40,13 @@ export function isPersistedEndpoint(endpointName: string): boolean {
   return PERSISTED_ENDPOINTS.includes(endpointName);
 }
 
-interface AccountMutationLifecycle {
+interface MutationLifecycle<Data> {
   dispatch: ThunkDispatch<{ api: ReturnType<typeof extendedApi.reducer> }, unknown, UnknownAction>;
-  queryFulfilled: Promise<{ data: Account }>;
+  queryFulfilled: Promise<{ data: Data }>;
 }
 
 /** Every write to /me returns the account, which replaces the cached one without a refetch. */
-async function cacheAccount(_arg: unknown, lifecycle: AccountMutationLifecycle): Promise<void> {
+async function cacheAccount(_arg: unknown, lifecycle: MutationLifecycle<Account>): Promise<void> {
   // The mutation's caller handles the error.
   const result = await lifecycle.queryFulfilled.catch(() => null);
   if (result === null) return;
@@ -54,6 +55,23 @@ async function cacheAccount(_arg: unknown, lifecycle: AccountMutationLifecycle):
       { endpointName: 'getMe', arg: undefined, value: result.data },
     ]),
   );
+}
+
+/** A write to a ride returns its occurrence, so its screen changes before the refetch completes. */
+async function cacheRides(_arg: unknown, lifecycle: MutationLifecycle<RideDetail>): Promise<void> {
+  const result = await lifecycle.queryFulfilled.catch(() => null);
+  if (result === null) return;
+  const { otherRides, ...changedRide } = result.data;
+  const rides = [changedRide, ...otherRides];
+  const entries = rides.map(ride => ({
+    endpointName: 'getRide' as const,
+    arg: { rideId: ride.id },
+    value: {
+      ...ride,
+      otherRides: rides.filter(other => other !== ride && other.state !== 'cancelled'),
+    },
+  }));
+  lifecycle.dispatch(extendedApi.util.upsertQueryEntries(entries));
 }
 
 const bookingMutation = { invalidatesTags: BOOKING_TAGS };
@@ -111,12 +129,12 @@ export const api = extendedApi
       getRideSummary: { providesTags: ['Rides'] },
       listBalances: { providesTags: ['Rides'] },
       getDriverLocation: { keepUnusedDataFor: 0 },
-      startRide: bookingMutation,
-      endRide: bookingMutation,
-      cancelRide: bookingMutation,
-      confirmRideCompletion: bookingMutation,
-      settleRide: settlementMutation,
-      unsettleRide: settlementMutation,
+      startRide: { ...bookingMutation, onQueryStarted: cacheRides },
+      endRide: { ...bookingMutation, onQueryStarted: cacheRides },
+      cancelRide: { ...bookingMutation, onQueryStarted: cacheRides },
+      confirmRideCompletion: { ...bookingMutation, onQueryStarted: cacheRides },
+      settleRide: { ...settlementMutation, onQueryStarted: cacheRides },
+      unsettleRide: { ...settlementMutation, onQueryStarted: cacheRides },
       settleBalance: settlementMutation,
       unsettleBalance: settlementMutation,
 

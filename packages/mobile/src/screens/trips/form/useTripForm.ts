@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../../components';
+import { useCurrentUser, useDiscardConfirmation, useServerError } from '../../../hooks';
+import type { RootNavigation } from '../../../navigation/types';
+import { api, type MatchSuggestion, type Trip } from '../../../services/api';
+import { useAppDispatch } from '../../../store';
+import { upsertCachedTrip } from '../tripCache';
+import {
+  buildExistingTripValues,
+  buildNewTripValues,
+  buildTripUpdate,
+  type TripFormValues,
+} from './tripFormValues';
+import { useCreateTrip } from './useCreateTrip';
+
+const FORM_FIELDS_BY_API_FIELD = {
+  originLabel: 'origin',
+  destLabel: 'destination',
+  windowEnd: 'window',
+  'returnTrip.windowEnd': 'returnWindow',
+} as const;
+
+/** The state of the form that edits `trip`, or creates a trip when it is undefined. */
+export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion | undefined) {
+  const { t } = useTranslation('trips');
+  const navigation = useNavigation<RootNavigation>();
+  const dispatch = useAppDispatch();
+  const profile = useCurrentUser()?.profile;
+  const { showToast } = useToast();
+  const createTrip = useCreateTrip();
+  const [updateTrip] = api.useUpdateTripMutation();
+  const form = useForm<TripFormValues>({
+    defaultValues: trip ? buildExistingTripValues(trip, suggestion) : buildNewTripValues(profile),
+  });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const { formError, showServerError } = useServerError(form, FORM_FIELDS_BY_API_FIELD);
+  const { allowRemoval } = useDiscardConfirmation(isDirty);
+
+  const submitNewTrip = async (values: TripFormValues): Promise<void> => {
+    const createdTrip = await createTrip(values);
+    dispatch(upsertCachedTrip(createdTrip));
+    showToast(t(values.returnWindow ? 'form.createdWithReturn' : 'form.created'));
+    allowRemoval();
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'Trips', params: { tripId: createdTrip.id } });
+    }
+  };
+
+  const submitChanges = async (tripId: string, values: TripFormValues): Promise<void> => {
+    const tripUpdate = buildTripUpdate(values);
+    dispatch(upsertCachedTrip(await updateTrip({ tripId, tripUpdate }).unwrap()));
+    showToast(t('form.updated'));
+    allowRemoval();
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  const submitForm = form.handleSubmit(values =>
+    (trip ? submitChanges(trip.id, values) : submitNewTrip(values)).catch(showServerError),
+  );
+  const hasFieldError = Object.keys(errors).some(name => name !== 'root');
+
+  return { form, formError, hasFieldError, isSubmitting, submitForm };
+}

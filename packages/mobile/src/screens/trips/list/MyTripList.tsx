@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  EmptyState,
+  PagedList,
+  RouteSummary,
+  Row,
+  Text,
+  type PagedQueryResult,
+  type QueryResult,
+} from '../../../components';
+import { useFormatters } from '../../../i18n';
+import type { Trip, TripPage } from '../../../services/api';
+import { TripCommitmentBadges, TripStatusBadge } from '../TripBadges';
+import { TripDays } from '../TripDays';
+import { useTripFormatters } from '../useTripFormatters';
+import { usePostTripAction } from './usePostTripAction';
+
+/** The "My trips" tab. */
+export function MyTripList({ query }: { query: QueryResult<TripPage> }) {
+  const { t } = useTranslation('trips');
+  const postTripAction = usePostTripAction();
+  // The server returns all of a user's trips on one page.
+  const pagedQuery: PagedQueryResult<Trip> = {
+    ...query,
+    currentData: query.currentData && { pages: [query.currentData], pageParams: [null] },
+    hasNextPage: false,
+    isFetchingNextPage: false,
+    fetchNextPage: query.refetch,
+  };
+
+  return (
+    <PagedList
+      query={pagedQuery}
+      getItemKey={trip => trip.id}
+      renderItem={trip => <MyTripCard trip={trip} />}
+      empty={
+        <EmptyState
+          illustration="car"
+          title={t('noTrips.myTripsTitle')}
+          message={t('noTrips.myTripsMessage')}
+          action={postTripAction}
+        />
+      }
+    />
+  );
+}
+
+function MyTripCard({ trip }: { trip: Trip }) {
+  const { formatTimeWindow } = useFormatters();
+  const { formatRole } = useTripFormatters();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('MyTrip', { tripId: trip.id })}>
+      <Row isWrapping gap="s" justify="space-between">
+        <Text variant="header">{formatTimeWindow(trip.windowStart, trip.windowEnd)}</Text>
+        <TripStatusBadge status={trip.status} />
+      </Row>
+      <RouteSummary origin={{ title: trip.originArea }} destination={{ title: trip.destArea }} />
+      <Row isWrapping gap="s" justify="space-between">
+        <TripDays schedule={trip} />
+        <Text variant="caption" color="textMuted">
+          {formatRole(trip)}
+        </Text>
+      </Row>
+      <TripCommitmentBadges trip={trip} />
+    </Card>
+  );
+}
