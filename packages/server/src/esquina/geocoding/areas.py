@@ -28,6 +28,8 @@ def get_area_name(session: Session, point: Point) -> str:
 
 def list_area_names(session: Session, points: Sequence[Point]) -> list[str]:
     """Return the area name of each of `points`, in one SQL statement."""
+    if not points:
+        return []
     parameters = {
         "lats": [float(point.lat) for point in points],
         "lngs": [float(point.lng) for point in points],

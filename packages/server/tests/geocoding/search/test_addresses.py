@@ -48,6 +48,12 @@ def test_range_with_letters_or_hyphens_keeps_its_numbers(import_edges, geocode):
     assert geocode("2024 5th St").lat == 34.0005
 
 
+def test_street_named_like_suffix_has_addresses(import_edges, geocode):
+    import_edges(Edge("Court St", SANTA_MONICA_BLOCK, ("101", "199")))
+
+    assert geocode("121 Court").label == "121 Court St"
+
+
 def test_typed_zip_code_prefers_range_with_that_code(import_edges, geocode):
     import_edges(
         Edge("5th St", SANTA_MONICA_BLOCK, ("2501", "2599"), zip_code="90291"),
@@ -55,6 +61,15 @@ def test_typed_zip_code_prefers_range_with_that_code(import_edges, geocode):
     )
 
     assert geocode("2525 5th St 90291").lng == -118.48
+
+
+def test_typed_city_outranks_exact_range_in_adjacent_area(import_edges, geocode):
+    import_edges(
+        Edge("Main St", [Point(34.01, -118.49), Point(34.011, -118.491)], ("101", "149")),
+        Edge("Main St", [Point(33.99, -118.47), Point(33.991, -118.471)], ("101", "199")),
+    )
+
+    assert geocode("175 Main St, Santa Monica").area == "Santa Monica"
 
 
 @pytest.mark.parametrize(

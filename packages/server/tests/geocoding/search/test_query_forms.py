@@ -106,6 +106,7 @@ def test_search_finds_address_however_it_is_typed(get_first_result, query):
         ("wilshire/western station", "Wilshire/Western Station", "landmark"),
         ("90042", "90042", "zip"),
         ("Los Angeles, CA 90042", "90042", "zip"),
+        ("120 st", "120th St", "street"),
         ("PCH", "Pacific Coast Hwy", "street"),
     ],
 )

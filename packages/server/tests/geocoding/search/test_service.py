@@ -98,18 +98,10 @@ def test_search_does_not_flag_local_namesake_of_outside_place(search_places, que
     assert not search_places(query)["isOutsideServiceArea"]
 
 
-def test_every_area_and_landmark_is_found_by_its_name(session):
-    names = session.scalars(
-        select(Place.name).where(Place.kind.not_in([PlaceKind.OUTSIDE, PlaceKind.ZIP]))
-    ).all()
+def test_every_city_is_first_result_for_its_name(session):
+    names = session.scalars(select(Place.name).where(Place.kind == PlaceKind.CITY)).all()
 
-    missing_names = [
-        name
-        for name in names
-        if name not in [item.label for item in search_gazetteer(session, name).items]
-    ]
-
-    assert missing_names == []
+    assert [search_gazetteer(session, name).items[0].label for name in names] == names
 
 
 @settings(

@@ -49,7 +49,7 @@ def parse_address(subject: Words) -> tuple[int, Words] | None:
     """Return the house number and street of "200 Spring St" or "Spring 200"."""
     if CONNECTOR in subject or len(subject) < 2:
         return None
-    if _is_house_number(subject[0]) and _has_street_name(subject[1:]):
+    if _is_house_number(subject[0]):
         return int(subject[0]), subject[1:]
     if _is_house_number(subject[-1]) and len(subject[-1]) > 2 and _has_street_name(subject[:-1]):
         return int(subject[-1]), subject[:-1]

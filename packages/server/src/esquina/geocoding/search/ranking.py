@@ -21,9 +21,18 @@ _POINT_PRECISIONS = (GeocodePrecision.ADDRESS, GeocodePrecision.INTERSECTION)
 _PIN_PRECISIONS = (GeocodePrecision.STREET, GeocodePrecision.AREA, GeocodePrecision.ZIP)
 
 
-def rank_candidates(candidates: Iterable[Candidate], scope: SearchScope) -> list[Candidate]:
+def rank_candidates(
+    session: Session, candidates: Iterable[Candidate], scope: SearchScope
+) -> list[Candidate]:
     """Return those of `candidates` that are in `scope`, best first."""
-    typed_names = [locality.place.name for locality in scope.localities]
+    typed_names = {locality.place.name for locality in scope.localities}
+    in_scope = [
+        candidate
+        for candidate in _merge_duplicates(candidates)
+        if candidate.zip_code in typed_names or scope.contains_point(candidate.point)
+    ]
+    points = [candidate.point for candidate in in_scope] if typed_names else []
+    area_names_by_point = dict(zip(points, list_area_names(session, points), strict=True))
 
     def build_sort_key(candidate: Candidate) -> tuple[float, ...]:
         return (
@@ -31,17 +40,13 @@ def rank_candidates(candidates: Iterable[Candidate], scope: SearchScope) -> list
             candidate.precision not in _POINT_PRECISIONS,
             candidate.precision is GeocodePrecision.STREET,
             candidate.zip_code not in typed_names,
+            area_names_by_point.get(candidate.point) not in typed_names,
             candidate.is_approximate,
             scope.calculate_distance_miles(candidate.point),
             candidate.priority,
             calculate_distance_miles(candidate.point, _CITY_HALL),
         )
 
-    in_scope = [
-        candidate
-        for candidate in _merge_duplicates(candidates)
-        if candidate.zip_code in typed_names or scope.contains_point(candidate.point)
-    ]
     matches = [item for item in in_scope if item.quality is not MatchQuality.MISMATCH]
     return sorted(matches or in_scope, key=build_sort_key)
 

@@ -39,7 +39,7 @@ def search_gazetteer(session: Session, text: str) -> GeocodeResultPage:
                 return _build_page(session, [], scope, is_outside=True)
             candidates, is_outside = find_places(session, subject, allow_typo=allow_typo)
             candidates += _find_on_streets(session, subject, scope, allow_typo=allow_typo)
-            candidates = rank_candidates(candidates, scope)
+            candidates = rank_candidates(session, candidates, scope)
             is_outside = is_outside and not scope.localities
             if candidates or is_outside:
                 return _build_page(session, candidates, scope, is_outside=is_outside)
@@ -84,7 +84,11 @@ def _find_on_streets(
         return find_intersections_by_name(session, *street_names[:2], allow_typo=allow_typo)
     (words,) = street_names
     if address := parse_address(words):
-        return find_addresses(session, *address, allow_typo=allow_typo)
+        candidates = find_addresses(session, *address, allow_typo=allow_typo)
+        if len(parse_street_name(words).base_words) == 1:
+            # "120 Court" is an address on Court St, or the street 120th Ct.
+            candidates += find_streets(session, words, scope, allow_typo=allow_typo)
+        return candidates
     return find_streets(session, words, scope, allow_typo=allow_typo) or [
         candidate
         for pair in guess_street_pairs(words)
@@ -104,7 +108,7 @@ def _find_fallbacks(session: Session, subject: Words, scope: SearchScope) -> lis
     places = scope.list_places()
     return [
         *(build_place_candidate(place) for place in places if place.kind is not PlaceKind.REGION),
-        *rank_candidates(streets, scope),
+        *rank_candidates(session, streets, scope),
         *(build_place_candidate(place) for place in places if place.kind is PlaceKind.REGION),
     ]
 
