@@ -1,6 +1,6 @@
 // The driver's latest point for each live ride, and this device's sharing state. Never persisted.
 
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
   api,
@@ -8,8 +8,8 @@ import {
   type DriverLocation,
   type PagedData,
   type Ride,
-  type RideStateEvent,
 } from '../services/api';
+import { receiveFrame } from './realtimeSlice';
 
 /** `unavailable`: the user drives a live ride, but the device provides no position. */
 export type SharingStatus = 'inactive' | 'active' | 'unavailable';
@@ -56,17 +56,15 @@ function storeLocation(state: DriverLocationState, location: DriverLocation): vo
   state.locationsByRideId[location.rideId] = location;
 }
 
+/** Starts the position watch of a live ride again, after the permission has changed. */
+export const retryLocationSharing = createAction('driverLocation/retryLocationSharing');
+
 const { cancelRide, endRide, getDriverLocation, getRide, listRidePages, startRide } = api.endpoints;
 
 export const driverLocationSlice = createSlice({
   name: 'driverLocation',
   initialState,
   reducers: {
-    setDriverLocation: (state, action: PayloadAction<DriverLocation>) =>
-      storeLocation(state, action.payload),
-    applyRideStateEvent: (state, { payload: event }: PayloadAction<RideStateEvent>) => {
-      if (event.state !== 'live') removeRide(state, event.rideId);
-    },
     removeLiveRide: (state, action: PayloadAction<string>) => removeRide(state, action.payload),
     restoreLiveRides: (state, action: PayloadAction<Ride[]>) => trackRides(state, action.payload),
     setSharingStatus: (state, action: PayloadAction<SharingStatus>) => {
@@ -75,6 +73,10 @@ export const driverLocationSlice = createSlice({
   },
   extraReducers: builder => {
     builder
+      .addCase(receiveFrame, (state, { payload: frame }) => {
+        if (frame.type === 'driver.location') storeLocation(state, frame.location);
+        if (frame.type === 'ride.state' && frame.state !== 'live') removeRide(state, frame.rideId);
+      })
       .addMatcher(getDriverLocation.matchFulfilled, (state, { payload: { location }, meta }) => {
         if (location) storeLocation(state, location);
         else state.locationsByRideId[meta.arg.originalArgs.rideId] ??= null;
@@ -100,12 +102,6 @@ export const driverLocationSlice = createSlice({
   },
 });
 
-export const {
-  applyRideStateEvent,
-  removeLiveRide,
-  restoreLiveRides,
-  setDriverLocation,
-  setSharingStatus,
-} = driverLocationSlice.actions;
+export const { removeLiveRide, restoreLiveRides, setSharingStatus } = driverLocationSlice.actions;
 export const { selectDriverLocation, selectDrivenRideId, selectSharingStatus } =
   driverLocationSlice.selectors;

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+
+import { ListGroup, type PagedQueryResult } from '../../../components';
+import { addDays, getServiceDate, getWeekday } from '../../../i18n';
+import { api, getPagedItems, type Ride } from '../../../services/api';
+import { groupRidesByOccurrence, isRideActive } from '../occurrences';
+import { ReturnRideNotice } from '../ReturnRideNotice';
+import { useRideText } from '../useRideText';
+import { BalanceRow } from './BalanceRow';
+import { ConfirmationCard } from './ConfirmationCard';
+import { NextRideCard } from './NextRideCard';
+import { OccurrenceList } from './OccurrenceList';
+import { OccurrenceRow } from './OccurrenceRow';
+import { RepeatButton } from './RepeatButton';
+import { useUnreadCounter } from './useUnreadCounter';
+
+function getWeekStart(date: string): string {
+  return addDays(date, -getWeekday(date));
+}
+
+export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
+  const { t, formatDateRange } = useRideText();
+  const balancesQuery = api.useListBalancesQuery();
+  const suggestionsQuery = api.useListRepeatSuggestionsQuery();
+  const rides = useMemo(() => getPagedItems(query.currentData), [query.currentData]);
+  const activeRides = useMemo(() => rides.filter(isRideActive), [rides]);
+  const occurrences = useMemo(() => groupRidesByOccurrence(activeRides), [activeRides]);
+  const countUnreadMessages = useUnreadCounter(activeRides);
+
+  const nextOccurrence = occurrences.find(([ride]) => ride.state === 'live') ?? occurrences[0];
+  // One question at a time keeps the upcoming rides in view.
+  const unconfirmedRide = rides.find(ride => ride.needsConfirmation);
+  const balances = balancesQuery.currentData?.items ?? [];
+
+  const refetch = (): Promise<unknown> =>
+    Promise.all([query.refetch(), balancesQuery.refetch(), suggestionsQuery.refetch()]);
+
+  function getWeekTitle(date: string): string {
+    const weekStart = getWeekStart(date);
+    const currentWeekStart = getWeekStart(getServiceDate());
+    if (weekStart <= currentWeekStart) return t('list.thisWeek');
+    if (weekStart === addDays(currentWeekStart, 7)) return t('list.nextWeek');
+    return formatDateRange(weekStart, addDays(weekStart, 6));
+  }
+
+  return (
+    <OccurrenceList
+      query={{ ...query, refetch }}
+      occurrences={occurrences}
+      getSectionTitle={getWeekTitle}
+      renderRow={occurrence => (
+        <OccurrenceRow rides={occurrence} unreadCount={countUnreadMessages(occurrence)} />
+      )}
+      empty={{
+        illustration: 'car',
+        title: t('list.emptyUpcomingTitle'),
+        message: t('list.emptyUpcomingMessage'),
+      }}
+      header={
+        <>
+          {nextOccurrence && <NextRideCard rides={nextOccurrence} />}
+          {unconfirmedRide && <ConfirmationCard key={unconfirmedRide.id} ride={unconfirmedRide} />}
+          {balances.length > 0 && (
+            <ListGroup>
+              {balances.map(balance => (
+                <BalanceRow key={balance.id} balance={balance} />
+              ))}
+            </ListGroup>
+          )}
+        </>
+      }
+      footer={
+        <>
+          <ReturnRideNotice rides={activeRides} />
+          {suggestionsQuery.currentData?.items.map(suggestion => {
+            const { fromTripId, toTripId, rideDates } = suggestion.terms;
+            const key = [fromTripId, toTripId, ...rideDates].join('/');
+            return <RepeatButton key={key} suggestion={suggestion} />;
+          })}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { Row, Stack, Text } from '../../../components';
+import { useAnnouncement } from '../../../hooks';
+import type { Occurrence } from '../occurrences';
+import { RideStatusBadge } from '../RideStatusBadge';
+
+interface HeadlineProps {
+  title: string;
+  subtitle: string;
+  rides: Occurrence;
+}
+
+/** The top of the sheet. Screen readers hear each change of `title`. */
+export function Headline({ title, subtitle, rides }: HeadlineProps) {
+  useAnnouncement(title);
+  return (
+    <Stack>
+      <Row gap="s" justify="space-between">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <RideStatusBadge rides={rides} />
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {subtitle}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IntersectionMarker, MapSheetScreen } from '../../../components';
+import { selectDriverLocation, useAppSelector } from '../../../store';
+import type { Occurrence } from '../occurrences';
+import { DriverOverlay } from './DriverOverlay';
+import { getMeetingPoint, isNearBounds } from './geometry';
+
+type RideMapScreenProps = { rides: Occurrence } & Pick<
+  ComponentProps<typeof MapSheetScreen>,
+  'query' | 'showsUserLocation' | 'actions' | 'footer' | 'children'
+>;
+
+/** The map of the meeting corners and the driver. Reframing it does not re-render `children`. */
+export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
+  const { t } = useTranslation('rides');
+  const [ride] = rides;
+  const isLive = ride.state === 'live';
+  const meetingPoints = rides.map(getMeetingPoint);
+  const ridesByCorner = new Map(rides.map(item => [item.meetLabel, item]));
+
+  // The camera stays still, and keeps the user's pan, until the car arrives or leaves the frame.
+  const framedLocation = useAppSelector(
+    state => (isLive ? selectDriverLocation(state, ride.id) : null),
+    (framed, latest) =>
+      framed && latest
+        ? framed.hasArrived === latest.hasArrived &&
+          isNearBounds(latest, [framed, ...meetingPoints])
+        : framed === latest,
+  );
+
+  return (
+    <MapSheetScreen
+      {...screenProps}
+      mapLabel={t('map.label')}
+      mapRatio={ride.state === 'cancelled' ? 0.3 : undefined}
+      framedPoints={framedLocation ? [...meetingPoints, framedLocation] : meetingPoints}
+      overlays={
+        <>
+          {[...ridesByCorner].map(([label, item]) => (
+            <IntersectionMarker key={label} label={label} coordinates={getMeetingPoint(item)} />
+          ))}
+          {isLive && <DriverOverlay ride={ride} />}
+        </>
+      }
+    />
+  );
+}

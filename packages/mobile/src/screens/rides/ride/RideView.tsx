@@ -1,0 +1,81 @@
+// The layout of a loaded ride in every phase.
+
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Info from 'lucide-react-native/icons/info';
+
+import { ListGroup, Notice, type QueryResult } from '../../../components';
+import { getServiceDate } from '../../../i18n';
+import { QuickReplies } from '../../chat';
+import { ConfirmationButtons } from '../ConfirmationButtons';
+import { getCurrentRides, getRidePhase, isRideActive, type Occurrence } from '../occurrences';
+import { ReturnRideNotice } from '../ReturnRideNotice';
+import { getUnsettledRides, SettleButton } from '../settle/SettleButton';
+import { SettlementNotices } from '../settle/SettlementNotices';
+import { useRideText } from '../useRideText';
+import { AlternativeMatches } from './AlternativeMatches';
+import { ArrivalStatus } from './ArrivalStatus';
+import { DriverLocationNotice, RiderLocationNotice } from './LocationNotices';
+import { NeighborRow } from './NeighborRow';
+import { RideActions } from './RideActions';
+import { RideFacts } from './RideFacts';
+import { RideHeadline } from './RideHeadline';
+import { RideMapScreen } from './RideMapScreen';
+import { RideToolbar } from './RideToolbar';
+import { RiderRow } from './RiderRow';
+import { useLocationPermission } from './useLocationPermission';
+
+interface RideViewProps {
+  query: QueryResult<unknown>;
+  occurrence: Occurrence;
+}
+
+export function RideView({ query, occurrence }: RideViewProps) {
+  const { t } = useRideText();
+  const permission = useLocationPermission();
+  const rides = getCurrentRides(occurrence);
+  const [ride] = rides;
+  const phase = getRidePhase(ride);
+  const isActive = isRideActive(ride);
+  const isRider = ride.role === 'rider';
+  const isImminent =
+    phase === 'live' || (phase === 'scheduled' && getServiceDate(ride.meetAt) === getServiceDate());
+
+  function renderFooter() {
+    if (isActive) return <RideActions rides={rides} permission={permission} />;
+    if (phase === 'unconfirmed') return <ConfirmationButtons ride={ride} />;
+    const unsettledRides = getUnsettledRides(rides);
+    return unsettledRides && <SettleButton rides={unsettledRides} />;
+  }
+
+  return (
+    <RideMapScreen
+      rides={rides}
+      query={query}
+      showsUserLocation={isRider && isActive && permission.status === 'granted'}
+      actions={<RideToolbar rides={rides} hasMenu={occurrence.length === 1} />}
+      footer={renderFooter()}
+    >
+      {isRider && phase === 'live' ? <ArrivalStatus ride={ride} /> : <RideHeadline rides={rides} />}
+      <ListGroup>
+        {occurrence.length === 1 ? (
+          <NeighborRow ride={ride} />
+        ) : (
+          occurrence.map(item => (
+            <RiderRow key={item.id} ride={item} hasStatus={!rides.includes(item)} />
+          ))
+        )}
+      </ListGroup>
+      {isImminent && occurrence.length === 1 && (
+        <QuickReplies requestId={ride.requestId} role={ride.role} />
+      )}
+      {phase !== 'cancelled' && <RideFacts rides={rides} hasDropOff={occurrence.length === 1} />}
+      <ReturnRideNotice rides={rides} />
+      <SettlementNotices rides={occurrence} />
+      {isActive && isRider && <RiderLocationNotice permission={permission} />}
+      {isActive && !isRider && <DriverLocationNotice rides={rides} permission={permission} />}
+      {phase === 'unconfirmed' && <Notice icon={Info} message={t('confirmation.explanation')} />}
+      {phase === 'cancelled' && <Notice icon={HandCoins} message={t('ride.nothingOwed')} />}
+      {phase === 'cancelled' && isRider && <AlternativeMatches ride={ride} />}
+    </RideMapScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorNotice } from '../../../components';
+import { api, type Ride } from '../../../services/api';
+import type { Occurrence } from '../occurrences';
+import { useRetryableRequest } from '../useRetryableRequest';
+import { useRiderMenu } from '../useRiderMenu';
+
+/** Returns the rides that can be marked settled, or null when there is none. */
+export function getUnsettledRides(rides: readonly Ride[]): Occurrence | null {
+  const [first, ...rest] = rides.filter(ride => ride.state === 'ended' && !ride.settled);
+  return first ? [first, ...rest] : null;
+}
+
+/** Marks one or all of `rides` settled. */
+export function SettleButton({ rides }: { rides: Occurrence }) {
+  const { t } = useTranslation('rides');
+  const applyToRiders = useRiderMenu();
+  const { sendRequest, retryRequest, errorMessage, isPending } = useRetryableRequest();
+  const [settleRide] = api.useSettleRideMutation();
+
+  const settleRides = (selectedRides: Occurrence): Promise<void> =>
+    sendRequest(async () => {
+      // In sequence, because each response describes the whole occurrence and replaces its cache.
+      for (const { id } of selectedRides) await settleRide({ rideId: id }).unwrap();
+    });
+
+  return (
+    <>
+      <ErrorNotice message={errorMessage} onRetry={retryRequest} />
+      <Button
+        requiresNetwork
+        icon={Check}
+        label={t('settle.action')}
+        isLoading={isPending}
+        onPress={() => applyToRiders(t('settle.menuTitle'), rides, settleRides)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { startLocationSharing } from './locationSharing';
