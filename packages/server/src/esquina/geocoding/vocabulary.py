@@ -104,7 +104,7 @@ TENS_DIGITS = {
 STREET_ALIASES = _index_spellings(
     {
         "cesarchavez": "chavez",
-        "martinlutherking": "mlk king mlking martinking",
+        "martinlutherking": "mlk king mlking martinking drmartinlutherking",
         "pacificcoast": "pch highway1 hwy1",
     }
 )

@@ -48,6 +48,12 @@ def test_typed_city_or_zip_code_decides_among_namesakes(search_places, query, ex
     assert {item["area"] for item in search_places(query)["items"]} == {expected_area}
 
 
+def test_street_followed_by_city_is_not_read_as_corner(get_first_result):
+    result = get_first_result("Ocean Blvd Long Beach")
+
+    assert (result["label"], result["area"]) == ("Ocean Blvd", "Long Beach")
+
+
 def test_bundled_address_is_approximate_and_needs_no_pin(get_first_result):
     result = get_first_result("5420 York Blvd")
 

@@ -31,7 +31,7 @@ _CORNER_PREFIX = re.compile(
     r"(?:(?:corner|intersection) of|(?:esquina|esq\.?|cruce)(?: de)?) "
 )
 _TOKEN = re.compile(r"[a-z0-9]+|[&/\\@+]")
-_CONNECTORS = frozenset({*"&/\\@+", "and", "at", "y", "con", "esquina", "esq"})
+_CONNECTORS = frozenset({*"&/\\@+", "and", "at", "near", "y", "con", "esquina", "esq"})
 _STATE_NAMES = frozenset({"ca", "calif", "california"})
 
 

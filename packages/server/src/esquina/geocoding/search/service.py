@@ -92,8 +92,14 @@ def _find_on_streets(
     return find_streets(session, words, scope, allow_typo=allow_typo) or [
         candidate
         for pair in guess_street_pairs(words)
+        if allow_typo or not _resembles_street_and_city(*pair)
         for candidate in find_intersections_by_name(session, *pair, allow_typo=allow_typo)
     ]
+
+
+def _resembles_street_and_city(first_words: Words, last_words: Words) -> bool:
+    """Whether only the first name has a suffix, as in "Colorado Blvd Pasadena"."""
+    return bool(parse_street_name(first_words).suffix) and not parse_street_name(last_words).suffix
 
 
 def _find_fallbacks(session: Session, subject: Words, scope: SearchScope) -> list[Candidate]:
