@@ -16,6 +16,15 @@ export async function openNotificationTray(page: Page): Promise<Locator> {
   return tray;
 }
 
+/** The app's own alert, which replaces a system notification in the foreground. */
+export function getNotificationBanner(page: Page): Locator {
+  return page.getByRole('log', { name: /^(New notification|Aviso nuevo)$/ });
+}
+
+export async function dismissNotificationBanner(page: Page): Promise<void> {
+  await getNotificationBanner(page).getByRole('button').last().click();
+}
+
 /** Selects and confirms `time` (HH:mm) in the open time picker. */
 export async function pickTime(page: Page, time: string): Promise<void> {
   const [hour, minute] = time.split(':');

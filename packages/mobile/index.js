@@ -6,13 +6,20 @@ import { createElement } from 'react';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
-import { createNativePlatform, registerForegroundService } from './src/platform/native';
+import {
+  createNativePlatform,
+  registerForegroundService,
+  registerHeadlessFetchTask,
+} from './src/platform/native';
+import { startRuntime } from './src/runtime';
 
 const platform = createNativePlatform();
+const { store, runBackgroundFetch } = startRuntime(platform);
 
 function Root() {
-  return createElement(App, { platform });
+  return createElement(App, { platform, store });
 }
 
 registerForegroundService();
+registerHeadlessFetchTask(runBackgroundFetch);
 AppRegistry.registerComponent(appName, () => Root);

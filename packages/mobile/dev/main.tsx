@@ -2,6 +2,7 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { startRuntime } from '../src/runtime';
 import { createFakePlatform } from './createFakePlatform';
 import { applyServerClockOffset } from './fakes/clock';
 import './page.css';
@@ -14,4 +15,6 @@ if (import.meta.env.DEV) {
   await applyServerClockOffset().catch(console.warn);
 }
 
-createRoot(document.getElementById('root')!).render(<App platform={createFakePlatform()} />);
+const platform = createFakePlatform();
+const { store } = startRuntime(platform);
+createRoot(document.getElementById('root')!).render(<App platform={platform} store={store} />);

@@ -38,6 +38,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* env(safe-area-inset-*) is zero in an iframe. These are the insets of frame.html's phone. */
 .framed [style*='env(safe-area-inset-top)'] {
   padding: 47px 0 34px !important;

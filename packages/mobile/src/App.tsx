@@ -1,24 +1,24 @@
 // The root component. The entry point passes in everything that touches the device.
 
-import { useEffect, useState } from 'react';
-
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
-import { createAppStore, initializeStore } from './store';
+import { NotificationHost } from './screens/notifications';
+import type { AppStore } from './store';
 
-export function App({ platform }: { platform: Platform }) {
-  const [store] = useState(() => createAppStore(platform));
+interface AppProps {
+  platform: Platform;
+  /** The store that `startRuntime` returns. */
+  store: AppStore;
+}
 
-  useEffect(() => {
-    void initializeStore(store);
-  }, [store]);
-
+export function App({ platform, store }: AppProps) {
   return (
     <AppProviders platform={platform} store={store}>
       <ErrorBoundary crashReporter={platform.crashReporter}>
         <RootNavigator />
+        <NotificationHost />
       </ErrorBoundary>
     </AppProviders>
   );

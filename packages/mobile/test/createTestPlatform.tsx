@@ -70,6 +70,7 @@ export function createTestPlatform(): TestPlatform {
       requestPermission: mockResolved('granted'),
       configureChannels: mockResolved(),
       displayNotification: mockResolved(),
+      dismissNotification: mockResolved(),
       scheduleReminder: mockResolved(),
       cancelReminder: mockResolved(),
       listReminderIds: mockResolved([]),

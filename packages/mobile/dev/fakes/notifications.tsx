@@ -62,6 +62,9 @@ export function createFakeNotificationService(): NotificationService {
     requestPermission: () => requestPermission('notifications'),
     configureChannels: async () => {},
     displayNotification,
+    async dismissNotification(id) {
+      if (notifications.delete(id)) renderTray(false);
+    },
     async scheduleReminder(reminder) {
       const delayMs = reminder.timestamp - Date.now();
       if (delayMs <= 0) {

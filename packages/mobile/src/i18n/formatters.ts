@@ -86,6 +86,11 @@ export function getFormatters(language: Language): Formatters {
   return formattersByLanguage[language];
 }
 
+/** Returns the current language outside React. */
+export function getLanguage(): Language {
+  return i18n.language === 'es' ? 'es' : 'en';
+}
+
 export function useLanguage(): Language {
   return useTranslation().i18n.language === 'es' ? 'es' : 'en';
 }

@@ -8,7 +8,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Coordinates } from '../platform';
-import type { GeocodeResult, MatchSuggestion } from '../services/api';
+import type { GeocodeResult, MatchSuggestion, RequestDirection } from '../services/api';
 
 export interface PlacePickerParams {
   pickerId: string;
@@ -36,7 +36,11 @@ export type RootStackParamList = {
   ReturnTripForm: { tripId: string };
   MyTrip: { tripId: string };
   TripOccurrences: { tripId: string };
+  /** `rideDate` is the date that the request form preselects. */
   TripDetail: { myTripId: string; tripId: string; rideDate?: string };
+  /** `replacesRequestId` is the driver's offer that the rider answers with other terms. */
+  RequestForm: { myTripId: string; tripId: string; rideDate?: string; replacesRequestId?: string };
+  RequestDetail: { requestId: string };
   Ride: { rideId: string };
   Settle: { rideId: string };
   Balance: { balanceId: string };

@@ -38,6 +38,8 @@ export interface NotificationService {
   configureChannels(names: Record<NotificationChannel, string>): Promise<void>;
   /** Does nothing without permission. */
   displayNotification(notification: LocalNotification): Promise<void>;
+  /** Removes a displayed notification. Does nothing for an unknown `id`. */
+  dismissNotification(id: string): Promise<void>;
   /** Replaces a reminder with the same ID. Ignores one whose `timestamp` has passed. */
   scheduleReminder(reminder: Reminder): Promise<void>;
   cancelReminder(id: string): Promise<void>;

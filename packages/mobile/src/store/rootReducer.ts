@@ -40,7 +40,10 @@ export function createRootReducer(storage: CacheStorage) {
     // listeners.ts resets `api` and `chat` with resetApiState, which also aborts the requests.
     // `places` resets itself: without its redux-persist state, the reset would not be stored.
     const { places, preferences, connectivity } = state;
-    return combinedReducer({ api: state.api, chat: state.chat, places, preferences, connectivity }, action);
+    return combinedReducer(
+      { api: state.api, chat: state.chat, places, preferences, connectivity },
+      action,
+    );
   };
 }
 

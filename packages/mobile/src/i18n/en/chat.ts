@@ -1,1 +1,65 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chat',
+  empty: {
+    title: 'Say hi to {{name}}',
+    message: 'Work out the details here, like which side of the corner and how to spot each other.',
+    closedTitle: 'No messages',
+  },
+  notFound: { title: 'This chat is no longer here' },
+  readOnly: {
+    closed: 'This chat is closed. A new request starts a new one.',
+    formerMember: 'This chat is closed. You can’t message this person anymore.',
+  },
+  composer: {
+    label: 'Message',
+    offline: 'Reconnect to send',
+    send: 'Send',
+    tooLong: 'Too long to send',
+  },
+  message: {
+    label: '{{name}}: {{body}}',
+    sending: 'Sending…',
+    failed: 'Not sent',
+  },
+  scrollToLatest: 'Go to the latest message',
+  status: {
+    pending: 'Pending',
+    accepted: 'Accepted',
+    declined: 'Declined',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+    scheduled: 'Scheduled',
+    live: 'Live',
+    ended: 'Ended',
+  },
+  events: {
+    dayCount: '{{dayCount}} days',
+    accepted: { me: 'You said yes to {{dates}}', neighbor: '{{name}} said yes to {{dates}}' },
+    declined: { me: 'You declined the request', neighbor: '{{name}} can’t this time' },
+    requestCancelled: 'The request was cancelled',
+    requestExpired: 'The request expired',
+    started: { me: 'You set off at {{time}}', neighbor: '{{name}} set off at {{time}}' },
+    ended: 'Ride ended at {{time}}',
+    cancelled: {
+      me: 'You can’t make it: {{dates}}',
+      neighbor: '{{name}} can’t make it: {{dates}}',
+      unknown: 'Cancelled: {{dates}}',
+    },
+    settled: {
+      me: 'You marked {{amount}} settled',
+      neighbor: '{{name}} marked {{amount}} settled',
+    },
+  },
+  quickReplies: {
+    atCorner: 'I’m at the corner',
+    inTraffic: 'Stuck in traffic',
+    runningLate: 'Running 5 min late',
+    thanks: 'Thanks!',
+    agree: 'Works for me',
+    noProblem: 'No problem',
+    seeYou: 'See you next time',
+    afterRide: { rider: 'Thanks for the ride!', driver: 'Thanks for the company!' },
+    sent: 'Sent: “{{body}}”',
+    failed: 'Your message wasn’t sent. Try again.',
+  },
+} as const;

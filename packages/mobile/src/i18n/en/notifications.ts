@@ -1,1 +1,26 @@
-export const notifications = {} as const;
+export const notifications = {
+  banner: { label: 'New notification', dismiss: 'Dismiss' },
+  channels: {
+    match: 'New matches',
+    request: 'Ride requests',
+    response: 'Yes or can’t make it',
+    message: 'Messages',
+    setoff: 'Driver sets off',
+    settled: 'Marked settled',
+    reminder: 'Ride reminders',
+  },
+  matchSummary: {
+    title: '{{matchCount}} new trips are going your way',
+    body: 'See who they are and pick who to ride with.',
+  },
+  permission: {
+    title: 'Want to hear from your neighbors?',
+    message:
+      'We’ll tell you when someone goes your way, answers or sets off, and remind you before each ride.',
+  },
+  reminder: {
+    title: 'Your ride with {{names}} is coming up',
+    meeting: '{{corner}} · {{time}}',
+    firstMeeting: 'First corner: {{corner}} · {{time}}',
+  },
+} as const;

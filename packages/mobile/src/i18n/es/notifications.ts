@@ -1,4 +1,29 @@
 import type { notifications as source } from '../en/notifications';
 import type { Translation } from '../types';
 
-export const notifications: Translation<typeof source> = {};
+export const notifications: Translation<typeof source> = {
+  banner: { label: 'Aviso nuevo', dismiss: 'Quitar aviso' },
+  channels: {
+    match: 'Vecinos por mi rumbo',
+    request: 'Solicitudes de aventón',
+    response: 'Respuestas y cancelaciones',
+    message: 'Mensajes',
+    setoff: 'Ya va en camino',
+    settled: 'Marcado como pagado',
+    reminder: 'Recordatorios de viaje',
+  },
+  matchSummary: {
+    title: '{{matchCount}} rutas nuevas van por tu rumbo',
+    body: 'Mira de quiénes son y escoge con quién irte.',
+  },
+  permission: {
+    title: '¿Quieres que te avisemos?',
+    message:
+      'Te decimos cuando alguien vaya por tu rumbo, te conteste o ya venga en camino, y te recordamos cada viaje.',
+  },
+  reminder: {
+    title: 'Ya casi es tu viaje con {{names}}',
+    meeting: '{{corner}} · {{time}}',
+    firstMeeting: 'Primera esquina: {{corner}} · {{time}}',
+  },
+};

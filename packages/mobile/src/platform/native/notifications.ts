@@ -43,7 +43,13 @@ function buildNotification({ id, channel, title, body, data }: LocalNotification
     title: escapeMarkup(title),
     body: escapeMarkup(body),
     data,
-    android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId: channel, showTimestamp: true },
+    android: {
+      ...ANDROID_NOTIFICATION_DEFAULTS,
+      channelId: channel,
+      showTimestamp: true,
+      // Each further match only updates the count in the displayed notification.
+      onlyAlertOnce: channel === 'match',
+    },
     ios: { sound: 'default', threadId: channel },
   };
 }
@@ -91,6 +97,7 @@ export function createNotificationService(): NotificationService {
       });
     },
 
+    dismissNotification: id => notifee.cancelDisplayedNotification(id),
     cancelReminder: id => notifee.cancelNotification(id),
     listReminderIds: () => notifee.getTriggerNotificationIds(),
     cancelAllNotifications: () => notifee.cancelAllNotifications(),

@@ -1,0 +1,100 @@
+// An alert that slides in from the top while the app is in the foreground.
+
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Hand from 'lucide-react-native/icons/hand';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Route from 'lucide-react-native/icons/route';
+import SteeringWheel from 'lucide-react-native/icons/steering-wheel';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeOutUp, SlideInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton, IconCircle, Text, Touchable, type IconComponent } from '../../components';
+import { useAnnouncement } from '../../hooks';
+import type { LocalNotification, NotificationChannel } from '../../platform';
+import { createThemedStyles, radius, shadows, spacing } from '../../theme';
+
+const DURATION_MS = 5_000;
+
+const ICONS: Record<NotificationChannel, IconComponent> = {
+  match: Route,
+  request: Hand,
+  response: CalendarClock,
+  message: MessageCircle,
+  setoff: SteeringWheel,
+  settled: Fuel,
+  reminder: AlarmClock,
+};
+
+interface NotificationBannerProps {
+  notification: LocalNotification;
+  onPress: () => void;
+  onDismiss: () => void;
+}
+
+export function NotificationBanner({ notification, onPress, onDismiss }: NotificationBannerProps) {
+  const { channel, title, body } = notification;
+  const { t } = useTranslation('notifications');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const handleTimeout = useEffectEvent(onDismiss);
+  useAnnouncement(`${title}. ${body}`);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => handleTimeout(), DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [notification]);
+
+  return (
+    <Animated.View
+      role="log"
+      aria-label={t('banner.label')}
+      entering={SlideInUp.duration(320)}
+      exiting={FadeOutUp.duration(180)}
+      style={[styles.banner, { top: insets.top + spacing.s }]}
+    >
+      <Touchable onPress={onPress} style={styles.content}>
+        <IconCircle icon={ICONS[channel]} size={40} />
+        <View style={styles.texts}>
+          <Text variant="smallStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={2}>
+            {body}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton icon={X} label={t('banner.dismiss')} onPress={onDismiss} />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    position: 'absolute',
+    left: spacing.m,
+    right: spacing.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingLeft: spacing.m,
+    paddingVertical: spacing.m,
+  },
+  texts: { flex: 1 },
+}));

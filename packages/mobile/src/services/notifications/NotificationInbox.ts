@@ -1,0 +1,100 @@
+// Presents each notification once, whichever way it arrives, and acknowledges it in a batch.
+// It uses no timers, which Android suspends in the background.
+
+import type { LocalNotification } from '../../platform';
+import { selectSessionToken, type AppStore } from '../../store';
+import { api, type Cursor, type PushNotification, type PushNotificationPage } from '../api';
+import { buildAlert, buildMatchSummary, presentAlerts } from './alerts';
+
+const PAGE_SIZE = 100;
+const MAX_BATCH_SIZE = 500;
+const MATCH_GROUP_INTERVAL_MS = 60_000;
+
+export class NotificationInbox {
+  private readonly store: AppStore;
+  private readonly presentedIds = new Set<string>();
+  private queue: PushNotification[] = [];
+  private processing: Promise<void> | null = null;
+  private matchGroup = { count: 0, updatedAt: 0 };
+
+  constructor(store: AppStore) {
+    this.store = store;
+  }
+
+  /** Notifications that arrive while an acknowledgement is in flight form the next batch. */
+  addNotifications(notifications: readonly PushNotification[]): Promise<void> {
+    if (notifications.length === 0) return Promise.resolve();
+    this.queue.push(...notifications);
+    this.processing ??= this.processQueue();
+    return this.processing;
+  }
+
+  /** Adds what this device has not acknowledged. A failed request leaves it for the next call. */
+  async fetchNotifications(): Promise<void> {
+    const token = selectSessionToken(this.store.getState());
+    const notifications: PushNotification[] = [];
+    let cursor: Cursor = null;
+    do {
+      const page = await this.fetchPage(cursor);
+      notifications.push(...(page?.items ?? []));
+      cursor = page?.nextCursor ?? null;
+    } while (cursor !== null);
+    if (selectSessionToken(this.store.getState()) !== token) return;
+    await this.addNotifications(notifications);
+  }
+
+  /** Discards the state of the account that signed out. */
+  clear(): void {
+    this.queue = [];
+    this.presentedIds.clear();
+    this.matchGroup = { count: 0, updatedAt: 0 };
+  }
+
+  private async fetchPage(cursor: Cursor): Promise<PushNotificationPage | undefined> {
+    const { data, isSuccess } = await this.store.dispatch(
+      api.endpoints.listNotifications.initiate(
+        { cursor, limit: PAGE_SIZE },
+        { subscribe: false, forceRefetch: true },
+      ),
+    );
+    return isSuccess ? data : undefined;
+  }
+
+  private async processQueue(): Promise<void> {
+    try {
+      while (this.queue.length > 0) await this.processBatch(this.queue.splice(0, MAX_BATCH_SIZE));
+    } finally {
+      this.processing = null;
+    }
+  }
+
+  private async processBatch(batch: readonly PushNotification[]): Promise<void> {
+    const notificationsById = new Map(batch.map(notification => [notification.id, notification]));
+    const ids = [...notificationsById.keys()];
+    const newNotifications = [...notificationsById.values()].filter(
+      ({ id }) => !this.presentedIds.has(id),
+    );
+    await this.store.dispatch(presentAlerts(this.buildAlerts(newNotifications)));
+    ids.forEach(id => this.presentedIds.add(id));
+    // If this fails, the next fetch returns the same IDs, which are then only acknowledged.
+    await this.store.dispatch(
+      api.endpoints.acknowledgeNotifications.initiate(
+        { notificationAcknowledgement: { ids } },
+        { track: false },
+      ),
+    );
+  }
+
+  /** Matches share one alert for as long as they arrive within `MATCH_GROUP_INTERVAL_MS`. */
+  private buildAlerts(notifications: readonly PushNotification[]): LocalNotification[] {
+    const alerts = notifications.filter(({ type }) => type !== 'match').map(buildAlert);
+    const matches = notifications.filter(({ type }) => type === 'match');
+    const latestMatch = matches.at(-1);
+    if (!latestMatch) return alerts;
+
+    const isSameGroup = Date.now() - this.matchGroup.updatedAt < MATCH_GROUP_INTERVAL_MS;
+    const count = (isSameGroup ? this.matchGroup.count : 0) + matches.length;
+    this.matchGroup = { count, updatedAt: Date.now() };
+    return [count > 1 ? buildMatchSummary(latestMatch, count) : buildAlert(latestMatch), ...alerts];
+  }
+}

@@ -1,0 +1,73 @@
+// Turns the server's notifications into alerts: the banner in the foreground, else system notifications.
+
+import { AppState } from 'react-native';
+
+import { i18n } from '../../i18n';
+import { navigationRef } from '../../navigation/navigationRef';
+import type { LocalNotification, NotificationChannel } from '../../platform';
+import { showBanner, type AppThunk } from '../../store';
+import type { PushNotification } from '../api';
+
+const MATCH_ALERT_ID = 'matches';
+
+/** Of several alerts, the banner shows the newest one with the highest priority. */
+const BANNER_PRIORITIES: Record<NotificationChannel, number> = {
+  match: 0,
+  settled: 1,
+  message: 2,
+  request: 3,
+  reminder: 4,
+  response: 4,
+  setoff: 4,
+};
+
+/** A chat's alerts share an ID, so that each message replaces the previous one. */
+export function getChatAlertId(requestId: string): string {
+  return `chat:${requestId}`;
+}
+
+function getAlertId({ id, subject, requestId }: PushNotification): string {
+  if (subject === 'match') return MATCH_ALERT_ID;
+  return subject === 'chat' && requestId ? getChatAlertId(requestId) : id;
+}
+
+export function buildAlert(notification: PushNotification): LocalNotification {
+  const { type, title, body, subject, tripId, myTripId, requestId, rideId } = notification;
+  const subjectIds = Object.entries({ tripId, myTripId, requestId, rideId }).filter(
+    (entry): entry is [string, string] => entry[1] !== null,
+  );
+  const data = { subject, ...Object.fromEntries(subjectIds) };
+  return { id: getAlertId(notification), channel: type, title, body, data };
+}
+
+/** Builds the one alert that stands for `count` matches, of which `latestMatch` is the last. */
+export function buildMatchSummary(latestMatch: PushNotification, count: number): LocalNotification {
+  const alert = buildAlert(latestMatch);
+  return {
+    ...alert,
+    title: i18n.t('matchSummary.title', { ns: 'notifications', matchCount: count }),
+    body: i18n.t('matchSummary.body', { ns: 'notifications' }),
+    data: { ...alert.data, subject: 'matches' },
+  };
+}
+
+function isAboutOpenChat(alert: LocalNotification): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return route?.name === 'Chat' && alert.id === getChatAlertId(route.params.requestId);
+}
+
+/** `alerts` is ordered oldest first. */
+export function presentAlerts(alerts: readonly LocalNotification[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { notifications }) => {
+    if (AppState.currentState !== 'active') {
+      const latestAlertsById = new Map(alerts.map(alert => [alert.id, alert]));
+      for (const alert of latestAlertsById.values()) await notifications.displayNotification(alert);
+      return;
+    }
+    const bannerAlert = alerts
+      .filter(alert => !isAboutOpenChat(alert))
+      .sort((left, right) => BANNER_PRIORITIES[left.channel] - BANNER_PRIORITIES[right.channel])
+      .at(-1);
+    if (bannerAlert) dispatch(showBanner(bannerAlert));
+  };
+}

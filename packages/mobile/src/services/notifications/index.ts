@@ -1,0 +1,3 @@
+export { getChatAlertId } from './alerts';
+export * from './openSubject';
+export * from './startNotifications';

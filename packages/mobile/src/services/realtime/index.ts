@@ -1,0 +1,3 @@
+export * from './cacheUpdates';
+export * from './connection';
+export * from './messages';
