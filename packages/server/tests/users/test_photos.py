@@ -61,6 +61,18 @@ def test_photo_becomes_a_square_jpeg(rider, mode, image_format):
     assert (photo.format, photo.size) == ("JPEG", (512, 512))
 
 
+def test_photo_with_a_damaged_exif_tag_is_accepted(rider):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    content = encode_image(Image.new("RGB", (64, 64)), exif=exif)
+    make_entry, resolution_entry_of_type_text = b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02"
+    assert make_entry in content
+
+    response = put_photo(rider, content.replace(make_entry, resolution_entry_of_type_text))
+
+    assert response.status_code == 200
+
+
 def test_transparent_pixels_become_white(rider):
     photo = upload_and_download_photo(rider, encode_image(Image.new("RGBA", (64, 64)), "PNG"))
 

@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from sqlalchemy.orm import Session
 
 from esquina.core.errors import NOT_FOUND, ApiError
@@ -66,7 +66,7 @@ def _decode_photo(upload: BinaryIO) -> Image.Image:
         raise ApiError(
             errors.PHOTO_RESOLUTION_TOO_HIGH, "photo", megapixels=MAX_PHOTO_MEGAPIXELS
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise ApiError(errors.UNREADABLE_PHOTO, "photo") from error
 
 
@@ -75,9 +75,10 @@ def _crop_photo(image: Image.Image) -> Image.Image:
     if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
         raise Image.DecompressionBombError(f"size {image.size} exceeds MAX_PHOTO_MEGAPIXELS")
     image.draft("RGB", PHOTO_SIZE)
-    ImageOps.exif_transpose(image, in_place=True)
     square = ImageOps.fit(image.convert("RGBA"), PHOTO_SIZE, Image.Resampling.LANCZOS)
     # A new image inherits no metadata, and gives transparent pixels a background.
     photo = Image.new("RGB", PHOTO_SIZE, "white")
     photo.paste(square, mask=square)
-    return photo
+    # `exif_transpose` rewrites all of an image's tags and fails on a damaged one, so it gets one.
+    photo.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation, 1)
+    return ImageOps.exif_transpose(photo)
