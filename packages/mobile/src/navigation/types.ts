@@ -36,7 +36,7 @@ export type RootStackParamList = {
   ReturnTripForm: { tripId: string };
   MyTrip: { tripId: string };
   TripOccurrences: { tripId: string };
-  /** `rideDate` is the date that the request form preselects. */
+  /** `rideDate` is the date of `myTripId` that the request form preselects. */
   TripDetail: { myTripId: string; tripId: string; rideDate?: string };
   /** `replacesRequestId` is the driver's offer that the rider answers with other terms. */
   RequestForm: { myTripId: string; tripId: string; rideDate?: string; replacesRequestId?: string };
