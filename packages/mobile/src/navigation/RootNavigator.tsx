@@ -9,6 +9,9 @@ import { PinPickerScreen } from '../screens/places/PinPickerScreen';
 import { PlaceSearchScreen } from '../screens/places/PlaceSearchScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
+import { RequestFormScreen } from '../screens/requests/RequestFormScreen';
+import { TripDetailScreen } from '../screens/requests/TripDetailScreen';
 import { RideScreen } from '../screens/rides/ride/RideScreen';
 import { BalanceScreen } from '../screens/rides/settle/BalanceScreen';
 import { SettleScreen } from '../screens/rides/settle/SettleScreen';
@@ -48,6 +51,9 @@ export function RootNavigator() {
       {status === 'ready' && (
         <Stack.Group navigationKey={status}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen name="RequestForm" component={RequestFormScreen} />
+          <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
           <Stack.Screen name="Ride" component={RideScreen} />
           <Stack.Screen name="Settle" component={SettleScreen} />
           <Stack.Screen name="Balance" component={BalanceScreen} />

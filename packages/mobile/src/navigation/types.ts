@@ -40,7 +40,8 @@ export type RootStackParamList = {
   TripDetail: { myTripId: string; tripId: string; rideDate?: string };
   /** `replacesRequestId` is the driver's offer that the rider answers with other terms. */
   RequestForm: { myTripId: string; tripId: string; rideDate?: string; replacesRequestId?: string };
-  RequestDetail: { requestId: string };
+  /** `stop` is the point that the map shows; defaults to `meeting`. */
+  RequestDetail: { requestId: string; stop?: 'meeting' | 'dropOff' };
   Ride: { rideId: string };
   Settle: { rideId: string };
   Balance: { balanceId: string };
@@ -50,7 +51,7 @@ export type RootStackParamList = {
   EditProfile: undefined;
   FuelPrice: undefined;
   DeleteAccount: undefined;
-  Report: { userId: string; firstName: string };
+  Report: { userId: string; firstName: string; isBlocked?: boolean };
   BlockedUsers: undefined;
 };
 

@@ -24,6 +24,8 @@ interface MapSheetScreenProps {
   showsUserLocation?: boolean;
   /** The fraction of the window's height that is above the sheet at its default snap point. */
   mapRatio?: number;
+  /** Expands the sheet when it becomes true, for example to reveal a field's error. */
+  isSheetExpanded?: boolean;
   /** Replaces the row of the back button and `actions`, for example with a floating Card. */
   controls?: ReactNode;
   /** Floating IconButtons opposite the back button. */
@@ -95,6 +97,7 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
         <Sheet
           defaultHeight={layout.defaultHeight}
           expandedHeight={layout.expandedHeight}
+          isExpanded={props.isSheetExpanded}
           animatedPosition={sheetPosition}
           onCollapsedChange={setIsCollapsed}
         >

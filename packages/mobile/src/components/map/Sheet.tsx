@@ -18,6 +18,7 @@ const EXPANDED_INDEX = 2;
 interface SheetProps {
   defaultHeight: number;
   expandedHeight: number;
+  isExpanded?: boolean;
   /** Receives the distance from the container's top to the sheet's top on every frame. */
   animatedPosition: SharedValue<number>;
   onCollapsedChange: (isCollapsed: boolean) => void;
@@ -35,7 +36,7 @@ export function Sheet(props: SheetProps) {
 
   return (
     <BottomSheet
-      index={isKeyboardVisible ? EXPANDED_INDEX : DEFAULT_INDEX}
+      index={isKeyboardVisible || props.isExpanded ? EXPANDED_INDEX : DEFAULT_INDEX}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enableOverDrag={false}

@@ -1,1 +1,3 @@
 export { MatchCard } from './MatchCard';
+export { TripDays } from './TripDays';
+export { useMyTrip } from './useMyTrip';

@@ -1,0 +1,92 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DateTile, FieldError, IconButton, Row, Stack, Text, TextLink } from '../../../components';
+import { useAnnouncement } from '../../../hooks';
+import { useFormatters } from '../../../i18n';
+import { sizes } from '../../../theme';
+import { toggleDate } from '../toggleDate';
+import type { MeetDateOption } from './schedule';
+
+const WORKWEEK_DAY_COUNT = 5;
+
+interface DatesFieldProps {
+  weeks: readonly MeetDateOption[][];
+  /** Dates of the driver's trip. */
+  value: readonly string[];
+  error?: string;
+  onChange: (rideDates: string[]) => void;
+}
+
+/** Selects dates one week at a time. The selection is kept across weeks. */
+export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
+  const { t } = useTranslation('requests');
+  const { formatDateRange } = useFormatters();
+  const [initialWeekIndex] = useState(() =>
+    weeks.findIndex(week => week.some(({ rideDate }) => value.includes(rideDate))),
+  );
+  const [selectedWeekIndex, setSelectedWeekIndex] = useState<number>();
+  const lastWeekIndex = weeks.length - 1;
+  const weekIndex = Math.max(Math.min(selectedWeekIndex ?? initialWeekIndex, lastWeekIndex), 0);
+  const week = weeks[weekIndex] ?? [];
+  const [firstOption, lastOption] = [week[0], week.at(-1)];
+  const title =
+    firstOption && lastOption && formatDateRange(firstOption.meetDate, lastOption.meetDate);
+  useAnnouncement(selectedWeekIndex === undefined ? undefined : title);
+
+  return (
+    <Stack>
+      <Row style={styles.header}>
+        <Text role="heading" variant="section" color="textMuted" style={styles.title}>
+          {title}
+        </Text>
+        {weekIndex > 0 && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t('form.previousWeek')}
+            onPress={() => setSelectedWeekIndex(weekIndex - 1)}
+          />
+        )}
+        {lastWeekIndex > 0 && (
+          <TextLink
+            label={t('form.nextWeek')}
+            trailingIcon={ChevronRight}
+            isDisabled={weekIndex === lastWeekIndex}
+            onPress={() => setSelectedWeekIndex(weekIndex + 1)}
+          />
+        )}
+      </Row>
+      <Stack gap="s">
+        <Row isWrapping gap={week.length > WORKWEEK_DAY_COUNT ? 'xs' : 's'}>
+          {week.map(({ rideDate, meetDate, availability }) => (
+            <DateTile
+              key={rideDate}
+              date={meetDate}
+              isSelected={value.includes(rideDate)}
+              unavailableLabel={
+                availability === 'available' ? undefined : t(`form.availability.${availability}`)
+              }
+              onPress={() => onChange(toggleDate(value, rideDate))}
+              style={styles.tile}
+            />
+          ))}
+        </Row>
+        {week.some(({ availability }) => availability === 'too_early') && (
+          <Text variant="caption" color="textMuted">
+            {t('form.tooEarly')}
+          </Text>
+        )}
+        <FieldError message={error} />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.touchTarget },
+  title: { flex: 1 },
+  tile: { flexGrow: 1, flexBasis: 46, minWidth: 46, maxWidth: 72, paddingHorizontal: 0 },
+});

@@ -1,0 +1,1 @@
+export { NeighborFacts, NeighborHeader } from './NeighborProfile';
