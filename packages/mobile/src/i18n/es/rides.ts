@@ -9,7 +9,7 @@ export const rides: Translation<typeof source> = {
   unread_one: '{{count}} mensaje sin leer',
   unread_other: '{{count}} mensajes sin leer',
   status: {
-    live: 'En camino',
+    live: 'En vivo',
     ended: 'Terminado',
     cancelled: 'Cancelado',
     settled: 'Están a mano',
@@ -45,8 +45,8 @@ export const rides: Translation<typeof source> = {
     find: 'Buscar regreso',
   },
   repeat: {
-    rider: 'Pedir lo mismo la próxima semana',
-    driver: 'Ofrecer lo mismo la próxima semana',
+    rider: 'Pedir lo mismo la otra semana',
+    driver: 'Ofrecer lo mismo la otra semana',
     sent: 'Listo. Te avisamos cuando {{name}} conteste.',
   },
   confirmation: {

@@ -1,20 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Avatar, GradientCard, Icon, Row, Stack, StreetSigns, Text } from '../../../components';
+import {
+  Avatar,
+  Badge,
+  GradientCard,
+  Icon,
+  Row,
+  Stack,
+  StreetSigns,
+  Text,
+} from '../../../components';
 import type { RootNavigation } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import type { Occurrence } from '../occurrences';
-import { RideStatusBadge } from '../RideStatusBadge';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useRideText } from '../useRideText';
 
 const MAX_AVATAR_COUNT = 3;
+// The street signs move below a time that would be narrower than this, times the font scale.
+const MIN_TIME_WIDTH = 128;
 
 /** When, where and with whom: what the user needs on the way to the corner. */
 export function NextRideCard({ rides }: { rides: Occurrence }) {
   const { t, formatCar, formatNames, formatRelativeDay, formatTimestampTime } = useRideText();
   const navigation = useNavigation<RootNavigation>();
+  const isNarrow = useIsNarrowWindow();
+  const { fontScale } = useWindowDimensions();
   const [ride] = rides;
   const isDriver = ride.role === 'driver';
   const car = !isDriver && ride.neighbor && formatCar(ride.neighbor);
@@ -22,13 +35,19 @@ export function NextRideCard({ rides }: { rides: Occurrence }) {
   return (
     <GradientCard onPress={() => navigation.navigate('Ride', { rideId: ride.id })}>
       <Row isWrapping gap="xs" align="flex-start" justify="space-between">
-        <Stack gap="xs" style={styles.labels}>
-          <Text variant="caption" color="onFillMuted">
-            {ride.state === 'live'
-              ? t('list.liveRide')
-              : t('list.nextRide', { date: formatRelativeDay(ride.meetAt) })}
-          </Text>
-          <Text variant="display" color="onFill">
+        <Stack
+          gap="xs"
+          align="flex-start"
+          style={[styles.time, { flexBasis: MIN_TIME_WIDTH * fontScale }]}
+        >
+          {ride.state === 'live' ? (
+            <Badge hasDot tone="success" label={t('list.liveRide')} />
+          ) : (
+            <Text variant="caption" color="onFillMuted">
+              {t('list.nextRide', { date: formatRelativeDay(ride.meetAt) })}
+            </Text>
+          )}
+          <Text variant={isNarrow ? 'title' : 'display'} color="onFill">
             {formatTimestampTime(ride.meetAt)}
           </Text>
         </Stack>
@@ -42,17 +61,14 @@ export function NextRideCard({ rides }: { rides: Occurrence }) {
             </View>
           ))}
         </Row>
-        <Row isWrapping flex={1} gap="xs" justify="space-between">
-          <Stack style={styles.labels}>
-            <Text variant="smallStrong" color="onFill">
-              {formatNames(rides)}
-            </Text>
-            <Text variant="caption" color="onFillMuted">
-              {car || t(isDriver ? 'list.youDrive' : 'toArea', { area: ride.destArea })}
-            </Text>
-          </Stack>
-          <RideStatusBadge rides={rides} />
-        </Row>
+        <Stack flex={1}>
+          <Text variant="smallStrong" color="onFill">
+            {formatNames(rides)}
+          </Text>
+          <Text variant="caption" color="onFillMuted">
+            {car || t(isDriver ? 'list.youDrive' : 'toArea', { area: ride.destArea })}
+          </Text>
+        </Stack>
         <Icon icon={ChevronRight} color="onFill" strokeWidth={2} />
       </Row>
     </GradientCard>
@@ -60,6 +76,6 @@ export function NextRideCard({ rides }: { rides: Occurrence }) {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 1 },
   overlappingAvatar: { marginLeft: -spacing.s },
 });

@@ -11,7 +11,7 @@ import { ConfirmationCard } from './ConfirmationCard';
 import { NextRideCard } from './NextRideCard';
 import { OccurrenceList } from './OccurrenceList';
 import { OccurrenceRow } from './OccurrenceRow';
-import { RepeatButton } from './RepeatButton';
+import { RepeatCard } from './RepeatCard';
 import { useUnreadCounter } from './useUnreadCounter';
 
 function getWeekStart(date: string): string {
@@ -75,7 +75,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
           {suggestionsQuery.currentData?.items.map(suggestion => {
             const { fromTripId, toTripId, rideDates } = suggestion.terms;
             const key = [fromTripId, toTripId, ...rideDates].join('/');
-            return <RepeatButton key={key} suggestion={suggestion} />;
+            return <RepeatCard key={key} suggestion={suggestion} />;
           })}
         </>
       }

@@ -12,22 +12,25 @@ import { MatchCard } from '../../trips';
 export function AlternativeMatches({ ride }: { ride: Ride }) {
   const isPast = getServiceDate(ride.meetAt) < getServiceDate();
   if (ride.cancelledByRole !== 'driver' || ride.myTripId === null || isPast) return null;
-  return <MatchesForDate tripId={ride.myTripId} date={ride.myTripDate} />;
+  return <MatchesForDate ride={ride} tripId={ride.myTripId} />;
 }
 
-function MatchesForDate({ tripId, date }: { tripId: string; date: string }) {
+function MatchesForDate({ ride, tripId }: { ride: Ride; tripId: string }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation<RootNavigation>();
-  const query = api.useListMatchesQuery({ tripId, date });
+  const query = api.useListMatchesQuery({ tripId, date: ride.myTripDate });
+  // The cancellation freed the seat, so the same driver matches again.
+  const matches =
+    query.currentData?.items.filter(({ trip }) => trip.id !== ride.driverTripId) ?? [];
   const emptyNotice = <Notice tone="neutral" icon={Search} message={t('alternatives.empty')} />;
 
   return (
     <Section title={t('alternatives.title')}>
       <QueryContent query={query} skeleton={<CardSkeletons count={1} />} notFound={emptyNotice}>
-        {({ items }) =>
-          items.length === 0
+        {() =>
+          matches.length === 0
             ? emptyNotice
-            : items.map(match => (
+            : matches.map(match => (
                 <MatchCard
                   key={match.trip.id}
                   match={match}
@@ -35,7 +38,7 @@ function MatchesForDate({ tripId, date }: { tripId: string; date: string }) {
                     navigation.navigate('TripDetail', {
                       myTripId: tripId,
                       tripId: match.trip.id,
-                      rideDate: date,
+                      rideDate: ride.myTripDate,
                     })
                   }
                 />

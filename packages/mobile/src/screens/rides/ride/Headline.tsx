@@ -2,6 +2,7 @@ import { Row, Stack, Text } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import type { Occurrence } from '../occurrences';
 import { RideStatusBadge } from '../RideStatusBadge';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 interface HeadlineProps {
   title: string;
@@ -11,11 +12,12 @@ interface HeadlineProps {
 
 /** The top of the sheet. Screen readers hear each change of `title`. */
 export function Headline({ title, subtitle, rides }: HeadlineProps) {
+  const isNarrow = useIsNarrowWindow();
   useAnnouncement(title);
   return (
     <Stack>
       <Row gap="s" justify="space-between">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isNarrow ? 'header' : 'title'}>
           {title}
         </Text>
         <RideStatusBadge rides={rides} />

@@ -19,31 +19,32 @@ export function NeighborRow({ ride }: { ride: Ride }) {
   return (
     <Row gap="m" style={styles.row}>
       <Avatar user={neighbor} size={48} />
-      <Row isWrapping flex={1} gap="xs" justify="space-between">
-        <Stack style={styles.labels}>
+      <Stack flex={1}>
+        <Row isWrapping justify="space-between">
           <Text variant="bodyStrong">{getUserName(neighbor)}</Text>
-          {car !== '' && (
-            <Text variant="caption" color="textMuted">
-              {car}
-            </Text>
-          )}
-          {role === 'driver' && isRideActive(ride) && <LatestMessage ride={ride} />}
-        </Stack>
-        {licensePlate !== null && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('ride.plate', { plate: licensePlate })}
-            style={styles.plate}
-          >
-            <Text variant="smallStrong" style={styles.plateText}>
-              {licensePlate}
-            </Text>
-          </View>
+          {licensePlate !== null && <LicensePlate plate={licensePlate} />}
+        </Row>
+        {car !== '' && (
+          <Text variant="caption" color="textMuted">
+            {car}
+          </Text>
         )}
-      </Row>
+        {role === 'driver' && isRideActive(ride) && <LatestMessage ride={ride} />}
+      </Stack>
       <ChatButton ride={ride} />
     </Row>
+  );
+}
+
+function LicensePlate({ plate }: { plate: string }) {
+  const { t } = useRideText();
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={t('ride.plate', { plate })} style={styles.plate}>
+      <Text variant="smallStrong" style={styles.plateText}>
+        {plate}
+      </Text>
+    </View>
   );
 }
 
@@ -62,10 +63,9 @@ function LatestMessage({ ride }: { ride: Ride }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: 14 },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   plate: {
     paddingHorizontal: spacing.s,
-    paddingVertical: 5,
+    paddingVertical: 2,
     borderRadius: radius.s,
     backgroundColor: colors.control,
   },

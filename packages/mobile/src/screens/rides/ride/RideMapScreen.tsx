@@ -3,9 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { IntersectionMarker, MapSheetScreen } from '../../../components';
 import { selectDriverLocation, useAppSelector } from '../../../store';
-import type { Occurrence } from '../occurrences';
+import { getRidePhase, type Occurrence, type RidePhase } from '../occurrences';
 import { DriverOverlay } from './DriverOverlay';
 import { getMeetingPoint, isNearBounds } from './geometry';
+
+/** The map gets the height that the phase's sheet does not need. */
+const MAP_RATIOS: Record<RidePhase, number> = {
+  scheduled: 0.38,
+  live: 0.42,
+  unconfirmed: 0.48,
+  ended: 0.5,
+  cancelled: 0.3,
+};
 
 type RideMapScreenProps = { rides: Occurrence } & Pick<
   ComponentProps<typeof MapSheetScreen>,
@@ -34,7 +43,7 @@ export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
     <MapSheetScreen
       {...screenProps}
       mapLabel={t('map.label')}
-      mapRatio={ride.state === 'cancelled' ? 0.3 : undefined}
+      mapRatio={rides.length > 1 ? undefined : MAP_RATIOS[getRidePhase(ride)]}
       framedPoints={framedLocation ? [...meetingPoints, framedLocation] : meetingPoints}
       overlays={
         <>

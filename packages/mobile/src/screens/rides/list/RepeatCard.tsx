@@ -1,13 +1,14 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import { Button, Stack, Text, useToast } from '../../../components';
+import { Button, useToast } from '../../../components';
 import { useClientId } from '../../../hooks';
 import { addDays, getWeekday } from '../../../i18n';
 import { api, type RepeatSuggestion } from '../../../services/api';
 import { joinParts, useRideText } from '../useRideText';
+import { PromptCard } from './PromptCard';
 
 /** Sends a request for the suggested dates in one tap. The neighbor still has to accept it. */
-export function RepeatButton({ suggestion }: { suggestion: RepeatSuggestion }) {
+export function RepeatCard({ suggestion }: { suggestion: RepeatSuggestion }) {
   const { t, formatDateRange, formatTime, formatWeekdays } = useRideText();
   const { showToast, showErrorToast } = useToast();
   const { clientId } = useClientId();
@@ -17,9 +18,8 @@ export function RepeatButton({ suggestion }: { suggestion: RepeatSuggestion }) {
   const dates = terms.rideDates.map(date => addDays(date, meetDayOffset));
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   const label = t(`repeat.${role}`);
-  const details = joinParts(
-    neighbor.firstName,
-    formatTime(terms.meetTime),
+  const title = joinParts(formatTime(terms.meetTime), neighbor.firstName);
+  const subtitle = joinParts(
     dates.length > 1 && formatWeekdays(dates.map(getWeekday)),
     firstDate && lastDate && formatDateRange(firstDate, lastDate),
   );
@@ -31,19 +31,16 @@ export function RepeatButton({ suggestion }: { suggestion: RepeatSuggestion }) {
   }
 
   return (
-    <Stack gap="xs">
+    <PromptCard neighbor={neighbor} title={title} subtitle={subtitle}>
       <Button
         isCompact
         requiresNetwork
         variant="tinted"
         icon={Repeat}
         label={label}
-        accessibilityLabel={joinParts(label, details)}
+        accessibilityLabel={joinParts(label, title)}
         onPress={sendRequest}
       />
-      <Text aria-hidden variant="caption" color="textMuted" align="center">
-        {details}
-      </Text>
-    </Stack>
+    </PromptCard>
   );
 }
