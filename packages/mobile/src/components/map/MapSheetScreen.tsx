@@ -15,6 +15,9 @@ import type { QueryResult } from '../states/queryResult';
 import { COLLAPSED_SHEET_HEIGHT, Sheet } from './Sheet';
 import { useSheetLayout } from './useSheetLayout';
 
+// Moves the framed points up, so that the floating action does not cover the lowest one.
+const FLOATING_ACTION_OFFSET = 40;
+
 interface MapSheetScreenProps {
   /** Describes the map's content to screen readers. */
   mapLabel: string;
@@ -59,6 +62,7 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
     transform: [{ translateY: Math.max(sheetPosition.get() - defaultPosition, 0) }],
   }));
   const hasFooter = Boolean(footer);
+  const frameOffset = props.floatingAction ? FLOATING_ACTION_OFFSET : 0;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -69,8 +73,8 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
           showsUserLocation={props.showsUserLocation}
           colorScheme={scheme}
           padding={{
-            top: layout.controlsHeight,
-            bottom: isCollapsed ? COLLAPSED_SHEET_HEIGHT : layout.defaultHeight,
+            top: Math.max(layout.controlsHeight - frameOffset, 0),
+            bottom: (isCollapsed ? COLLAPSED_SHEET_HEIGHT : layout.defaultHeight) + frameOffset,
           }}
         >
           {props.overlays}

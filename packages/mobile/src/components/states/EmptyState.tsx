@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Stack } from '../layout/Stack';
+import { SheetHeightContext } from '../map/SheetHeightContext';
 import { Illustration, type IllustrationName } from './Illustration';
+
+// In a shorter window, the illustration would push the action out of a sheet's visible part.
+const MIN_WINDOW_HEIGHT_FOR_SHEET_ILLUSTRATION = 780;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
@@ -18,11 +22,14 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+  const isInSheet = useContext(SheetHeightContext) !== null;
+  const windowHeight = useWindowDimensions().height;
+  const isCompact = isInSheet && windowHeight < MIN_WINDOW_HEIGHT_FOR_SHEET_ILLUSTRATION;
   return (
-    <Stack gap="page" style={styles.container}>
+    <Stack gap={isCompact ? 'm' : 'page'} style={!isCompact && styles.container}>
       <Stack gap="s" align="center">
-        <Illustration name={illustration} />
-        <Text role="heading" variant="header" align="center" style={styles.title}>
+        {!isCompact && <Illustration name={illustration} />}
+        <Text role="heading" variant="header" align="center" style={!isCompact && styles.title}>
           {title}
         </Text>
         {message !== undefined && (
@@ -31,7 +38,7 @@ export function EmptyState({ illustration, title, message, action, children }: E
           </Text>
         )}
       </Stack>
-      {action && <Button {...action} />}
+      {action && <Button isCompact={isCompact} {...action} />}
       {children}
     </Stack>
   );

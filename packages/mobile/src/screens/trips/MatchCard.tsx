@@ -2,8 +2,8 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, RouteSummary, Row, Stack, Text } from '../../components';
-import { useFormatters } from '../../i18n';
-import type { Match } from '../../services/api';
+import { getServiceDate, parseDate, useFormatters } from '../../i18n';
+import type { Match, PublicUser } from '../../services/api';
 import { TripDays } from './TripDays';
 
 interface MatchCardProps {
@@ -15,11 +15,8 @@ interface MatchCardProps {
 export function MatchCard({ match, onPress }: MatchCardProps) {
   const { neighbor, trip } = match;
   const { t } = useTranslation('trips');
-  const { formatMoney, formatMonth, formatTimeWindow } = useFormatters();
-  const history =
-    neighbor.ridesTogetherCount > 0
-      ? t('match.ridesTogether', { count: neighbor.ridesTogetherCount })
-      : t('match.joined', { month: formatMonth(neighbor.joinedMonth) });
+  const { formatMoney, formatTimeWindow } = useFormatters();
+  const history = useHistoryLabel(neighbor);
 
   return (
     <Card onPress={onPress}>
@@ -61,4 +58,19 @@ export function MatchCard({ match, onPress }: MatchCardProps) {
       </Row>
     </Card>
   );
+}
+
+/** Returns the most specific fact that exists: rides together, all rides, or the join date. */
+function useHistoryLabel({
+  ridesTogetherCount,
+  completedRideCount,
+  joinedMonth,
+}: PublicUser): string {
+  const { t } = useTranslation('trips', { keyPrefix: 'match' });
+  const { formatMonth } = useFormatters();
+  if (ridesTogetherCount > 0) return t('ridesTogether', { count: ridesTogetherCount });
+  if (completedRideCount > 0) return t('rides', { count: completedRideCount });
+  const joinedYear = parseDate(joinedMonth).year();
+  const isCurrentYear = joinedYear === parseDate(getServiceDate()).year();
+  return t('joined', { period: isCurrentYear ? formatMonth(joinedMonth) : joinedYear });
 }

@@ -1,6 +1,7 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Header, Screen, Text } from '../../components';
+import { Button, ErrorNotice, Header, Notice, Screen } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Trip } from '../../services/api';
 import { useReturnTripForm } from './form/useReturnTripForm';
@@ -35,9 +36,10 @@ function ReturnTripForm({ outboundTrip }: { outboundTrip: Trip }) {
     >
       <TripRouteCard isReversed trip={outboundTrip} />
       <WindowField {...windowProps} outboundWindow={outboundTrip} />
-      <Text variant="small" color="textMuted">
-        {t('explanation', { schedule: formatSchedule(outboundTrip) })}
-      </Text>
+      <Notice
+        icon={Calendar}
+        message={t('explanation', { schedule: formatSchedule(outboundTrip) })}
+      />
     </Screen>
   );
 }

@@ -3,9 +3,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListGroup, ListRow, Row, Section, Text } from '../../../components';
+import { useFormatters } from '../../../i18n';
 import type { MatchSuggestion, Trip } from '../../../services/api';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
-import { useFormatters } from '../../../i18n';
 
 interface SuggestionListProps {
   suggestions: readonly MatchSuggestion[];
@@ -52,6 +52,7 @@ function SuggestionRow({ suggestion }: { suggestion: MatchSuggestion }) {
   return (
     <ListRow
       {...labels}
+      accessibilityLabel={`${labels.title} ${labels.subtitle}`}
       titleVariant="smallStrong"
       leading={
         <Row aria-hidden gap="xs" justify="center" style={styles.count}>

@@ -7,6 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -21,6 +22,9 @@ import {
 import { parseTime } from '../../../i18n';
 import type { Trip } from '../../../services/api';
 import { useTripFormatters } from '../useTripFormatters';
+
+// In a narrower window, the icon would make both lines of text wrap.
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface TripSelectorProps {
   openTrips: readonly Trip[];
@@ -42,6 +46,7 @@ export function TripSelector({ openTrips, selectedTrip, onSelect }: TripSelector
   const { formatRoute, formatSchedule, formatSpokenRoute } = useTripFormatters();
   const navigation = useNavigation();
   const showMenu = useActionMenu();
+  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
   if (openTrips.length === 0) return null;
 
   const buildOption = (trip: Trip | undefined) => ({
@@ -65,7 +70,7 @@ export function TripSelector({ openTrips, selectedTrip, onSelect }: TripSelector
   return (
     <Card isFloating accessibilityLabel={t('filter.label', { selection })} onPress={handlePress}>
       <Row gap="m">
-        <IconCircle icon={icon} />
+        {hasIcon && <IconCircle icon={icon} />}
         <Stack flex={1}>
           <Text variant="smallStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {label}

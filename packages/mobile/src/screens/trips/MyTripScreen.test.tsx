@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildPage,
+  buildTrip,
+  flushRequests,
+  getCurrentRoute,
+  http,
+  renderScreen,
+} from '../../../test';
+import { api, type Trip } from '../../services/api';
+import { MyTripScreen } from './MyTripScreen';
+
+async function renderMyTrip(overrides: Partial<Trip> = {}, otherTrips: Trip[] = []) {
+  http.onGet('/trips').reply(200, buildPage([buildTrip(overrides), ...otherTrips]));
+  http.onPost('/trips/trip-jordan/pause').reply(200, buildTrip({ status: 'paused' }));
+  http.onPost('/trips/trip-jordan/resume').reply(200, buildTrip());
+  http.onDelete('/trips/trip-jordan').reply(204);
+  const result = await renderScreen(MyTripScreen, { params: { tripId: 'trip-jordan' } });
+  // Later refetches never return, so the screen can only show what a mutation has cached.
+  http.onGet('/trips').reply(() => new Promise(() => {}));
+  const pressButton = async (name: string | RegExp) => {
+    await result.user.press(screen.getByRole('button', { name }));
+    await flushRequests();
+  };
+  return { ...result, pressButton };
+}
+
+it("opens the trip's matches", async () => {
+  const { pressButton } = await renderMyTrip();
+
+  await pressButton('See who’s going my way');
+
+  expect(getCurrentRoute()?.params).toEqual({ screen: 'Trips', params: { tripId: 'trip-jordan' } });
+});
+
+it('does not offer a rider to skip a date', async () => {
+  await renderMyTrip({ role: 'rider' });
+
+  expect(screen.queryByText('Skip a date')).toBeNull();
+});
+
+it('does not offer a second return trip', async () => {
+  await renderMyTrip({}, [buildTrip({ id: 'trip-return', outboundTripId: 'trip-jordan' })]);
+
+  expect(screen.queryByText('Add the trip back')).toBeNull();
+});
+
+it('shows the paused status before the list is refetched', async () => {
+  const { pressButton } = await renderMyTrip();
+
+  await pressButton('Pause');
+
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+it('does not pause when the user keeps a pending request', async () => {
+  const { platform, pressButton } = await renderMyTrip({ pendingRequestCount: 1 });
+  platform.dialogs.confirm.mockResolvedValue(false);
+
+  await pressButton('Pause');
+
+  expect(http.history.post).toHaveLength(0);
+});
+
+it.each([
+  [/^Pause and keep my rides/, false],
+  [/^Pause and cancel my rides/, true],
+])('sends the choice %s as cancelRides=%s', async (name, cancelRides) => {
+  const { pressButton } = await renderMyTrip({ upcomingRideCount: 2 });
+  await pressButton('Pause');
+
+  await pressButton(name);
+
+  expect(http.history.post[0]?.params).toEqual({ cancelRides });
+});
+
+it('resumes a paused trip', async () => {
+  const { pressButton } = await renderMyTrip({ status: 'paused' });
+
+  await pressButton('Resume');
+
+  expect(screen.getByText('Open')).toBeOnTheScreen();
+});
+
+it('names the rides and requests that a deletion cancels', async () => {
+  const { platform, pressButton } = await renderMyTrip({
+    upcomingRideCount: 3,
+    pendingRequestCount: 1,
+  });
+
+  await pressButton('Delete trip');
+
+  expect(platform.dialogs.confirm.mock.calls[0]?.[0].message).toContain(
+    'This cancels 3 upcoming rides and 1 pending request.',
+  );
+});
+
+it('does not delete without confirmation', async () => {
+  const { platform, pressButton } = await renderMyTrip();
+  platform.dialogs.confirm.mockResolvedValue(false);
+
+  await pressButton('Delete trip');
+
+  expect(http.history.delete).toHaveLength(0);
+});
+
+it('closes after a deletion', async () => {
+  const { pressButton } = await renderMyTrip();
+
+  await pressButton('Delete trip');
+
+  expect(getCurrentRoute()?.name).toBe('Tabs');
+});
+
+it('restores the cached trip after a failed deletion', async () => {
+  const { store, pressButton } = await renderMyTrip();
+  http.onDelete('/trips/trip-jordan').networkError();
+
+  await pressButton('Delete trip');
+
+  expect(api.endpoints.listTrips.select()(store.getState()).data?.items).toHaveLength(1);
+});
