@@ -60,3 +60,11 @@ def test_suggestions_cover_every_open_trip_without_a_trip_id(rider, driver_trip)
     suggestions = rider.list_items("/matches/suggestions")
 
     assert [item["myTripId"] for item in suggestions] == [early_trip["id"], late_trip["id"]]
+
+
+def test_riding_instead_is_not_suggested_while_a_ride_locks_the_role(
+    create_user, driver, driver_trip, ride
+):
+    create_user().post_trip("driver")
+
+    assert list_suggestions(driver, driver_trip) == []

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from esquina.matching.candidates import MatchCriteria, build_criteria
 from esquina.matching.schemas import MatchSuggestionKind
 from esquina.matching.service import find_matches
+from esquina.rides.queries import list_committed_rides
 from esquina.trips.models import Role, Trip, TripStatus
 from esquina.trips.schedule import shift_window
 
@@ -37,7 +38,8 @@ def find_match_suggestions(session: Session, trip: Trip) -> list[MatchSuggestion
                 )
                 break
     as_rider = criteria._replace(role=Role.RIDER)
-    if trip.role is Role.DRIVER and (count := _count_neighbors(session, as_rider)):
+    can_become_rider = trip.role is Role.DRIVER and not list_committed_rides(session, [trip.id])
+    if can_become_rider and (count := _count_neighbors(session, as_rider)):
         suggestions.append(MatchSuggestion(MatchSuggestionKind.RIDE_INSTEAD, 0, count, as_rider))
     return suggestions
 
