@@ -193,6 +193,21 @@ export const buildRide = createFactory<Api.Ride>({
 
 export const buildRideDetail = createFactory<Api.RideDetail>({ ...buildRide(), otherRides: [] });
 
+export const buildDriverLocation = createFactory<Api.DriverLocation>({
+  rideId: 'ride-1',
+  lat: 34.13,
+  lng: -118.22,
+  heading: 135,
+  updatedAt: '2027-01-11T15:04:00Z',
+  hasArrived: false,
+  etaMinutes: 6,
+  progress: 0.25,
+  polyline: polyline.encode([
+    [34.13, -118.22],
+    [STOPS.meetLat, STOPS.meetLng],
+  ]),
+});
+
 export const buildBalance = createFactory<Api.Balance>({
   id: 'user-marisol',
   neighbor: buildPublicUser(),
@@ -230,4 +245,47 @@ export const buildMessage = createFactory<Api.Message>({
   senderId: 'user-marisol',
   body: 'On my way, see you soon',
   sentAt: '2027-01-11T15:02:00Z',
+});
+
+export const buildGeocodeResult = createFactory<Api.GeocodeResult>({
+  label: 'York Blvd & Figueroa St',
+  area: 'Highland Park',
+  lat: 34.1165,
+  lng: -118.1855,
+  precision: 'intersection',
+  isApproximate: false,
+  needsPin: false,
+});
+
+export const buildIntersection = createFactory<Api.Intersection>({
+  label: 'York Blvd & Avenue 50',
+  area: 'Highland Park',
+  lat: 34.1213,
+  lng: -118.2065,
+  walkingMinutes: 4,
+  isApproximate: false,
+});
+
+export const buildChatEvent = createFactory<Api.ChatEvent>({
+  id: 'ride_started:ride-1',
+  kind: 'ride_started',
+  occurredAt: '2027-01-11T15:01:00Z',
+  actor: 'neighbor',
+  rideDates: ['2027-01-11'],
+  note: null,
+  amount: null,
+});
+
+export const buildPushNotification = createFactory<Api.PushNotification>({
+  id: 'notification-1',
+  type: 'message',
+  kind: 'message_received',
+  title: 'Marisol sent you a message',
+  body: 'On my way, see you soon',
+  subject: 'chat',
+  tripId: null,
+  myTripId: null,
+  requestId: 'request-1',
+  rideId: null,
+  createdAt: '2027-01-11T15:02:00Z',
 });

@@ -37,12 +37,12 @@ export const places = {
   needsPin: 'Needs a pin',
   outside: {
     title: 'Not available here yet',
-    message: 'Esquina is only in Los Angeles County for now.',
+    message: 'For now, Esquina is only for commutes within Los Angeles County.',
   },
   pin: {
     mapLabel: 'Map. Drag it to move the pin.',
     hints: {
-      confirm: 'This spot is approximate. If the pin is off, move the map.',
+      confirm: 'The pin is approximate. Move the map if it’s off.',
       address: 'Move the map to put the pin on the exact spot.',
       intersection: 'Move the map to put the pin on a corner where a car can stop.',
     },

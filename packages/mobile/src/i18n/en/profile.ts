@@ -11,7 +11,7 @@ export const profile = {
     change: 'Change photo',
     choose: 'Choose another photo',
     remove: 'Remove photo',
-    hint: 'Optional. It helps people spot you at the corner.',
+    hint: 'Optional. It helps your neighbors spot you at the corner.',
     pickFailed: 'We couldn’t open your photos. Try again.',
   },
   firstName: {
@@ -21,7 +21,7 @@ export const profile = {
   home: {
     label: 'Home',
     placeholder: 'Choose where you live',
-    hint: 'Others see only your neighborhood, never your address.',
+    hint: 'Others see your neighborhood, never your address.',
     visibility: 'Others see “{{area}}”',
     required: 'Choose your address or a corner near it.',
   },

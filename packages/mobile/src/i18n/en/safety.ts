@@ -42,6 +42,7 @@ export const safety = {
     detailsRequired: 'Tell us what happened, in a few words.',
     send: 'Send report',
     sentTitle: 'Thanks for telling us',
+    sentMessageBlocked: 'We’ll look into it. {{name}} stays blocked.',
     sentMessage:
       'We’ll look into it. If you don’t want to hear from {{name}} again, you can block them too.',
   },

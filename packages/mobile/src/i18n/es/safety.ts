@@ -45,6 +45,7 @@ export const safety: Translation<typeof source> = {
     detailsRequired: 'Cuéntanos en pocas palabras qué pasó.',
     send: 'Enviar reporte',
     sentTitle: 'Gracias por avisarnos',
+    sentMessageBlocked: 'Lo vamos a revisar. Tu bloqueo a {{name}} sigue activo.',
     sentMessage:
       'Lo vamos a revisar. Si ya no quieres tener contacto, también puedes bloquear a {{name}}.',
   },

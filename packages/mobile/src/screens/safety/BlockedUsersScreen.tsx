@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +8,7 @@ import {
   Button,
   EmptyState,
   Header,
+  IconButton,
   ListGroup,
   ListRow,
   Notice,
@@ -15,6 +18,7 @@ import {
   useToast,
 } from '../../components';
 import { getServiceDate, useFormatters } from '../../i18n';
+import type { RootNavigation } from '../../navigation/types';
 import { usePlatform } from '../../platform';
 import { api, type BlockedUser } from '../../services/api';
 
@@ -50,6 +54,7 @@ export function BlockedUsersScreen() {
 
 function BlockedUserRow({ user }: { user: BlockedUser }) {
   const { t } = useTranslation(['safety', 'common']);
+  const navigation = useNavigation<RootNavigation>();
   const { formatDate } = useFormatters();
   const { dialogs } = usePlatform();
   const { showToast, showErrorToast } = useToast();
@@ -75,6 +80,15 @@ function BlockedUserRow({ user }: { user: BlockedUser }) {
       title={name}
       titleVariant="bodyStrong"
       subtitle={t('blocked.since', { date: formatDate(getServiceDate(blockedAt)) })}
+      trailing={
+        <IconButton
+          icon={Flag}
+          label={t('report.action', { name })}
+          onPress={() =>
+            navigation.navigate('Report', { userId, firstName: name, isBlocked: true })
+          }
+        />
+      }
       value={
         <Button
           isCompact

@@ -14,7 +14,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>) {
   const { t } = useTranslation(['safety', 'common']);
   const blockUser = useBlockUser();
   const [isSent, setIsSent] = useState(false);
-  const { userId, firstName: name } = route.params;
+  const { userId, firstName: name, isBlocked } = route.params;
   const neighbor = { id: userId, firstName: name };
   useAnnouncement(isSent ? t('report.sentTitle') : undefined);
 
@@ -24,20 +24,22 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>) {
       footer={
         <>
           <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
-          <Button
-            requiresNetwork
-            variant="danger"
-            icon={Ban}
-            label={t('block.action', { name })}
-            onPress={() => blockUser(neighbor)}
-          />
+          {!isBlocked && (
+            <Button
+              requiresNetwork
+              variant="danger"
+              icon={Ban}
+              label={t('block.action', { name })}
+              onPress={() => blockUser(neighbor)}
+            />
+          )}
         </>
       }
     >
       <EmptyState
         illustration="shield"
         title={t('report.sentTitle')}
-        message={t('report.sentMessage', { name })}
+        message={t(isBlocked ? 'report.sentMessageBlocked' : 'report.sentMessage', { name })}
       />
     </Screen>
   );

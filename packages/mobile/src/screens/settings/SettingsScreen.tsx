@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   LargeHeader,
@@ -15,6 +15,7 @@ import {
 import { useCurrentUser } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform';
+import { spacing } from '../../theme';
 import { NotificationSection } from './NotificationSection';
 import { PreferenceRows } from './PreferenceRows';
 import { ProfileCard } from './ProfileCard';
@@ -32,7 +33,11 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   return (
     <Screen
       query={notificationPrefs.query}
-      header={<LargeHeader title={t('common:tabs.settings')} />}
+      header={
+        <View style={styles.header}>
+          <LargeHeader title={t('common:tabs.settings')} />
+        </View>
+      }
     >
       <ProfileCard profile={account.profile} onPress={() => navigation.navigate('EditProfile')} />
       <PreferenceRows fuelPrice={account.fuelPricePerGal} />
@@ -66,3 +71,5 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.s } });

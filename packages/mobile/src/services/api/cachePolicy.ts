@@ -91,7 +91,8 @@ export const api = extendedApi
       uploadPhoto: { onQueryStarted: cacheAccount },
       deletePhoto: { onQueryStarted: cacheAccount },
       getPrefs: { providesTags: ['Prefs'] },
-      updatePrefs: { invalidatesTags: ['Prefs'] },
+      // A refetch after each success could overwrite the next optimistic update.
+      updatePrefs: { invalidatesTags: (_result, error) => (error ? ['Prefs'] : []) },
 
       listBlocks: { providesTags: ['Blocks'] },
       blockUser: { invalidatesTags: [...BOOKING_TAGS, 'Blocks', 'Me'] },
