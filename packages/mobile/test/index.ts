@@ -3,3 +3,4 @@ export * from './factories';
 export * from './http';
 export * from './places';
 export * from './render';
+export * from './rides';

@@ -34,23 +34,30 @@ export function RiderLocationNotice({ permission }: { permission: LocationPermis
   return <Notice icon={ShieldCheck} message={t('location.riderRationale')} action={action} />;
 }
 
-interface DriverLocationNoticeProps {
-  rides: Occurrence;
-  permission: LocationPermission;
-}
-
-export function DriverLocationNotice({ rides, permission }: DriverLocationNoticeProps) {
+export function DriverLocationNotice({ rides }: { rides: Occurrence }) {
   const { t, formatNames } = useRideText();
-  const action = usePermissionAction(permission, t('location.share'));
   const sharingStatus = useAppSelector(selectSharingStatus);
   const riders = { names: formatNames(rides), count: rides.length };
 
   if (rides[0].state !== 'live') {
     return <Notice icon={ShieldCheck} message={t('location.beforeStart', riders)} />;
   }
-  if (sharingStatus !== 'unavailable') {
-    return <Notice icon={Radio} message={t('location.sharing', riders)} />;
-  }
+  if (sharingStatus === 'unavailable') return null;
+  return <Notice icon={Radio} message={t('location.sharing', riders)} />;
+}
+
+interface SharingWarningProps {
+  rides: Occurrence;
+  permission: LocationPermission;
+}
+
+/** Tells the driver of a live ride that the device provides no position, and how to change that. */
+export function SharingWarning({ rides, permission }: SharingWarningProps) {
+  const { t, formatNames } = useRideText();
+  const action = usePermissionAction(permission, t('location.share'));
+  const sharingStatus = useAppSelector(selectSharingStatus);
+  if (sharingStatus !== 'unavailable') return null;
+
   return (
     <Notice
       isAlert
@@ -60,7 +67,7 @@ export function DriverLocationNotice({ rides, permission }: DriverLocationNotice
       message={
         permission.status === 'granted'
           ? t('location.servicesOff')
-          : t('location.notSharedDriver', riders)
+          : t('location.notSharedDriver', { names: formatNames(rides), count: rides.length })
       }
       action={action}
     />

@@ -14,7 +14,8 @@ export function NeighborRow({ ride }: { ride: Ride }) {
   const { t, formatCar, getUserName } = useRideText();
   const styles = useStyles();
   const { neighbor, licensePlate, role } = ride;
-  const car = role === 'rider' && neighbor ? formatCar(neighbor) : '';
+  const car = role === 'rider' && neighbor && formatCar(neighbor);
+  const description = car || t('ride.ridesTogether', { count: neighbor?.ridesTogetherCount ?? 0 });
 
   return (
     <Row gap="m" style={styles.row}>
@@ -24,12 +25,15 @@ export function NeighborRow({ ride }: { ride: Ride }) {
           <Text variant="bodyStrong">{getUserName(neighbor)}</Text>
           {licensePlate !== null && <LicensePlate plate={licensePlate} />}
         </Row>
-        {car !== '' && (
-          <Text variant="caption" color="textMuted">
-            {car}
+        {neighbor && (
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {role === 'driver' && isRideActive(ride) ? (
+              <LatestMessage ride={ride} fallback={description} />
+            ) : (
+              description
+            )}
           </Text>
         )}
-        {role === 'driver' && isRideActive(ride) && <LatestMessage ride={ride} />}
       </Stack>
       <ChatButton ride={ride} />
     </Row>
@@ -49,16 +53,12 @@ function LicensePlate({ plate }: { plate: string }) {
 }
 
 /** One chat serves many dates, so only a message from the day of this ride is quoted. */
-function LatestMessage({ ride }: { ride: Ride }) {
+function LatestMessage({ ride, fallback }: { ride: Ride; fallback: string }): string {
   const { t } = useRideText();
   const message = useLatestMessage(ride.requestId);
   const rideDate = getServiceDate(ride.startedAt ?? ride.meetAt);
-  if (!message || getServiceDate(message.sentAt) < rideDate) return null;
-  return (
-    <Text variant="caption" color="textMuted" numberOfLines={2}>
-      {t('ride.quote', { text: message.body })}
-    </Text>
-  );
+  if (!message || getServiceDate(message.sentAt) < rideDate) return fallback;
+  return t('ride.quote', { text: message.body });
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

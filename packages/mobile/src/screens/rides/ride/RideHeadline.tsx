@@ -1,3 +1,4 @@
+import { getServiceTime } from '../../../i18n';
 import { getRidePhase, type Occurrence } from '../occurrences';
 import { joinParts, useRideText } from '../useRideText';
 import { Headline } from './Headline';
@@ -11,6 +12,10 @@ export function RideHeadline({ rides }: { rides: Occurrence }) {
   const date = text.formatRelativeDay(ride.meetAt);
   const time = text.formatTimestampTime(ride.meetAt);
   const atTime = text.formatAtTime(ride.meetAt);
+  const clockTimeOptions = {
+    ...text.getTimeOptions(ride.meetAt),
+    time: text.formatClockTime(getServiceTime(ride.meetAt)),
+  };
   const route = t('route', { origin: ride.originArea, destination: ride.destArea });
 
   function getCancellationTitle(): string {
@@ -33,7 +38,12 @@ export function RideHeadline({ rides }: { rides: Occurrence }) {
           }
         );
       case 'live':
-        return groupTexts || { title: t('headline.meetRider', { name, atTime }), subtitle: corner };
+        return (
+          groupTexts || {
+            title: t('headline.meetRider', { name, ...clockTimeOptions }),
+            subtitle: corner,
+          }
+        );
       case 'unconfirmed':
         return { title: t('confirmation.title'), subtitle: joinParts(name, date, time, corner) };
       case 'ended':

@@ -10,9 +10,9 @@ import { getMeetingPoint, isNearBounds } from './geometry';
 /** The map gets the height that the phase's sheet does not need. */
 const MAP_RATIOS: Record<RidePhase, number> = {
   scheduled: 0.38,
-  live: 0.42,
+  live: 0.41,
   unconfirmed: 0.48,
-  ended: 0.5,
+  ended: 0.52,
   cancelled: 0.3,
 };
 

@@ -14,7 +14,7 @@ import { SettlementNotices } from '../settle/SettlementNotices';
 import { useRideText } from '../useRideText';
 import { AlternativeMatches } from './AlternativeMatches';
 import { ArrivalStatus } from './ArrivalStatus';
-import { DriverLocationNotice, RiderLocationNotice } from './LocationNotices';
+import { DriverLocationNotice, RiderLocationNotice, SharingWarning } from './LocationNotices';
 import { NeighborRow } from './NeighborRow';
 import { RideActions } from './RideActions';
 import { RideFacts } from './RideFacts';
@@ -56,6 +56,7 @@ export function RideView({ query, occurrence }: RideViewProps) {
       footer={renderFooter()}
     >
       {isRider && phase === 'live' ? <ArrivalStatus ride={ride} /> : <RideHeadline rides={rides} />}
+      {!isRider && phase === 'live' && <SharingWarning rides={rides} permission={permission} />}
       <ListGroup>
         {occurrence.length === 1 ? (
           <NeighborRow ride={ride} />
@@ -72,7 +73,7 @@ export function RideView({ query, occurrence }: RideViewProps) {
       <ReturnRideNotice rides={rides} />
       <SettlementNotices rides={occurrence} />
       {isActive && isRider && <RiderLocationNotice permission={permission} />}
-      {isActive && !isRider && <DriverLocationNotice rides={rides} permission={permission} />}
+      {isActive && !isRider && <DriverLocationNotice rides={rides} />}
       {phase === 'unconfirmed' && <Notice icon={Info} message={t('confirmation.explanation')} />}
       {phase === 'cancelled' && <Notice icon={HandCoins} message={t('ride.nothingOwed')} />}
       {phase === 'cancelled' && isRider && <AlternativeMatches ride={ride} />}

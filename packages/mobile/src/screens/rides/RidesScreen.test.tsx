@@ -1,0 +1,99 @@
+import { screen, within } from '@testing-library/react-native';
+
+import {
+  buildBadges,
+  buildBalance,
+  buildDrivenRide,
+  buildPage,
+  buildPublicUser,
+  buildRide,
+  flushRequests,
+  getCurrentRoute,
+  getRequestBodies,
+  http,
+  renderScreen,
+} from '../../../test';
+import { api, type Ride } from '../../services/api';
+import { RidesScreen } from './RidesScreen';
+
+const nextWeekRide = buildRide({ id: 'ride-2', meetAt: '2027-01-19T15:10:00Z' });
+
+function renderRides(rides: Ride[]) {
+  http.onGet('/rides').reply(200, buildPage(rides));
+  return renderScreen(RidesScreen, { routeNames: ['Ride', 'ReturnTripForm'] });
+}
+
+it('offers the matches when there is no ride', async () => {
+  const { user } = await renderRides([]);
+  await user.press(screen.getByRole('button', { name: 'See who’s going your way' }));
+  expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Trips' } });
+});
+
+it('groups the rides by week', async () => {
+  await renderRides([
+    buildRide(),
+    nextWeekRide,
+    buildRide({ id: 'ride-3', meetAt: '2027-01-26T15:10:00Z' }),
+  ]);
+  const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+  expect(headings).toEqual(['Rides', 'This week', 'Next week', 'Jan 24–30']);
+});
+
+it('shows a driver’s occurrence as one row', async () => {
+  await renderRides([buildDrivenRide('Ana'), buildDrivenRide('Luis', { id: 'ride-2' })]);
+  expect(screen.getByText(/^7:10 AM · /)).toHaveTextContent('7:10 AM · Ana and Luis');
+});
+
+it('does not show a ride that awaits confirmation as the next ride', async () => {
+  const { user } = await renderRides([buildRide({ needsConfirmation: true }), nextWeekRide]);
+  await user.press(screen.getByRole('button', { name: /^Next ride/ }));
+  expect(getCurrentRoute()).toMatchObject({ name: 'Ride', params: { rideId: 'ride-2' } });
+});
+
+it.each([
+  ['-13.36', 'You owe Marisol $13.36'],
+  ['2.92', 'Marisol owes you $2.92'],
+  ['0.00', 'You and Marisol are even'],
+])('describes a balance of %s', async (amount, expectedText) => {
+  http.onGet('/balances').reply(200, buildPage([buildBalance({ amount })]));
+  await renderRides([]);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows a chat’s unread count on its first ride only', async () => {
+  const unreadChats = [{ requestId: 'request-1', unreadCount: 2, tab: 'rides' as const }];
+  http.onGet('/badges').reply(200, buildBadges({ unreadChats }));
+  const { store } = await renderRides([buildRide(), nextWeekRide]);
+  void store.dispatch(api.endpoints.getBadges.initiate());
+  await flushRequests();
+  const rows = screen.getAllByRole('button', { name: '7:10 AM · Marisol' });
+  expect(rows.map(row => within(row).queryAllByLabelText('2 unread messages').length)).toEqual([
+    1, 0,
+  ]);
+});
+
+it('opens the form for the trip back when the rider has none', async () => {
+  const { user } = await renderRides([buildRide({ isReturnRideMissing: true })]);
+  await user.press(screen.getByRole('button', { name: 'Find a ride back' }));
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ReturnTripForm',
+    params: { tripId: 'trip-jordan' },
+  });
+});
+
+it('reuses the request ID when next week’s request is retried', async () => {
+  const terms = { meetTime: '07:10', rideDates: ['2027-01-19'] };
+  const suggestion = { neighbor: buildPublicUser(), role: 'rider', meetDayOffset: 0, terms };
+  http.onGet(/repeat/).reply(200, buildPage([suggestion]));
+  http.onPost('/requests').timeout();
+  const { user } = await renderRides([buildRide()]);
+
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await user.press(screen.getByRole('button', { name: /^Ask for the same next week/ }));
+    await flushRequests();
+  }
+
+  const [firstBody, secondBody] = getRequestBodies('post', '/requests');
+  expect(firstBody).toEqual({ ...terms, id: expect.any(String) });
+  expect(secondBody).toEqual(firstBody);
+});

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildDrivenRide,
+  buildErrorBody,
+  createTestPlatform,
+  flushRequests,
+  http,
+  IMMINENT_RIDE,
+  LIVE_RIDE,
+  renderScreen,
+} from '../../../../test';
+import type { RideDetail } from '../../../services/api';
+import { RideScreen } from './RideScreen';
+
+const TWO_LIVE_RIDES = {
+  ...LIVE_RIDE,
+  otherRides: [buildDrivenRide('Luis', { ...LIVE_RIDE, id: 'ride-2' })],
+};
+
+async function renderRide(overrides: Partial<RideDetail>, platform = createTestPlatform()) {
+  http.onGet('/rides/ride-1').reply(200, buildDrivenRide('Ana', overrides));
+  http.onPost(/^\/rides/).reply(200, buildDrivenRide('Ana', LIVE_RIDE));
+  const { user } = await renderScreen(RideScreen, { params: { rideId: 'ride-1' }, platform });
+
+  async function pressButton(name: string) {
+    await user.press(screen.getByRole('button', { name }));
+    await flushRequests();
+  }
+  return { platform, pressButton };
+}
+
+describe('Set off', () => {
+  it('starts the ride without a confirmation within an hour of the meeting', async () => {
+    const { platform, pressButton } = await renderRide(IMMINENT_RIDE);
+    await pressButton('Set off');
+    expect(platform.dialogs.confirm).not.toHaveBeenCalled();
+    expect(http.history.post).toMatchObject([{ url: '/rides/ride-1/start' }]);
+  });
+
+  it('shows the live ride before the refetch completes', async () => {
+    const { pressButton } = await renderRide(IMMINENT_RIDE);
+    http.onGet('/rides/ride-1').reply(() => new Promise(() => {}));
+    await pressButton('Set off');
+    expect(screen.getByRole('button', { name: 'End ride' })).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the confirmation of an early start is declined', async () => {
+    const { platform, pressButton } = await renderRide({});
+    platform.dialogs.confirm.mockResolvedValue(false);
+    await pressButton('Set off');
+    expect(http.history.post).toEqual([]);
+  });
+
+  it('starts without the system prompt when its explanation is declined', async () => {
+    const platform = createTestPlatform();
+    platform.location.getPermissionStatus.mockResolvedValue('undetermined');
+    platform.dialogs.confirm.mockResolvedValue(false);
+    const { pressButton } = await renderRide(IMMINENT_RIDE, platform);
+    await pressButton('Set off');
+    expect(platform.location.requestPermission).not.toHaveBeenCalled();
+    expect(http.history.post).toMatchObject([{ url: '/rides/ride-1/start' }]);
+  });
+
+  it('shows the server’s refusal', async () => {
+    const { pressButton } = await renderRide(IMMINENT_RIDE);
+    http.onPost(/^\/rides/).reply(409, buildErrorBody({ message: 'End your current ride.' }));
+    await pressButton('Set off');
+    expect(screen.getByRole('alert')).toHaveTextContent('End your current ride.');
+  });
+
+  it('retries a failed request without a second confirmation', async () => {
+    const { platform, pressButton } = await renderRide({});
+    http.onPost(/^\/rides/).networkError();
+    await pressButton('Set off');
+    await pressButton('Retry');
+    expect(http.history.post).toHaveLength(2);
+    expect(platform.dialogs.confirm).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('End ride', () => {
+  it('needs no confirmation after the meeting time', async () => {
+    const { platform, pressButton } = await renderRide({
+      ...LIVE_RIDE,
+      meetAt: '2027-01-11T14:30:00Z',
+    });
+    await pressButton('End ride');
+    expect(platform.dialogs.confirm).not.toHaveBeenCalled();
+    expect(http.history.post).toMatchObject([{ url: '/rides/ride-1/end' }]);
+  });
+});
+
+describe('with two riders', () => {
+  it.each([
+    ['End ride', 'Everyone', '/rides/ride-1/end', 'occurrence'],
+    ['End ride', 'Only Luis', '/rides/ride-2/end', 'ride'],
+    ['Can’t make it', 'Everyone', '/rides/ride-1/cancel', 'occurrence'],
+    ['Can’t make it', 'Only Luis', '/rides/ride-2/cancel', 'ride'],
+  ])('applies %s to %s', async (action, riders, url, scope) => {
+    const { pressButton } = await renderRide(TWO_LIVE_RIDES);
+    await pressButton(action);
+    await pressButton(riders);
+    expect(http.history.post).toMatchObject([{ url, params: { scope } }]);
+  });
+
+  it('continues with the other rider after the opened ride is cancelled', async () => {
+    await renderRide({ ...TWO_LIVE_RIDES, state: 'cancelled', cancelledByRole: 'rider' });
+    expect(screen.getByRole('heading', { name: 'Meet Luis at 7:10' })).toBeOnTheScreen();
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+});
