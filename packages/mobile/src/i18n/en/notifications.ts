@@ -1,14 +1,5 @@
 export const notifications = {
   banner: { label: 'New notification', dismiss: 'Dismiss' },
-  channels: {
-    match: 'New matches',
-    request: 'Ride requests',
-    response: 'Yes or can’t make it',
-    message: 'Messages',
-    setoff: 'Driver sets off',
-    settled: 'Marked settled',
-    reminder: 'Ride reminders',
-  },
   matchSummary: {
     title: '{{matchCount}} new trips are going your way',
     body: 'See who they are and pick who to ride with.',
@@ -19,6 +10,7 @@ export const notifications = {
       'We’ll tell you when someone goes your way, answers or sets off, and remind you before each ride.',
   },
   reminder: {
+    channelName: 'Ride reminders',
     title: 'Your ride with {{names}} is coming up',
     meeting: '{{corner}} · {{time}}',
     firstMeeting: 'First corner: {{corner}} · {{time}}',

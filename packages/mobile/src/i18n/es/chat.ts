@@ -33,7 +33,7 @@ export const chat: Translation<typeof source> = {
     expired: 'Venció',
     scheduled: 'Agendado',
     live: 'En camino',
-    ended: 'Terminó',
+    ended: 'Terminado',
   },
   events: {
     dayCount: '{{dayCount}} días',

@@ -3,15 +3,6 @@ import type { Translation } from '../types';
 
 export const notifications: Translation<typeof source> = {
   banner: { label: 'Aviso nuevo', dismiss: 'Quitar aviso' },
-  channels: {
-    match: 'Vecinos por mi rumbo',
-    request: 'Solicitudes de aventón',
-    response: 'Respuestas y cancelaciones',
-    message: 'Mensajes',
-    setoff: 'Ya va en camino',
-    settled: 'Marcado como pagado',
-    reminder: 'Recordatorios de viaje',
-  },
   matchSummary: {
     title: '{{matchCount}} rutas nuevas van por tu rumbo',
     body: 'Mira de quiénes son y escoge con quién irte.',
@@ -22,7 +13,8 @@ export const notifications: Translation<typeof source> = {
       'Te decimos cuando alguien vaya por tu rumbo, te conteste o ya venga en camino, y te recordamos cada viaje.',
   },
   reminder: {
-    title: 'Ya casi es tu viaje con {{names}}',
+    channelName: 'Recordatorios de viaje',
+    title: 'Se acerca tu viaje con {{names}}',
     meeting: '{{corner}} · {{time}}',
     firstMeeting: 'Primera esquina: {{corner}} · {{time}}',
   },

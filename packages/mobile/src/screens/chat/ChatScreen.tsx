@@ -24,6 +24,7 @@ import { MeetingCard } from './MeetingCard';
 import { Thread } from './Thread';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useChat } from './useChat';
+import { useListedNeighbor } from './useListedNeighbor';
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   const { requestId } = route.params;
@@ -32,9 +33,15 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const { chatQuery, messagesQuery, items } = useChat(requestId);
   const chat = isNotFoundError(chatQuery.error) ? undefined : chatQuery.currentData;
+  const listedNeighbor = useListedNeighbor(requestId);
+  const hasLoadFailed = !messagesQuery.currentData && messagesQuery.error !== undefined;
 
   return (
-    <Screen isScrollable={false} query={messagesQuery} header={<ChatHeader chat={chat} />}>
+    <Screen
+      isScrollable={false}
+      query={messagesQuery}
+      header={<ChatHeader neighbor={chat ? chat.neighbor : listedNeighbor} />}
+    >
       {chat && !isKeyboardVisible && <MeetingCard chat={chat} />}
       {chat && messagesQuery.currentData && items.length > 0 ? (
         <Thread
@@ -61,21 +68,22 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
           </QueryContent>
         </ScrollView>
       )}
-      {chat && messagesQuery.currentData && <ChatFooter chat={chat} />}
+      {chat && !hasLoadFailed && <ChatFooter chat={chat} />}
     </Screen>
   );
 }
 
-function ChatHeader({ chat }: { chat: Chat | undefined }) {
+/** `neighbor` is undefined while unknown, and null for a former member. */
+function ChatHeader({ neighbor }: { neighbor: Chat['neighbor'] | undefined }) {
   const { t } = useTranslation(['chat', 'common']);
   const getUserName = useUserName();
   const showMenu = useActionMenu();
-  const actions = useNeighborActions(chat?.neighbor);
-  if (!chat) return <Header title={t('title')} />;
+  const actions = useNeighborActions(neighbor);
+  if (neighbor === undefined) return <Header title={t('title')} />;
   return (
     <Header
-      title={getUserName(chat.neighbor)}
-      leading={<Avatar user={chat.neighbor} size={40} />}
+      title={getUserName(neighbor)}
+      leading={<Avatar user={neighbor} size={40} />}
       trailing={
         actions.length > 0 && (
           <IconButton

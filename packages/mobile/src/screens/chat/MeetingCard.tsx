@@ -1,9 +1,9 @@
-// The corner and time that the chat is about. It opens the ride once there is one.
+// The corner and time that the chat is about. It opens the ride, or else the request.
 
 import { useNavigation } from '@react-navigation/native';
 import Milestone from 'lucide-react-native/icons/milestone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge, Card, ListRow } from '../../components';
 import { getServiceDate, useFormatters } from '../../i18n';
@@ -22,36 +22,44 @@ const STATUS_TONES: Record<RequestStatus | RideState, Tone> = {
   ended: 'neutral',
 };
 
+/** Above this font scale, the badge moves below the text instead of narrowing it. */
+const MAX_INLINE_BADGE_FONT_SCALE = 1.3;
+
 export function MeetingCard({ chat }: { chat: Chat }) {
   const { t } = useTranslation('chat');
   const { formatIntersection, formatRelativeDate, formatTimestampTime } = useFormatters();
   const navigation = useNavigation<RootNavigation>();
+  const { fontScale } = useWindowDimensions();
   const { meetLabel, meetAt, rideId, rideState } = chat.meeting;
   const status = rideState ?? chat.requestStatus;
-  // `pop` returns to the Ride screen that opened this chat instead of stacking another.
-  const openRide = rideId
-    ? () => navigation.navigate('Ride', { rideId }, { pop: true })
-    : undefined;
+  const badge = (
+    <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} hasDot={status === 'live'} />
+  );
+
+  // `pop` returns to the screen that opened this chat instead of stacking another.
+  function openDetails(): void {
+    if (rideId) navigation.navigate('Ride', { rideId }, { pop: true });
+    else navigation.navigate('RequestDetail', { requestId: chat.requestId }, { pop: true });
+  }
 
   return (
-    <Card onPress={openRide} style={styles.card}>
+    <Card onPress={openDetails} style={styles.card}>
       <ListRow
         icon={Milestone}
         title={formatIntersection(meetLabel)}
         titleVariant="smallStrong"
         subtitle={`${formatRelativeDate(getServiceDate(meetAt))} · ${formatTimestampTime(meetAt)}`}
-        trailing={
-          <Badge
-            label={t(`status.${status}`)}
-            tone={STATUS_TONES[status]}
-            hasDot={status === 'live'}
-          />
-        }
+        {...(fontScale > MAX_INLINE_BADGE_FONT_SCALE ? { value: badge } : { trailing: badge })}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.page, marginTop: spacing.s, paddingVertical: 0 },
+  card: {
+    marginHorizontal: spacing.page,
+    marginTop: spacing.s,
+    marginBottom: spacing.xs,
+    paddingVertical: 0,
+  },
 });

@@ -44,6 +44,13 @@ export function useChat(requestId: string): ChatData {
   useMarkChatRead(requestId, latestIncomingMessage?.sequence);
   useAnnouncement(latestIncomingMessage?.body);
 
+  // A former member's messages are deleted with the account, and no event reports that.
+  const isFormerMember = chatQuery.currentData?.neighbor === null;
+  const { refetch: refetchMessages } = messagesQuery;
+  useEffect(() => {
+    if (isFormerMember) void refetchMessages();
+  }, [isFormerMember, refetchMessages]);
+
   const items = useMemo(
     () =>
       buildThreadItems({

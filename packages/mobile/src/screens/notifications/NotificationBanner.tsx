@@ -11,6 +11,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeOutUp, SlideInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +44,7 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const handleTimeout = useEffectEvent(onDismiss);
+  const dismissGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
   useAnnouncement(`${title}. ${body}`);
 
   useEffect(() => {
@@ -51,26 +53,28 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
   }, [notification]);
 
   return (
-    <Animated.View
-      role="log"
-      aria-label={t('banner.label')}
-      entering={SlideInUp.duration(320)}
-      exiting={FadeOutUp.duration(180)}
-      style={[styles.banner, { top: insets.top + spacing.s }]}
-    >
-      <Touchable onPress={onPress} style={styles.content}>
-        <IconCircle icon={ICONS[channel]} size={40} />
-        <View style={styles.texts}>
-          <Text variant="smallStrong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="small" color="textMuted" numberOfLines={2}>
-            {body}
-          </Text>
-        </View>
-      </Touchable>
-      <IconButton icon={X} label={t('banner.dismiss')} onPress={onDismiss} />
-    </Animated.View>
+    <GestureDetector gesture={dismissGesture}>
+      <Animated.View
+        role="log"
+        aria-label={t('banner.label')}
+        entering={SlideInUp.duration(320)}
+        exiting={FadeOutUp.duration(180)}
+        style={[styles.banner, { top: insets.top + spacing.s }]}
+      >
+        <Touchable onPress={onPress} style={styles.content}>
+          <IconCircle icon={ICONS[channel]} size={40} />
+          <View style={styles.texts}>
+            <Text variant="smallStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="small" color="textMuted" numberOfLines={2}>
+              {body}
+            </Text>
+          </View>
+        </Touchable>
+        <IconButton icon={X} label={t('banner.dismiss')} onPress={onDismiss} />
+      </Animated.View>
+    </GestureDetector>
   );
 }
 

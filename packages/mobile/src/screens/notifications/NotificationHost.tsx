@@ -17,13 +17,10 @@ export function NotificationHost() {
 
   useEffect(() => {
     if (!hasProfile) return;
-    function handlePress(data: NotificationData | null): void {
-      if (data) void dispatch(openSubject(data));
-    }
-    const removePressListener = notifications.addPressListener(handlePress);
-    void notifications.getInitialNotification().then(handlePress);
+    const removePressListener = notifications.addPressListener(openSubject);
+    void notifications.getInitialNotification().then(data => data && openSubject(data));
     return removePressListener;
-  }, [dispatch, hasProfile, notifications]);
+  }, [hasProfile, notifications]);
 
   if (notification === null) return null;
   return (
@@ -32,7 +29,7 @@ export function NotificationHost() {
       notification={notification}
       onPress={() => {
         dispatch(hideBanner());
-        void dispatch(openSubject(notification.data));
+        openSubject(notification.data);
       }}
       onDismiss={() => dispatch(hideBanner())}
     />

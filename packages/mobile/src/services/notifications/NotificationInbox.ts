@@ -51,11 +51,11 @@ export class NotificationInbox {
   }
 
   private async fetchPage(cursor: Cursor): Promise<PushNotificationPage | undefined> {
+    const queryArg = { cursor, limit: PAGE_SIZE };
+    // Joining a request that is already in flight could miss a notification created since it began.
+    await this.store.dispatch(api.util.getRunningQueryThunk('listNotifications', queryArg));
     const { data, isSuccess } = await this.store.dispatch(
-      api.endpoints.listNotifications.initiate(
-        { cursor, limit: PAGE_SIZE },
-        { subscribe: false, forceRefetch: true },
-      ),
+      api.endpoints.listNotifications.initiate(queryArg, { subscribe: false, forceRefetch: true }),
     );
     return isSuccess ? data : undefined;
   }
@@ -95,6 +95,6 @@ export class NotificationInbox {
     const isSameGroup = Date.now() - this.matchGroup.updatedAt < MATCH_GROUP_INTERVAL_MS;
     const count = (isSameGroup ? this.matchGroup.count : 0) + matches.length;
     this.matchGroup = { count, updatedAt: Date.now() };
-    return [count > 1 ? buildMatchSummary(latestMatch, count) : buildAlert(latestMatch), ...alerts];
+    return [count > 1 ? buildMatchSummary(count) : buildAlert(latestMatch), ...alerts];
   }
 }

@@ -40,14 +40,14 @@ export function buildAlert(notification: PushNotification): LocalNotification {
   return { id: getAlertId(notification), channel: type, title, body, data };
 }
 
-/** Builds the one alert that stands for `count` matches, of which `latestMatch` is the last. */
-export function buildMatchSummary(latestMatch: PushNotification, count: number): LocalNotification {
-  const alert = buildAlert(latestMatch);
+/** Builds the one alert that stands for `count` matches. */
+export function buildMatchSummary(count: number): LocalNotification {
   return {
-    ...alert,
+    id: MATCH_ALERT_ID,
+    channel: 'match',
     title: i18n.t('matchSummary.title', { ns: 'notifications', matchCount: count }),
     body: i18n.t('matchSummary.body', { ns: 'notifications' }),
-    data: { ...alert.data, subject: 'matches' },
+    data: { subject: 'matches' },
   };
 }
 

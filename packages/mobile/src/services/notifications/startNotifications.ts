@@ -52,7 +52,10 @@ export function startNotifications(store: AppStore, platform: Platform): Notific
   }
 
   function localizeNotifications(): void {
-    const channelNames = i18n.t('channels', { ns: 'notifications', returnObjects: true });
+    const channelNames = {
+      ...i18n.t('notifications.types', { ns: 'settings', returnObjects: true }),
+      reminder: i18n.t('reminder.channelName', { ns: 'notifications' }),
+    };
     notifications.configureChannels(channelNames).then(updateReminders).catch(reportError);
   }
 
@@ -84,12 +87,15 @@ export function startNotifications(store: AppStore, platform: Platform): Notific
       subscribeToSocket(),
       startPermissionPrompt(store, platform),
       dispatch(addAppListener({ matcher: listRidePages.matchFulfilled, effect: updateReminders })),
+      // Without a subscription, a ride event would not refetch the list while no screen is mounted.
+      dispatch(listRidePages.initiate(UPCOMING_RIDES_ARG)).unsubscribe,
     ];
     return () => {
       i18n.off('languageChanged', localizeNotifications);
       appStateSubscription.remove();
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
       inbox.clear();
+      scheduleReminders([]).catch(reportError);
     };
   });
 
