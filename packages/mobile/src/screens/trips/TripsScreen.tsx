@@ -54,6 +54,8 @@ export function TripsScreen({ navigation, route }: TabScreenProps<'Trips'>) {
         <MyTripList query={tripsQuery} />
       ) : (
         <MatchList
+          // Another selection starts at the top of its list.
+          key={selectedTrip?.id}
           query={matchesQuery}
           empty={
             <QueryContent query={tripsQuery}>
