@@ -17,6 +17,11 @@ export function getLocalDate(dayOffset: number): string {
   return moment.tz('America/Los_Angeles').add(dayOffset, 'days').format('YYYY-MM-DD');
 }
 
+/** Returns the Los Angeles date of `weekday` (0 is Sunday) in the next calendar week. */
+export function getNextWeekDate(weekday: number): string {
+  return getLocalDate(7 + weekday - moment(getLocalDate(0)).day());
+}
+
 /** Posts a daily 07:00–07:30 trip from Highland Park to Santa Monica. */
 export function postTrip(
   user: User,

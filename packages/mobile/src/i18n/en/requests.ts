@@ -1,5 +1,6 @@
 export const requests = {
   neighbor: {
+    joined: 'Joined in {{month}}',
     rideCount_one: '{{count}} ride',
     rideCount_other: '{{count}} rides',
     ridesTogether_one: 'You’ve ridden together once',
@@ -48,7 +49,7 @@ export const requests = {
     availability: { full: 'Full', booked: 'Booked', too_early: 'Not yet' },
     tooEarly: 'Days marked “Not yet” open four weeks ahead.',
     meetTime: 'Meet at',
-    meetTimeTitle: 'You can both leave {{window}}',
+    meetTimeTitle: 'Times that work for you both',
     afterMidnight: 'Just after midnight on the days shown',
     dropOff: 'Drop-off',
     addDropOff: 'Add a drop-off corner',

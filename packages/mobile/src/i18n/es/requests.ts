@@ -3,6 +3,7 @@ import type { Translation } from '../types';
 
 export const requests: Translation<typeof source> = {
   neighbor: {
+    joined: 'Se unió en {{month}}',
     rideCount_one: '{{count}} viaje',
     rideCount_other: '{{count}} viajes',
     ridesTogether_one: 'Ya viajaron juntos una vez',
@@ -51,10 +52,10 @@ export const requests: Translation<typeof source> = {
     suggestionsFailed: 'No pudimos cargar las esquinas cerca de tu salida.',
     previousWeek: 'Semana anterior',
     nextWeek: 'Otra semana',
-    availability: { full: 'Lleno', booked: 'Listo', too_early: 'Aún no' },
+    availability: { full: 'Lleno', booked: 'Ya vas', too_early: 'Aún no' },
     tooEarly: 'Los días que dicen “Aún no” se abren cuatro semanas antes.',
     meetTime: 'Hora de verse',
-    meetTimeTitle: 'Los dos pueden salir: {{window}}',
+    meetTimeTitle: 'Horas en que coinciden',
     afterMidnight: 'En la madrugada de los días marcados',
     dropOff: 'Bajada',
     addDropOff: 'Agregar esquina de bajada',

@@ -3,12 +3,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { decodePolyline, MapSheetScreen, QueryContent, RouteOverlay } from '../../components';
+import { decodePolyline, MapSheetScreen, QueryContent } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { MatchNotFound } from './MatchNotFound';
 import { NeighborMenuButton } from './NeighborProfile';
 import { MatchActions } from './tripDetail/MatchActions';
 import { MatchSummary } from './tripDetail/MatchSummary';
+import { TripAreasOverlay } from './tripDetail/TripAreasOverlay';
 import { useMatch } from './tripDetail/useMatch';
 
 export function TripDetailScreen({ navigation, route: { params } }: RootScreenProps<'TripDetail'>) {
@@ -25,7 +26,7 @@ export function TripDetailScreen({ navigation, route: { params } }: RootScreenPr
       mapRatio={0.35}
       mapLabel={t('tripDetail.map')}
       framedPoints={routePoints}
-      overlays={<RouteOverlay encodedPolyline={encodedPolyline} />}
+      overlays={match && <TripAreasOverlay trip={match.trip} />}
       actions={<NeighborMenuButton variant="floating" neighbor={match?.neighbor} />}
       footer={match && <MatchActions match={match} detail={detail} onOpenForm={openForm} />}
     >

@@ -35,7 +35,7 @@ interface DetailFieldsProps extends Pick<RequestFormContext, 'match' | 'myTrip'>
 
 export function DetailFields({ control, match, myTrip }: DetailFieldsProps) {
   const { t } = useTranslation('requests');
-  const { formatIntersection, formatTime, formatTimeWindow } = useFormatters();
+  const { formatIntersection, formatTime } = useFormatters();
   const showMenu = useActionMenu();
   const { openPlaceSearch } = usePlacePicker();
   const { field: meetTime, fieldState: meetTimeState } = useController({
@@ -51,9 +51,7 @@ export function DetailFields({ control, match, myTrip }: DetailFieldsProps) {
 
   const openTimeMenu = (): void =>
     showMenu({
-      title: t('form.meetTimeTitle', {
-        window: formatTimeWindow(match.sharedWindowStart, match.sharedWindowEnd),
-      }),
+      title: t('form.meetTimeTitle'),
       actions: listMeetTimes(match).map(time => ({
         label: formatTime(time),
         isSelected: time === meetTime.value,

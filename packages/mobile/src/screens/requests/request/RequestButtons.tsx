@@ -14,7 +14,7 @@ interface RequestButtonsProps {
   actions: RequestActions;
 }
 
-/** A pending request's chat button, with Decline and Accept for its recipient or Cancel for its sender. */
+/** The chat button, with Decline and Accept for the recipient or Cancel for the sender. */
 export function RequestButtons({ request, actions }: RequestButtonsProps) {
   const { t } = useTranslation('requests');
   const { pendingAction, selectedDates } = actions;
@@ -32,17 +32,19 @@ export function RequestButtons({ request, actions }: RequestButtonsProps) {
             <Badge tone="warning" icon={Hourglass} label={t('statuses.pending')} />
           </Row>
         )}
-        <ChatButton ride={{ neighbor: request.neighbor, requestId: request.id }} />
-        <Button
-          isCompact
-          requiresNetwork
-          variant="muted"
-          label={t(`${closeAction}.action`)}
-          isLoading={pendingAction === closeAction}
-          isDisabled={pendingAction === 'accept'}
-          onPress={() => actions.confirmAction(closeAction)}
-          style={styles.secondary}
-        />
+        <Row gap="s" style={styles.secondary}>
+          <ChatButton ride={{ neighbor: request.neighbor, requestId: request.id }} />
+          <Button
+            isCompact
+            requiresNetwork
+            variant="muted"
+            label={t(`${closeAction}.action`)}
+            isLoading={pendingAction === closeAction}
+            isDisabled={pendingAction === 'accept'}
+            onPress={() => actions.confirmAction(closeAction)}
+            style={styles.secondary}
+          />
+        </Row>
         {isIncoming && (
           <Button
             isCompact

@@ -1,0 +1,59 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildPage, buildRideRequest, flushRequests, http, renderScreen } from '../../../test';
+import { api } from '../../services/api';
+import { RequestDetailScreen } from './RequestDetailScreen';
+
+const REQUEST_URL = '/requests/request-1';
+
+const renderDetail = () =>
+  renderScreen(RequestDetailScreen, { params: { requestId: 'request-1' } });
+
+describe('RequestDetailScreen', () => {
+  it('shows the meeting point on the map', async () => {
+    http.onGet(REQUEST_URL).reply(200, buildRideRequest());
+
+    await renderDetail();
+
+    expect(screen.getByLabelText('Map of York Blvd & Avenue 50')).toBeOnTheScreen();
+  });
+
+  it('moves the map to the drop-off point', async () => {
+    const dropOff = { dropOffLabel: 'Colorado Ave & 26th St', dropOffLat: 34, dropOffLng: -118.4 };
+    http.onGet(REQUEST_URL).reply(200, buildRideRequest(dropOff));
+    const { user } = await renderDetail();
+
+    await user.press(screen.getByRole('button', { name: /^Drop-off at/ }));
+
+    expect(screen.getByLabelText('Map of Colorado Ave & 26th St')).toBeOnTheScreen();
+  });
+
+  it('explains an expired request', async () => {
+    http.onGet(REQUEST_URL).reply(200, buildRideRequest({ status: 'expired' }));
+
+    await renderDetail();
+
+    expect(screen.getByText(/^This request expired/)).toBeOnTheScreen();
+  });
+
+  it('falls back on the listed request after a network error', async () => {
+    http.onGet(REQUEST_URL).networkError();
+    http.onGet('/requests').reply(200, buildPage([buildRideRequest()]));
+    const { store } = await renderDetail();
+
+    await act(() =>
+      store.dispatch(api.endpoints.listRequestPages.initiate({ direction: 'outgoing' })),
+    );
+    await flushRequests();
+
+    expect(screen.getByRole('heading', { name: 'Marisol' })).toBeOnTheScreen();
+  });
+
+  it('shows the not-found state for a 404 response', async () => {
+    http.onGet(REQUEST_URL).reply(404);
+
+    await renderDetail();
+
+    expect(screen.getByText('This request is no longer here')).toBeOnTheScreen();
+  });
+});
