@@ -19,6 +19,7 @@ from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings
 from esquina.core.templates import create_template_environment
 from esquina.geocoding.router import router as geocoding_router
+from esquina.health.router import router as health_router
 from esquina.matching.router import router as matching_router
 from esquina.messages.router import router as messages_router
 from esquina.moderation.router import router as moderation_router
@@ -32,6 +33,7 @@ from esquina.trips.router import router as trips_router
 from esquina.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
+    health_router,
     auth_router,
     sign_in_pages_router,
     pages_router,

@@ -6,27 +6,20 @@ from pathlib import Path
 import typer
 
 from esquina.app import create_unconfigured_app
-from esquina.core.database import create_database_engine
-from esquina.core.runtime import Runtime
-from esquina.core.settings import DatabaseSettings, Settings
-from esquina.core.smtp_mailer import SmtpMailer, SmtpSettings
+from esquina.core.database import connect_database
 from esquina.geocoding.commands import gazetteer_cli
 from esquina.migrations.runner import upgrade_database
 from esquina.moderation.commands import accounts_cli, reports_cli
-from esquina.notifications.redis_push_gateway import RedisPushGateway
-
-
-def create_runtime() -> Runtime:
-    settings = Settings()
-    return Runtime(settings, RedisPushGateway(settings), SmtpMailer(SmtpSettings()))
-
+from esquina.processes import processes_cli
+from esquina.production import create_production_runtime
 
 cli = typer.Typer(
     help="Operate an Esquina server.",
     no_args_is_help=True,
     pretty_exceptions_enable=False,
-    context_settings={"obj": create_runtime},
+    context_settings={"obj": create_production_runtime},
 )
+cli.add_typer(processes_cli)
 cli.add_typer(gazetteer_cli, name="gazetteer")
 cli.add_typer(reports_cli, name="reports")
 cli.add_typer(accounts_cli, name="accounts")
@@ -35,7 +28,8 @@ cli.add_typer(accounts_cli, name="accounts")
 @cli.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to this release's schema."""
-    upgrade_database(create_database_engine(DatabaseSettings()))
+    with connect_database() as engine:
+        upgrade_database(engine)
     typer.echo("The database schema is up to date.")
 
 

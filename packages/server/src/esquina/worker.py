@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from datetime import timedelta
 
+import structlog
 from celery import Celery
 
 from esquina.auth import tasks as auth_tasks
@@ -16,6 +17,8 @@ from esquina.notifications import tasks as notification_tasks
 from esquina.ride_requests import tasks as request_tasks
 from esquina.rides import tasks as ride_tasks
 from esquina.trips import tasks as trip_tasks
+
+logger = structlog.get_logger()
 
 TaskFunction = Callable[[Runtime], None]
 
@@ -62,7 +65,10 @@ def _register_task(
 ) -> None:
     @worker.task(name=function.__name__, shared=False)
     def run_task() -> None:
-        function(runtime)
+        try:
+            function(runtime)
+        except Exception:
+            logger.exception("task_failed", task=function.__name__)
 
     # The expiry keeps runs from accumulating in the queue while no worker is up.
     seconds = interval.total_seconds()

@@ -1,13 +1,16 @@
 """The SQLAlchemy base class and engine. The migrations define the schema; models only map it."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
 from sqlalchemy import DateTime, Engine, Enum, Text, create_engine, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
 
-from esquina.core.settings import DatabaseSettings
+from esquina.core.settings import DatabaseSettings, validate_environment
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 8
@@ -36,3 +39,19 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     )
+
+
+@contextmanager
+def connect_database() -> Iterator[Engine]:
+    """Yield a command's engine for DATABASE_URL, or exit with one line that names the cause."""
+    validate_environment(DatabaseSettings)
+    engine = create_database_engine(DatabaseSettings())
+    try:
+        engine.connect().close()
+    except OperationalError as error:
+        cause = str(error.orig).partition("\n")[0]
+        raise SystemExit(f"Cannot connect to DATABASE_URL: {cause}") from None
+    try:
+        yield engine
+    finally:
+        engine.dispose()

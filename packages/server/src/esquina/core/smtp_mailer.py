@@ -13,16 +13,14 @@ from fastapi_mail import (
 )
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import EmailStr, NameEmail, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from esquina.core.mail import Mail, MailDeliveryError
+from esquina.core.settings import EnvironmentSettings
 
 SMTP_TIMEOUT_SECONDS = 8
 
 
-class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
-
+class SmtpSettings(EnvironmentSettings):
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

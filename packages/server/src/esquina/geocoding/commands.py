@@ -6,8 +6,7 @@ from typing import Annotated
 import typer
 from sqlalchemy.orm import Session
 
-from esquina.core.database import create_database_engine
-from esquina.core.settings import DatabaseSettings
+from esquina.core.database import connect_database
 from esquina.geocoding.loading.bundled import has_census_streets, load_bundled_gazetteer
 from esquina.geocoding.loading.census import import_census_streets
 from esquina.geocoding.loading.census_file import CensusFileError
@@ -20,7 +19,7 @@ gazetteer_cli = typer.Typer(help="Load the data that search uses.", no_args_is_h
 @gazetteer_cli.command("load")
 def load_gazetteer() -> None:
     """Load the bundled gazetteer. Imported Census streets are kept."""
-    with Session(create_database_engine(DatabaseSettings())) as session, session.begin():
+    with connect_database() as engine, Session(engine) as session, session.begin():
         load_bundled_gazetteer(session)
         street_source = "imported Census" if has_census_streets(session) else "bundled, approximate"
     typer.echo(f"Loaded the gazetteer. Search uses the {street_source} streets.")
@@ -30,7 +29,7 @@ def load_gazetteer() -> None:
 def import_gazetteer(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
     """Replace all streets with those of FILE, the Census's tl_<year>_06037_edges.zip."""
     try:
-        with Session(create_database_engine(DatabaseSettings())) as session, session.begin():
+        with connect_database() as engine, Session(engine) as session, session.begin():
             counts = import_census_streets(session, file, _print_progress)
     except CensusFileError as error:
         typer.echo(f"Error: {error}. The gazetteer is unchanged.", err=True)

@@ -1,0 +1,1 @@
+"""Probes for a proxy or an uptime monitor."""

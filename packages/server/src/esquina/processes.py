@@ -1,0 +1,110 @@
+"""`esquina serve`, `esquina worker` and `esquina beat`, the processes of a production server."""
+
+from importlib.metadata import version
+from tempfile import TemporaryFile
+from typing import Annotated
+
+import structlog
+import typer
+import uvicorn
+from celery.signals import setup_logging
+
+from esquina.core.database import connect_database
+from esquina.core.logs import configure_logging
+from esquina.core.settings import Settings, validate_environment
+from esquina.core.smtp_mailer import SmtpSettings
+from esquina.migrations.runner import is_schema_current
+from esquina.production import create_production_worker
+
+logger = structlog.get_logger()
+
+# Above the app's own frame limit, and far below the 16 MiB that uvicorn buffers by default.
+MAX_BUFFERED_FRAME_BYTES = 64 * 1024
+# Longer than a proxy keeps an idle connection, so that it never reuses one that is being closed.
+KEEP_ALIVE_TIMEOUT_SECONDS = 130
+SHUTDOWN_TIMEOUT_SECONDS = 15
+# Uvicorn's default of 5 s kills a process that is still importing on a busy host.
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# Pushes go on while the three mail tasks wait for a slow SMTP server.
+DEFAULT_WORKER_CONCURRENCY = 4
+
+processes_cli = typer.Typer()
+
+
+@processes_cli.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535, help="The port to listen on.")] = 8000,
+    process_count: Annotated[int, typer.Option("--processes", min=1, help="One per core.")] = 2,
+) -> None:
+    """Serve the API and its socket over plain HTTP, for a TLS proxy."""
+    validate_environment(Settings, SmtpSettings)
+    settings = Settings()
+    _validate_photo_directory(settings)
+    _validate_schema()
+    _start_logging("api")
+    uvicorn.run(
+        "esquina.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=process_count,
+        forwarded_allow_ips=settings.trusted_proxies,
+        ws_max_size=MAX_BUFFERED_FRAME_BYTES,
+        # Compression keeps a zlib context for each socket.
+        ws_per_message_deflate=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+    )
+
+
+@processes_cli.command("worker")
+def run_worker(
+    concurrency: Annotated[
+        int, typer.Option(min=1, help="The number of tasks that run at once.")
+    ] = DEFAULT_WORKER_CONCURRENCY,
+) -> None:
+    """Run the background tasks: matching, notifications, mail and expiry."""
+    validate_environment(Settings, SmtpSettings)
+    _validate_schema()
+    # Workers share no state, so they need none of Celery's messages between workers.
+    options = ["--without-gossip", "--without-mingle", "--without-heartbeat"]
+    _run_celery("worker", f"--concurrency={concurrency}", *options)
+
+
+@processes_cli.command("beat")
+def run_beat() -> None:
+    """Schedule the periodic tasks. Run exactly one."""
+    validate_environment(Settings, SmtpSettings)
+    # This scheduler keeps no file, which a crash could corrupt.
+    _run_celery("beat", "--scheduler=celery.beat:Scheduler")
+
+
+def _run_celery(command: str, *options: str) -> None:
+    _start_logging(command)
+    # Celery replaces the logging configuration unless this signal has a receiver.
+    setup_logging.connect(lambda **_: None, weak=False)
+    create_production_worker().start(["--quiet", command, *options])
+
+
+def _start_logging(process_name: str) -> None:
+    configure_logging()
+    logger.info("process_starting", process=process_name, version=version("esquina"))
+
+
+def _validate_schema() -> None:
+    with connect_database() as engine:
+        if not is_schema_current(engine):
+            raise SystemExit("The database schema is not this release's. Run `esquina migrate`.")
+
+
+def _validate_photo_directory(settings: Settings) -> None:
+    try:
+        settings.photo_directory.mkdir(parents=True, exist_ok=True)
+        TemporaryFile(dir=settings.photo_directory).close()
+    except OSError as error:
+        raise SystemExit(f"PHOTO_DIRECTORY is not writable: {error.strerror}.") from None
