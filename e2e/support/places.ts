@@ -17,3 +17,14 @@ export async function choosePlace(
   await confirmButton.click();
   await expect(confirmButton).toBeHidden();
 }
+
+/** Drags the pin picker's map. One pixel is about two meters. */
+export async function dragMap(page: Page, offsetX: number, offsetY: number): Promise<void> {
+  const position = { x: 160, y: 160 };
+  await page.getByRole('region', { name: /^Mapa?\. / }).hover({ position });
+  await page.mouse.down();
+  await page.mouse.move(position.x + offsetX, position.y + offsetY, { steps: 4 });
+  // The map adds inertia to a drag that ends in motion.
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+}

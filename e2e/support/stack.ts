@@ -44,7 +44,7 @@ export function queryDatabase(stack: Stack, sql: string): string {
 
 /** Deletes every account with its data, the rate limit counters, and recorded mails and pushes. */
 export function clearStack(stack: Stack): void {
-  queryDatabase(stack, 'DELETE FROM ride_requests; DELETE FROM users');
+  queryDatabase(stack, 'DELETE FROM reports; DELETE FROM ride_requests; DELETE FROM users');
   const script = "for _, key in ipairs(redis.call('KEYS', ARGV[1])) do redis.call('DEL', key) end";
   for (const keyPattern of ['LIMITS*', 'dev:*']) {
     execFileSync('redis-cli', ['-p', String(stack.redisPort), 'EVAL', script, '0', keyPattern]);

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { ApiClient } from './support/ApiClient';
+import { bookRide } from './support/arrange';
+import { expect, test } from './support/fixtures';
+import { openConnectedApp } from './support/notifications';
+import { choosePlace } from './support/places';
+import {
+  completeRide,
+  getButton,
+  getHeading,
+  getVisibleText,
+  openRidesTab,
+  TEN_MILE_TRIP,
+} from './support/rides';
+import { openSettings } from './support/settings';
+import { getSignInFrame, pressAlertButton } from './support/systemUi';
+
+const REVOKED_SESSION_REQUEST = /401.*\/api\//;
+
+async function signUp(page: Page, api: ApiClient, firstName: string): Promise<void> {
+  const email = `${randomUUID()}@example.org`;
+  const frame = getSignInFrame(page);
+  await getButton(page, 'Sign in').click();
+  await frame.getByLabel('Email').fill(email);
+  await frame.getByRole('button', { name: 'Send code' }).click();
+  const codeField = frame.getByLabel('Code', { exact: true });
+  await codeField.waitFor();
+  const [mail] = await api.get<{ subject: string }[]>(`/dev/mails?email=${email}`);
+  await codeField.fill(mail?.subject.slice(0, 6) ?? '');
+  await frame.getByRole('button', { name: 'Continue' }).click();
+
+  await page.getByLabel('First name').fill(firstName);
+  await getButton(page, /^Home/).click();
+  await choosePlace(page, 'sunset and alvarado', /Sunset Blvd/);
+  await getButton(page, 'Continue').click();
+}
+
+async function signOut(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, /^Sign out/).click();
+  await pressAlertButton(page, 'Sign out');
+  await getButton(page, 'Sign in').waitFor();
+}
+
+test('acceptance: a new user signs up with an emailed code and sees both empty states of Trips', async ({
+  api,
+  createDevice,
+}) => {
+  const page = await (await createDevice()).openApp();
+
+  await signUp(page, api, 'D’Andre');
+
+  await expect(getHeading(page, 'No matches yet — post your commute')).toBeVisible();
+  await page.getByRole('tab', { name: 'My trips' }).click();
+  await expect(getHeading(page, 'Post your first trip')).toBeVisible();
+});
+
+test('a session that was revoked while the app was closed returns to Welcome', async ({
+  createUser,
+}) => {
+  const user = await createUser('Jordan');
+  user.allowFailedRequest(REVOKED_SESSION_REQUEST);
+  await user.api.delete('/auth/session');
+
+  const page = await user.openApp();
+
+  await expect(page.getByText('You were signed out. Sign in again to continue.')).toBeVisible();
+});
+
+test('a session that is revoked while the app is open returns to Welcome', async ({
+  createUser,
+}) => {
+  const user = await createUser('Jordan');
+  user.allowFailedRequest(REVOKED_SESSION_REQUEST);
+  const page = await openConnectedApp(user);
+
+  await user.api.delete('/auth/session');
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
+test('a timeout keeps the session and offers a retry', async ({ createUser }) => {
+  const user = await createUser('Jordan');
+  await user.page.route('**/api/me', () => {}, { times: 1 });
+  const page = await user.openApp();
+
+  await expect(page.getByText('Esquina is taking too long to answer.')).toBeVisible({
+    timeout: 30_000,
+  });
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByRole('tab', { name: /^Trips/, selected: true })).toBeVisible();
+});
+
+test('signing out revokes the session', async ({ createUser }) => {
+  const user = await createUser('Jordan');
+
+  await signOut(await user.openApp());
+
+  await expect(user.api.get('/me')).rejects.toThrow('401');
+});
+
+test('signing out leaves nothing on the phone for the next account', async ({
+  api,
+  createUser,
+}) => {
+  const user = await createUser('Jordan');
+  await bookRide(await createUser('Marisol'), user);
+  const page = await user.openApp();
+  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
+  await getButton(page, 'Post trip').click();
+  await getButton(page, /^To\b/).click();
+  await choosePlace(page, 'UCLA', /UCLA/);
+  await expect.poll(readStorage).toMatch(/(?=.*UCLA)(?=.*Marisol)/);
+  await user.openApp();
+
+  await signOut(page);
+  await signUp(page, api, 'Wei');
+
+  await expect(getHeading(page, 'No matches yet — post your commute')).toBeVisible();
+  expect(await readStorage()).not.toMatch(new RegExp(`Jordan|Marisol|UCLA|York Blvd|${user.id}`));
+});
+
+test('deleting the account warns about an unsettled ride', async ({ createUser }) => {
+  const [driver, rider] = [await createUser('Marisol'), await createUser('Jordan')];
+  const { ride } = await bookRide(driver, rider, { trip: TEN_MILE_TRIP });
+  await completeRide(driver, ride.id);
+  const page = await openSettings(rider);
+
+  await getButton(page, 'Delete account').click();
+
+  await expect(getVisibleText(page, /You have 1 unsettled ride/)).toBeVisible();
+  await expect(getVisibleText(page, 'You owe $1.46')).toBeVisible();
+});
+
+test('deleting the account returns to Welcome with a confirmation', async ({ createUser }) => {
+  const rider = await createUser('Jordan');
+  await bookRide(await createUser('Marisol'), rider);
+  const page = await openSettings(rider);
+
+  await getButton(page, 'Delete account').click();
+  await getHeading(page, 'Before you go').waitFor();
+  await getButton(page, 'Delete account').click();
+  await pressAlertButton(page, 'Delete');
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('You were signed out.')).toBeHidden();
+});
+
+test('a neighbor keeps a deleted account’s amount under Former member', async ({ createUser }) => {
+  const [driver, rider] = [await createUser('Marisol'), await createUser('Jordan')];
+  const { ride } = await bookRide(driver, rider, { trip: TEN_MILE_TRIP });
+  await completeRide(driver, ride.id);
+
+  await rider.api.delete('/me');
+
+  const page = await openRidesTab(driver);
+  await page.getByRole('tab', { name: /^Past/ }).click();
+  await expect(getButton(page, /(?=.*Former member)(?=.*\$1\.46)/).first()).toBeVisible();
+});
