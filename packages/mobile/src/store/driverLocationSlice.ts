@@ -8,6 +8,7 @@ import {
   type DriverLocation,
   type PagedData,
   type Ride,
+  type RideState,
 } from '../services/api';
 import { receiveFrame } from './realtimeSlice';
 
@@ -33,20 +34,27 @@ function removeRide(state: DriverLocationState, rideId: string): void {
   state.drivenRideIds = state.drivenRideIds.filter(id => id !== rideId);
 }
 
+function isFinalState(rideState: RideState): boolean {
+  return rideState === 'ended' || rideState === 'cancelled';
+}
+
+/** Ignores a scheduled ride: a response from before its start can arrive after the start's. */
 function trackRides(state: DriverLocationState, rides: readonly Ride[]): void {
   for (const ride of rides) {
-    if (ride.state !== 'live') {
-      removeRide(state, ride.id);
-    } else if (ride.role === 'driver' && !state.drivenRideIds.includes(ride.id)) {
-      state.drivenRideIds.push(ride.id);
-    }
+    const isDriven = ride.state === 'live' && ride.role === 'driver';
+    if (isDriven && !state.drivenRideIds.includes(ride.id)) state.drivenRideIds.push(ride.id);
+    if (isFinalState(ride.state)) removeRide(state, ride.id);
   }
 }
 
 function trackUpcomingRides(state: DriverLocationState, data: PagedData<Ride>): void {
+  const rides = getPagedItems(data);
+  trackRides(state, rides);
+  if (data.pages.at(-1)?.nextCursor !== null) return;
   // A ride that is absent from the complete list has ended or was cancelled.
-  if (data.pages.at(-1)?.nextCursor === null) state.drivenRideIds = [];
-  trackRides(state, getPagedItems(data));
+  for (const rideId of [...state.drivenRideIds, ...Object.keys(state.locationsByRideId)]) {
+    if (!rides.some(ride => ride.id === rideId)) removeRide(state, rideId);
+  }
 }
 
 function storeLocation(state: DriverLocationState, location: DriverLocation): void {
@@ -75,7 +83,8 @@ export const driverLocationSlice = createSlice({
     builder
       .addCase(receiveFrame, (state, { payload: frame }) => {
         if (frame.type === 'driver.location') storeLocation(state, frame.location);
-        if (frame.type === 'ride.state' && frame.state !== 'live') removeRide(state, frame.rideId);
+        if (frame.type === 'ride.state' && isFinalState(frame.state))
+          removeRide(state, frame.rideId);
       })
       .addMatcher(getDriverLocation.matchFulfilled, (state, { payload: { location }, meta }) => {
         if (location) storeLocation(state, location);

@@ -34,6 +34,12 @@ export function getCurrentRides(occurrence: Occurrence): Occurrence {
   return [first, ...rest.filter(ride => getRidePhase(ride) === getRidePhase(first))];
 }
 
+/** Returns the rides that can be marked settled, or null when there is none. */
+export function getUnsettledRides(rides: readonly Ride[]): Occurrence | null {
+  const [first, ...rest] = rides.filter(ride => ride.state === 'ended' && !ride.settled);
+  return first ? [first, ...rest] : null;
+}
+
 export function getOccurrenceKey(ride: Ride): string {
   const isShared = ride.role === 'driver' && ride.driverTripId !== null;
   return isShared ? `${ride.driverTripId}/${ride.rideDate}` : ride.id;

@@ -7,7 +7,7 @@ import { useRideText } from './useRideText';
 
 type RideAction = (rides: Occurrence) => Promise<void>;
 
-/** Returns a function that applies an action to one of `rides` or to all, asking if there are several. */
+/** Returns a function that applies an action to `rides`. With several, a menu offers one or all. */
 export function useRiderMenu(): (
   title: string,
   rides: Occurrence,

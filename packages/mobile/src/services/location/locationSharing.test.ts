@@ -179,6 +179,12 @@ describe('stopping', () => {
     expect(platform.location.stopSharing).not.toHaveBeenCalled();
   });
 
+  it('continues when a list from before the start arrives late', async () => {
+    const { platform, loadRides } = await startService();
+    await loadRides([buildDrivenRide('Ana')]);
+    expect(platform.location.stopSharing).not.toHaveBeenCalled();
+  });
+
   it('stops when the ride is absent from the refetched list', async () => {
     const { platform, loadRides } = await startService();
     await loadRides([]);

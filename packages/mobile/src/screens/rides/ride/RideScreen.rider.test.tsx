@@ -8,7 +8,6 @@ import {
   buildPublicUser,
   buildRideDetail,
   createTestPlatform,
-  flushRequests,
   http,
   LIVE_RIDE,
   renderScreen,

@@ -6,18 +6,16 @@ import Info from 'lucide-react-native/icons/info';
 import { ListGroup, Notice, type QueryResult } from '../../../components';
 import { getServiceDate } from '../../../i18n';
 import { QuickReplies } from '../../chat';
-import { ConfirmationButtons } from '../ConfirmationButtons';
 import { getCurrentRides, getRidePhase, isRideActive, type Occurrence } from '../occurrences';
 import { ReturnRideNotice } from '../ReturnRideNotice';
-import { getUnsettledRides, SettleButton } from '../settle/SettleButton';
 import { SettlementNotices } from '../settle/SettlementNotices';
 import { useRideText } from '../useRideText';
 import { AlternativeMatches } from './AlternativeMatches';
 import { ArrivalStatus } from './ArrivalStatus';
 import { DriverLocationNotice, RiderLocationNotice, SharingWarning } from './LocationNotices';
 import { NeighborRow } from './NeighborRow';
-import { RideActions } from './RideActions';
 import { RideFacts } from './RideFacts';
+import { RideFooter } from './RideFooter';
 import { RideHeadline } from './RideHeadline';
 import { RideMapScreen } from './RideMapScreen';
 import { RideToolbar } from './RideToolbar';
@@ -40,20 +38,13 @@ export function RideView({ query, occurrence }: RideViewProps) {
   const isImminent =
     phase === 'live' || (phase === 'scheduled' && getServiceDate(ride.meetAt) === getServiceDate());
 
-  function renderFooter() {
-    if (isActive) return <RideActions rides={rides} permission={permission} />;
-    if (phase === 'unconfirmed') return <ConfirmationButtons ride={ride} />;
-    const unsettledRides = getUnsettledRides(rides);
-    return unsettledRides && <SettleButton rides={unsettledRides} />;
-  }
-
   return (
     <RideMapScreen
       rides={rides}
       query={query}
       showsUserLocation={isRider && isActive && permission.status === 'granted'}
       actions={<RideToolbar rides={rides} hasMenu={occurrence.length === 1} />}
-      footer={renderFooter()}
+      footer={phase !== 'cancelled' && <RideFooter rides={rides} permission={permission} />}
     >
       {isRider && phase === 'live' ? <ArrivalStatus ride={ride} /> : <RideHeadline rides={rides} />}
       {!isRider && phase === 'live' && <SharingWarning rides={rides} permission={permission} />}

@@ -2,16 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice } from '../../../components';
-import { api, type Ride } from '../../../services/api';
+import { api } from '../../../services/api';
 import type { Occurrence } from '../occurrences';
 import { useRetryableRequest } from '../useRetryableRequest';
 import { useRiderMenu } from '../useRiderMenu';
-
-/** Returns the rides that can be marked settled, or null when there is none. */
-export function getUnsettledRides(rides: readonly Ride[]): Occurrence | null {
-  const [first, ...rest] = rides.filter(ride => ride.state === 'ended' && !ride.settled);
-  return first ? [first, ...rest] : null;
-}
 
 /** Marks one or all of `rides` settled. */
 export function SettleButton({ rides }: { rides: Occurrence }) {

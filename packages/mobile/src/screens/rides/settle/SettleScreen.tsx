@@ -4,13 +4,13 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 
 import { Header, NotFoundState, Notice, QueryContent, Screen, Text } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
-import { getOccurrence } from '../occurrences';
+import { getOccurrence, getUnsettledRides } from '../occurrences';
 import { RideNotFound } from '../RideNotFound';
 import { SummarySkeleton } from '../SummaryCard';
 import { useRide } from '../useRide';
 import { useRideText } from '../useRideText';
 import { CostBreakdown } from './CostBreakdown';
-import { getUnsettledRides, SettleButton } from './SettleButton';
+import { SettleButton } from './SettleButton';
 import { SettlementNotices } from './SettlementNotices';
 import { ShareCard } from './ShareCard';
 import { ShareList } from './ShareList';

@@ -7,7 +7,7 @@ function getSettlement({ rides }: Balance): { rideIds: string[] } {
   return { rideIds: rides.map(ride => ride.id) };
 }
 
-/** One balance and its settlement. A settled balance leaves the server's list, so it is kept here for Undo. */
+/** One balance. Once settled it leaves the server's list, so a copy is kept for Undo. */
 export function useBalance(balanceId: string) {
   const query = api.useListBalancesQuery();
   const [settleBalance] = api.useSettleBalanceMutation();
