@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { RideRequestPage } from '../packages/mobile/src/services/api/generated';
+import { postTrip } from './support/arrange';
 import { expect, test, type User } from './support/fixtures';
+import { openConnectedApp } from './support/notifications';
 import { choosePlace, dragMap } from './support/places';
 import { getButton, getHeading, getVisibleText } from './support/rides';
 
@@ -95,4 +98,26 @@ test('a search that was typed offline runs on reconnect', async ({ createUser })
   await user.setOffline(false);
 
   await expect(getButton(page, /^York Blvd & Figueroa St/)).toBeVisible();
+});
+
+test('an address typed for a meeting corner never reaches the other person', async ({
+  createUser,
+}) => {
+  const [driver, rider] = [await createUser('Marisol'), await createUser('Jordan')];
+  await postTrip(driver, 'driver');
+  await postTrip(rider, 'rider');
+  const page = await openConnectedApp(rider);
+  await getButton(page, /Marisol.*Driving/).click();
+  await getButton(page, /^Request to ride/).click();
+  await getButton(page, 'Search for a corner').click();
+
+  await page.getByRole('searchbox').fill('5420 York Blvd');
+  await getButton(page, /^5420 York Blvd.*Needs a pin/).click();
+  await dragMap(page, 40, 30);
+  await getButton(page, 'Use this corner').click();
+  await getButton(page, /^Send request/).click();
+
+  const listRequests = () => driver.api.get<RideRequestPage>('/requests');
+  await expect.poll(listRequests).toMatchObject({ items: [{ status: 'pending' }] });
+  expect(JSON.stringify(await listRequests())).not.toContain('5420 York');
 });

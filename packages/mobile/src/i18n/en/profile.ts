@@ -5,6 +5,7 @@ export const profile = {
     signedInAs: 'Signed in as {{email}}',
   },
   edit: { title: 'Edit profile', saved: 'Profile saved' },
+  notSaved: 'Not saved yet. Check the marked field.',
   photo: {
     title: 'Your photo',
     add: 'Add a photo',

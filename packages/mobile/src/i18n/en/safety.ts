@@ -19,6 +19,7 @@ export const safety = {
     title: 'Blocked neighbors',
     notice: 'You don’t see each other’s trips, and they aren’t told.',
     since: 'Since {{date}}',
+    report: 'Report',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage:
       'You can block or report someone from the menu on their trip, request, ride or chat.',

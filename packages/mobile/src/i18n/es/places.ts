@@ -36,11 +36,11 @@ export const places: Translation<typeof source> = {
     area: 'Zona',
     zip: 'Código postal',
   },
-  approximate: 'Punto aproximado',
-  needsPin: 'Marca el punto',
+  approximate: 'Aproximado',
+  needsPin: 'Falta\u00A0marcar',
   outside: {
     title: 'Todavía no llegamos aquí',
-    message: 'Por ahora, Esquina solo está en el condado de Los Ángeles.',
+    message: 'Solo estamos en el condado de Los Ángeles.',
   },
   pin: {
     mapLabel: 'Mapa. Arrástralo para mover el marcador.',

@@ -4,10 +4,11 @@ import type { Translation } from '../types';
 export const profile: Translation<typeof source> = {
   setup: {
     title: 'Crea tu perfil',
-    message: 'Para que tus vecinos sepan con quién van.',
+    message: 'Así tus vecinos saben con quién van.',
     signedInAs: 'Entraste como {{email}}',
   },
   edit: { title: 'Editar perfil', saved: 'Perfil guardado' },
+  notSaved: 'Aún no se guarda. Revisa lo marcado.',
   photo: {
     title: 'Tu foto',
     add: 'Agregar una foto',

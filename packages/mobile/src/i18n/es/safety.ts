@@ -22,6 +22,7 @@ export const safety: Translation<typeof source> = {
     title: 'Vecinos bloqueados',
     notice: 'No ves sus rutas ni ven las tuyas, y no les avisamos.',
     since: 'Desde el {{date}}',
+    report: 'Reportar',
     emptyTitle: 'No has bloqueado a nadie',
     emptyMessage:
       'Puedes bloquear o reportar a alguien desde el menú de su ruta, solicitud, viaje o chat.',
@@ -30,7 +31,7 @@ export const safety: Translation<typeof source> = {
     action: 'Reportar a {{name}}',
     heading: '¿Qué pasó?',
     message: 'Esto solo lo ve el equipo de Esquina. No le avisamos a {{name}}.',
-    emergency: 'Si estás en peligro ahora, llama al 911.',
+    emergency: 'Si estás en peligro, llama al 911.',
     reasons: {
       unsafe_driving: 'Manejó de forma peligrosa',
       harassment: 'Acoso o amenazas',

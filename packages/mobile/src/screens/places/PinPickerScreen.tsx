@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The bottom margin keeps the map's logo visible.
   shortcut: { alignSelf: 'center', maxWidth: '100%', marginTop: 'auto', marginBottom: spacing.xxl },
   panel: {
-    gap: spacing.s,
+    gap: spacing.m,
     padding: spacing.page,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

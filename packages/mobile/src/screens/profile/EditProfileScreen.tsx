@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Header, Screen, useToast } from '../../components';
+import { Header, Screen, useToast } from '../../components';
 import { useDiscardConfirmation } from '../../hooks';
 import type { RootScreenProps } from '../../navigation/types';
 import { ProfileFields } from './ProfileFields';
+import { ProfileFooter } from './ProfileFooter';
 import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation(['profile', 'common']);
   const { showToast } = useToast();
-  const { form, formError, submitForm } = useProfileForm(closeScreen);
-  const { isDirty, isSubmitting } = form.formState;
+  const profileForm = useProfileForm(closeScreen);
+  const { isDirty } = profileForm.form.formState;
   const { allowRemoval } = useDiscardConfirmation(isDirty);
 
   function closeScreen(): void {
@@ -22,19 +23,9 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   return (
     <Screen
       header={<Header title={t('edit.title')} />}
-      footer={
-        <>
-          <ErrorNotice message={formError} onRetry={submitForm} />
-          <Button
-            requiresNetwork
-            label={t('common:actions.save')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<ProfileFooter {...profileForm} label={t('common:actions.save')} />}
     >
-      <ProfileFields form={form} />
+      <ProfileFields form={profileForm.form} />
     </Screen>
   );
 }

@@ -3,12 +3,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ErrorNotice, Screen, Stack, Text, TextLink } from '../../components';
+import { Screen, Stack, Text, TextLink } from '../../components';
 import { useCurrentUser } from '../../hooks';
 import { usePlatform } from '../../platform';
 import { signOut, useAppDispatch } from '../../store';
 import { spacing } from '../../theme';
 import { ProfileFields } from './ProfileFields';
+import { ProfileFooter } from './ProfileFooter';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileSetupScreen() {
@@ -16,8 +17,8 @@ export function ProfileSetupScreen() {
   const dispatch = useAppDispatch();
   const { dialogs } = usePlatform();
   const email = useCurrentUser()?.email ?? '';
-  const { form, formError, submitForm } = useProfileForm();
-  const { isDirty, isSubmitting } = form.formState;
+  const profileForm = useProfileForm();
+  const { isDirty } = profileForm.form.formState;
 
   const confirmDiscard = (): Promise<boolean> =>
     dialogs.confirm({
@@ -33,19 +34,7 @@ export function ProfileSetupScreen() {
   };
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice message={formError} onRetry={submitForm} />
-          <Button
-            requiresNetwork
-            label={t('common:actions.continue')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
-    >
+    <Screen footer={<ProfileFooter {...profileForm} label={t('common:actions.continue')} />}>
       <Stack gap="xs" style={styles.introduction}>
         <Text role="heading" variant="title">
           {t('setup.title')}
@@ -54,7 +43,7 @@ export function ProfileSetupScreen() {
           {t('setup.message')}
         </Text>
       </Stack>
-      <ProfileFields form={form} />
+      <ProfileFields form={profileForm.form} />
       <Stack align="center" style={styles.account}>
         <Text variant="caption" color="textMuted" align="center">
           {t('setup.signedInAs', { email })}

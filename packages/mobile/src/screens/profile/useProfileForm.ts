@@ -5,7 +5,7 @@ import { useLanguage } from '../../i18n';
 import { api } from '../../services/api';
 import { buildProfileUpdate, getProfileValues, type ProfileValues } from './profileValues';
 
-interface ProfileForm {
+export interface ProfileForm {
   form: UseFormReturn<ProfileValues>;
   formError: string | undefined;
   submitForm: () => Promise<void>;

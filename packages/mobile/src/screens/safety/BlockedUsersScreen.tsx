@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
   Button,
+  Card,
   EmptyState,
   Header,
-  IconButton,
-  ListGroup,
-  ListRow,
   Notice,
   QueryContent,
+  Row,
   RowSkeletons,
   Screen,
+  Stack,
+  Text,
   useToast,
 } from '../../components';
 import { getServiceDate, useFormatters } from '../../i18n';
@@ -39,11 +40,9 @@ export function BlockedUsersScreen() {
           ) : (
             <>
               <Notice icon={ShieldCheck} message={t('blocked.notice')} />
-              <ListGroup>
-                {items.map(user => (
-                  <BlockedUserRow key={user.userId} user={user} />
-                ))}
-              </ListGroup>
+              {items.map(user => (
+                <BlockedUserCard key={user.userId} user={user} />
+              ))}
             </>
           )
         }
@@ -52,7 +51,7 @@ export function BlockedUsersScreen() {
   );
 }
 
-function BlockedUserRow({ user }: { user: BlockedUser }) {
+function BlockedUserCard({ user }: { user: BlockedUser }) {
   const { t } = useTranslation(['safety', 'common']);
   const navigation = useNavigation<RootNavigation>();
   const { formatDate } = useFormatters();
@@ -75,21 +74,27 @@ function BlockedUserRow({ user }: { user: BlockedUser }) {
   };
 
   return (
-    <ListRow
-      leading={<Avatar user={user} />}
-      title={name}
-      titleVariant="bodyStrong"
-      subtitle={t('blocked.since', { date: formatDate(getServiceDate(blockedAt)) })}
-      trailing={
-        <IconButton
-          icon={Flag}
-          label={t('report.action', { name })}
+    <Card>
+      <Row gap="m">
+        <Avatar user={user} />
+        <Stack flex={1}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('blocked.since', { date: formatDate(getServiceDate(blockedAt)) })}
+          </Text>
+        </Stack>
+      </Row>
+      <Row isWrapping gap="s">
+        <Button
+          isCompact
+          variant="muted"
+          label={t('blocked.report')}
+          accessibilityLabel={t('report.action', { name })}
           onPress={() =>
             navigation.navigate('Report', { userId, firstName: name, isBlocked: true })
           }
+          style={styles.button}
         />
-      }
-      value={
         <Button
           isCompact
           requiresNetwork
@@ -97,8 +102,11 @@ function BlockedUserRow({ user }: { user: BlockedUser }) {
           label={t('unblock.confirm')}
           accessibilityLabel={t('unblock.action', { name })}
           onPress={confirmUnblock}
+          style={styles.button}
         />
-      }
-    />
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
