@@ -1,6 +1,7 @@
 """Which edges of a Census file become streets and corners."""
 
 import pytest
+from sqlalchemy import text
 
 from dev.edges_file import Edge
 from esquina.core.geometry import Point
@@ -82,3 +83,14 @@ def test_search_uses_old_streets_until_import_commits(import_edges, get_first_re
     import_edges(*CORNER_EDGES)
 
     assert get_first_result("York and Figueroa")["label"] == "York Blvd & Figueroa St"
+
+
+@pytest.mark.usefixtures("ride")
+@pytest.mark.parametrize("table_name", ["trips", "rides"])
+def test_import_leaves_saved_rows_unchanged(session, import_edges, table_name):
+    query = text(f"SELECT * FROM {table_name} ORDER BY id")
+    expected_rows = session.execute(query).all()
+
+    import_edges(*CORNER_EDGES)
+
+    assert session.execute(query).all() == expected_rows
