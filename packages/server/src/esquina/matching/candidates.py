@@ -1,6 +1,7 @@
 """The SQL part of matching: open trips with near ends, an overlapping window and a shared weekday.
 
-Statements are built once, with named parameters, because building one takes longer than running it.
+The constants are inline because psycopg parses a statement anew on each execution if it has more
+than 50 parameters or 4,096 bytes.
 """
 
 from collections.abc import Iterator
@@ -20,7 +21,6 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
-    literal_column,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -28,9 +28,10 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.geometry import EARTH_RADIUS_MILES, PUBLIC_DECIMALS, Point
+from esquina.core.statements import inline_constant
 from esquina.matching.overlap import DAY_OFFSETS, MIN_OVERLAP_MINUTES
 from esquina.rides.models import TripOccurrence
-from esquina.trips.models import Role, Trip
+from esquina.trips.models import Role, Trip, TripStatus
 from esquina.trips.route_grid import list_route_keys
 from esquina.trips.schedule import MAX_WINDOW_MINUTES, MINUTES_PER_DAY, Schedule, shift_days
 from esquina.users.visibility import build_not_blocked_filter
@@ -78,10 +79,15 @@ def _build_distance(
     """The SQL form of `calculate_distance_miles`, from the criteria's `end_name` point."""
     own_lat = bindparam(f"{end_name}_lat", type_=Double[float]())
     own_lng = bindparam(f"{end_name}_lng", type_=Double[float]())
-    lat_term = func.power(func.sin(func.radians(lat - own_lat) * 0.5), 2)
-    lng_term = func.power(func.sin(func.radians(lng - own_lng) * 0.5), 2)
+    lat_term, lng_term = _build_haversine(lat - own_lat), _build_haversine(lng - own_lng)
     haversine = lat_term + func.cos(func.radians(own_lat)) * func.cos(func.radians(lat)) * lng_term
-    return func.asin(func.sqrt(haversine), type_=Double[float]()) * (2 * EARTH_RADIUS_MILES)
+    half_angle = func.asin(func.sqrt(haversine), type_=Double[float]())
+    return half_angle * inline_constant(2 * EARTH_RADIUS_MILES)
+
+
+def _build_haversine(angle_degrees: ColumnElement[float]) -> ColumnElement[float]:
+    half_angle = func.radians(angle_degrees) * inline_constant(0.5)
+    return func.power(func.sin(half_angle), inline_constant(2))
 
 
 def _build_near_filters(
@@ -98,7 +104,7 @@ def _build_near_filters(
 def _build_public_distance(
     end_name: str, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
 ) -> ColumnElement[float]:
-    scale = 10.0**PUBLIC_DECIMALS
+    scale = inline_constant(10**PUBLIC_DECIMALS)
     public_lat = func.round(lat * scale, type_=Double[float]()) / scale
     public_lng = func.round(lng * scale, type_=Double[float]()) / scale
     return _build_distance(end_name, public_lat, public_lng)
@@ -111,11 +117,10 @@ def build_candidate_query(index_filter: ColumnElement[bool]) -> Executable:
     driver_trip_id = case(
         (Trip.role == Role.DRIVER, Trip.id), else_=bindparam("own_trip_id", type_=Uuid())
     )
-    # The literals let a prepared statement use the partial indexes that have these predicates.
     full_dates = select(func.array_agg(TripOccurrence.ride_date)).where(
         TripOccurrence.trip_id == driver_trip_id,
         TripOccurrence.ride_date >= bindparam("today"),
-        TripOccurrence.seats_available == literal_column("0"),
+        TripOccurrence.seats_available == inline_constant(0),
     )
     return select(
         _build_public_distance(*origin) + _build_public_distance(*destination),
@@ -128,7 +133,7 @@ def build_candidate_query(index_filter: ColumnElement[bool]) -> Executable:
         Trip.single_date,
     ).where(
         index_filter,
-        Trip.status == literal_column("'open'"),
+        Trip.status == inline_constant(TripStatus.OPEN),
         Trip.role == bindparam("role"),
         Trip.start_minute.between(bindparam("min_start_minute"), bindparam("max_start_minute")),
         Trip.end_minute >= bindparam("min_end_minute"),

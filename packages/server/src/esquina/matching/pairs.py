@@ -4,14 +4,16 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
+from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.errors import ApiError
 from esquina.core.geometry import calculate_distance_miles
+from esquina.core.statements import build_any_id_filter, inline_constant
 from esquina.matching.candidates import MATCH_RADIUS_MILES
 from esquina.matching.errors import MATCH_NOT_FOUND
 from esquina.matching.overlap import Overlap, find_overlap, list_shared_dates
@@ -24,6 +26,12 @@ from esquina.trips.models import Role, Trip, TripStatus
 from esquina.trips.schedule import WEEKLY_BOOKING_HORIZON, convert_to_instant
 from esquina.trips.service import load_trips
 from esquina.users.visibility import is_user_visible
+
+_BOOKED_RIDER_DATES_QUERY = select(Ride.rider_trip_id, Ride.rider_date).where(
+    build_any_id_filter(Ride.rider_trip_id, "trip_ids"),
+    Ride.rider_date >= bindparam("first_date"),
+    Ride.state != inline_constant(RideState.CANCELLED),
+)
 
 
 @dataclass(frozen=True)
@@ -93,17 +101,13 @@ def get_trip_pair(session: Session, own_trip: Trip, other_trip_id: UUID) -> Trip
 
 
 class AvailabilityCalendar:
-    """The seats and existing rides of several pairs, loaded with two queries."""
+    """The seats and existing rides of several pairs, loaded with at most two queries."""
 
     def __init__(self, session: Session, pairs: Collection[TripPair]) -> None:
+        self._session = session
+        self._rider_trip_ids = list({pair.rider_trip.id for pair in pairs})
         self._now = get_now()
         self._occurrences = load_occurrences(session, {pair.driver_trip.id for pair in pairs})
-        booked_query = select(Ride.rider_trip_id, Ride.rider_date).where(
-            Ride.rider_trip_id.in_({pair.rider_trip.id for pair in pairs}),
-            Ride.rider_date >= get_local_date(self._now) - timedelta(days=1),
-            Ride.state != RideState.CANCELLED,
-        )
-        self._booked_rider_dates = set(session.execute(booked_query))
 
     def list_date_options(self, pair: TripPair) -> list[DateOption]:
         return [
@@ -125,6 +129,12 @@ class AvailabilityCalendar:
             for ride_date in pair.list_shared_dates()
         )
         return next(filter(None, seat_counts), 0)
+
+    @cached_property
+    def _booked_rider_dates(self) -> Collection[tuple[UUID | None, date]]:
+        first_date = get_local_date(self._now) - timedelta(days=1)
+        parameters = {"trip_ids": self._rider_trip_ids, "first_date": first_date}
+        return set(self._session.execute(_BOOKED_RIDER_DATES_QUERY, parameters))
 
     def _get_availability(self, pair: TripPair, ride_date: date) -> DateAvailability:
         if (pair.rider_trip.id, pair.get_rider_date(ride_date)) in self._booked_rider_dates:

@@ -75,7 +75,7 @@ def _clear_pending_request(
     session: Session, sender: User, pair: TripPair, body: RideRequestCreate
 ) -> None:
     """A pair has one pending request: close an expired one or a replaced offer, or else raise."""
-    pair_filter = build_pair_filter(pair.driver_trip.id, pair.rider_trip.id)
+    pair_filter = build_pair_filter([pair.driver_trip.id, pair.rider_trip.id])
     expire_ride_requests(session, pair_filter)
     neighbor_name = pair.get_neighbor_trip(sender.id).owner.first_name
     for request in lock_pending_requests(session, pair_filter):

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
+from esquina.core.statements import build_any_id_filter
 from esquina.matching.pairs import AvailabilityCalendar
 from esquina.ride_requests import schemas
 from esquina.ride_requests.models import RequestStatus, RideRequest
@@ -17,6 +18,12 @@ from esquina.rides.public_users import load_public_users
 from esquina.rides.schemas import Stops
 from esquina.trips.schedule import MINUTES_PER_DAY, convert_to_wall_time
 from esquina.users.models import User
+
+_BOOKED_RIDES_QUERY = (
+    select(Ride.request_id, Ride.id, Ride.ride_date, Ride.state)
+    .where(build_any_id_filter(Ride.request_id, "request_ids"))
+    .order_by(Ride.ride_date)
+)
 
 
 def present_request(session: Session, viewer: User, request: RideRequest) -> schemas.RideRequest:
@@ -101,11 +108,8 @@ def present_repeat_suggestions(
 def _load_booked_rides(
     session: Session, requests: Sequence[RideRequest]
 ) -> dict[UUID, list[schemas.BookedRide]]:
-    rows = session.execute(
-        select(Ride.request_id, Ride.id, Ride.ride_date, Ride.state)
-        .where(Ride.request_id.in_([request.id for request in requests]))
-        .order_by(Ride.ride_date)
-    )
+    request_ids = [request.id for request in requests]
+    rows = session.execute(_BOOKED_RIDES_QUERY, {"request_ids": request_ids}).all()
     rides: dict[UUID, list[schemas.BookedRide]] = defaultdict(list)
     for request_id, ride_id, ride_date, state in rows:
         rides[request_id].append(schemas.BookedRide(id=ride_id, ride_date=ride_date, state=state))

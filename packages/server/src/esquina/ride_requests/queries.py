@@ -5,12 +5,12 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import ColumnElement, and_, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select, tuple_
 from sqlalchemy.orm import Session
 
-from esquina.core.clock import get_now
 from esquina.core.errors import ApiError
 from esquina.core.pagination import decode_cursor, split_page
+from esquina.core.statements import NOW, IdCollection, inline_constant
 from esquina.matching.pairs import TripPair, build_trip_pair
 from esquina.ride_requests.errors import REQUEST_NOT_FOUND
 from esquina.ride_requests.models import RequestStatus, RideRequest
@@ -23,19 +23,28 @@ _SORT_KEY_ADAPTER = TypeAdapter(tuple[bool, AwareDatetime, UUID])
 
 
 def build_pending_filter() -> ColumnElement[bool]:
-    return and_(RideRequest.status == RequestStatus.PENDING, RideRequest.expires_at > get_now())
+    has_pending_status = RideRequest.status == inline_constant(RequestStatus.PENDING)
+    return and_(has_pending_status, RideRequest.expires_at > NOW)
 
 
 def build_participant_filter(user_id: UUID) -> ColumnElement[bool]:
     return or_(RideRequest.from_user_id == user_id, RideRequest.to_user_id == user_id)
 
 
-def build_trip_filter(*trip_ids: UUID) -> ColumnElement[bool]:
+def build_trip_filter(trip_ids: IdCollection) -> ColumnElement[bool]:
     return or_(RideRequest.from_trip_id.in_(trip_ids), RideRequest.to_trip_id.in_(trip_ids))
 
 
-def build_pair_filter(*trip_ids: UUID) -> ColumnElement[bool]:
+def build_pair_filter(trip_ids: IdCollection) -> ColumnElement[bool]:
     return and_(RideRequest.from_trip_id.in_(trip_ids), RideRequest.to_trip_id.in_(trip_ids))
+
+
+_PENDING_PAIR_REQUEST_QUERY = select(RideRequest).where(
+    build_pending_filter(), build_pair_filter(bindparam("trip_ids"))
+)
+_PENDING_TRIP_IDS_QUERY = select(RideRequest.from_trip_id, RideRequest.to_trip_id).where(
+    build_pending_filter(), build_trip_filter(bindparam("trip_ids"))
+)
 
 
 def get_request(session: Session, user: User, request_id: UUID) -> RideRequest:
@@ -67,18 +76,13 @@ def lock_pending_requests(
 
 def find_pending_request(session: Session, *trip_ids: UUID) -> RideRequest | None:
     """Return the pending request between two trips, in either direction."""
-    query = select(RideRequest).where(build_pending_filter(), build_pair_filter(*trip_ids))
-    return session.scalar(query)
+    return session.scalar(_PENDING_PAIR_REQUEST_QUERY, {"trip_ids": trip_ids})
 
 
 def count_pending_requests_by_trip(
     session: Session, trip_ids: Collection[UUID]
 ) -> Counter[UUID | None]:
-    rows = session.execute(
-        select(RideRequest.from_trip_id, RideRequest.to_trip_id).where(
-            build_pending_filter(), build_trip_filter(*trip_ids)
-        )
-    )
+    rows = session.execute(_PENDING_TRIP_IDS_QUERY, {"trip_ids": list(trip_ids)})
     return Counter(trip_id for row in rows for trip_id in row)
 
 

@@ -60,7 +60,7 @@ def _find_last_booked_weeks(session: Session, user: User) -> dict[UUID, set[date
     A cancelled date counts as agreed, since one day off does not change the routine.
     """
     rides = find_rides(
-        session, build_participant_filter(user.id), Ride.meet_at >= get_now() - REPEAT_LOOKBACK
+        session, build_participant_filter([user.id]), Ride.meet_at >= get_now() - REPEAT_LOOKBACK
     )
     rides_by_pair: dict[object, list[Ride]] = defaultdict(list)
     for ride in rides:

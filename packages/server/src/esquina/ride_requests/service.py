@@ -87,7 +87,7 @@ def _is_repeated(request: RideRequest, new_status: RequestStatus) -> bool:
 
 def _withdraw_booked_dates(session: Session, rider_trip: Trip, rides: Sequence[Ride]) -> None:
     """Remove the dates of `rides` from the other pending requests of `rider_trip`."""
-    requests = queries.lock_pending_requests(session, queries.build_trip_filter(rider_trip.id))
+    requests = queries.lock_pending_requests(session, queries.build_trip_filter([rider_trip.id]))
     pairs = queries.load_trip_pairs(session, requests)
     for request in requests:
         offset = pairs[request.id].overlap.rider_date_offset

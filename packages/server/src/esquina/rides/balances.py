@@ -24,7 +24,7 @@ def calculate_net_amount(rides: Iterable[Ride], user_id: UUID) -> Decimal:
 def list_balances(session: Session, user: User) -> list[schemas.Balance]:
     rides = find_rides(
         session,
-        build_participant_filter(user.id),
+        build_participant_filter([user.id]),
         Ride.state == RideState.ENDED,
         Ride.settled_at.is_(None),
     )
@@ -55,7 +55,7 @@ def summarize_rides(session: Session, user: User) -> schemas.RideSummary:
     occurrence_key = case((Ride.driver_id == user.id, Ride.driver_trip_id), else_=Ride.id)
     occurrences = (
         select(func.max(Ride.distance_miles).label("miles"), func.sum(saving).label("saving"))
-        .where(build_participant_filter(user.id), Ride.state == RideState.ENDED)
+        .where(build_participant_filter([user.id]), Ride.state == RideState.ENDED)
         .group_by(occurrence_key, Ride.ride_date)
         .subquery()
     )

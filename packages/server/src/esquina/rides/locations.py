@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
@@ -11,12 +11,18 @@ from esquina.core.geometry import METERS_PER_MILE, Point, calculate_distance_mil
 from esquina.core.outbox import publish_event
 from esquina.rides import errors, schemas
 from esquina.rides.models import DriverLocation, Ride, RideState
-from esquina.rides.queries import find_rides, get_ride
+from esquina.rides.queries import build_ride_query, build_state_filter, get_ride
 from esquina.rides.timing import estimate_travel_minutes
 from esquina.users.locks import lock_users
 from esquina.users.models import User
 
 ARRIVAL_RADIUS_MILES = 120 / METERS_PER_MILE
+
+_LIVE_RIDES_WITH_LOCATIONS_QUERY = (
+    build_ride_query(Ride.driver_id == bindparam("driver_id"), build_state_filter(RideState.LIVE))
+    .add_columns(DriverLocation)
+    .outerjoin(DriverLocation)
+)
 
 
 def update_driver_location(
@@ -25,9 +31,10 @@ def update_driver_location(
     """Store and publish `update` for each live ride that `driver` drives; drop it if none is."""
     lock_users(session, driver.id)
     now = get_now()
-    for ride in find_rides(session, Ride.driver_id == driver.id, Ride.state == RideState.LIVE):
+    rows = session.execute(_LIVE_RIDES_WITH_LOCATIONS_QUERY, {"driver_id": driver.id})
+    for ride, stored_location in rows:
         distance_miles = calculate_distance_miles(Point(update.lat, update.lng), ride.meet_point)
-        location = session.get(DriverLocation, ride.id) or DriverLocation(
+        location = stored_location or DriverLocation(
             ride_id=ride.id, initial_distance_miles=distance_miles
         )
         location.lat, location.lng, location.heading = update.lat, update.lng, update.heading

@@ -4,11 +4,12 @@ from collections.abc import Collection, Mapping
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.errors import ApiError
+from esquina.core.statements import build_any_id_filter
 from esquina.rides.errors import SEATS_BELOW_BOOKED
 from esquina.rides.events import publish_ride_state
 from esquina.rides.models import Ride, RideState, TripOccurrence
@@ -20,15 +21,19 @@ from esquina.trips.service import enqueue_match_scan
 
 OccurrenceMap = Mapping[tuple[UUID, date], TripOccurrence]
 
+_OCCURRENCES_QUERY = select(TripOccurrence).where(
+    build_any_id_filter(TripOccurrence.trip_id, "trip_ids"),
+    TripOccurrence.ride_date >= bindparam("first_date"),
+)
+
 
 def load_occurrences(session: Session, trip_ids: Collection[UUID]) -> OccurrenceMap:
     """Return the stored occurrences from yesterday on, whose window may cross into today."""
-    occurrences = session.scalars(
-        select(TripOccurrence).where(
-            TripOccurrence.trip_id.in_(trip_ids),
-            TripOccurrence.ride_date >= get_local_date(get_now()) - timedelta(days=1),
-        )
-    )
+    if not trip_ids:
+        return {}
+    first_date = get_local_date(get_now()) - timedelta(days=1)
+    parameters = {"trip_ids": list(trip_ids), "first_date": first_date}
+    occurrences = session.scalars(_OCCURRENCES_QUERY, parameters)
     return {(occurrence.trip_id, occurrence.ride_date): occurrence for occurrence in occurrences}
 
 

@@ -4,12 +4,22 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import (
+    Uuid,
+    bindparam,
+    func,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.schemas import Schema
+from esquina.core.statements import (
+    build_any_id_filter,
+    inline_constant,
+)
 from esquina.rides.models import Ride, RideState
 from esquina.users.models import CarColor, User
 from esquina.users.photo_urls import build_photo_url
@@ -32,20 +42,23 @@ class PublicUser(Schema):
     is_active_this_week: bool
 
 
-def _build_ended_ride_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(func.count()).where(Ride.state == RideState.ENDED, *conditions).scalar_subquery()
-
-
 _VIEWER_ID = bindparam("viewer_id", type_=Uuid())
-_PUBLIC_USER_QUERY = select(
-    User,
-    _build_ended_ride_count(Ride.driver_id == User.id)
-    + _build_ended_ride_count(Ride.rider_id == User.id),
-    _build_ended_ride_count(Ride.driver_id == User.id, Ride.rider_id == _VIEWER_ID)
-    + _build_ended_ride_count(Ride.rider_id == User.id, Ride.driver_id == _VIEWER_ID),
-).where(
-    User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid()))),
-    build_visible_user_filter(_VIEWER_ID),
+_IS_ENDED = Ride.state == inline_constant(RideState.ENDED)
+# Unlike an OR, each branch reads only an index.
+_ENDED_RIDES = union_all(
+    select(Ride.rider_id.label("neighbor_id"))
+    .where(Ride.driver_id == User.id, _IS_ENDED)
+    .correlate(User),
+    select(Ride.driver_id).where(Ride.rider_id == User.id, _IS_ENDED).correlate(User),
+).lateral()
+_RIDE_COUNTS = select(
+    func.count().label("completed_count"),
+    func.count().filter(_ENDED_RIDES.c.neighbor_id == _VIEWER_ID).label("together_count"),
+).lateral()
+_PUBLIC_USER_QUERY = (
+    select(User, _RIDE_COUNTS.c.completed_count, _RIDE_COUNTS.c.together_count)
+    .join_from(User, _RIDE_COUNTS, true())
+    .where(build_any_id_filter(User.id, "user_ids"), build_visible_user_filter(_VIEWER_ID))
 )
 
 
@@ -53,8 +66,11 @@ def load_public_users(
     session: Session, viewer_id: UUID, user_ids: Iterable[UUID | None]
 ) -> dict[UUID | None, PublicUser]:
     """Return profiles by ID, without the users who are deleted, suspended or blocked."""
+    unique_ids = list(set(user_ids))
+    if not unique_ids:
+        return {}
     active_since = get_local_date(get_now()) - RECENT_ACTIVITY_PERIOD
-    parameters = {"viewer_id": viewer_id, "user_ids": list(set(user_ids))}
+    parameters = {"viewer_id": viewer_id, "user_ids": unique_ids}
     return {
         user.id: PublicUser(
             id=user.id,

@@ -4,12 +4,13 @@ from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.errors import ID_CONFLICT, ApiError
 from esquina.core.outbox import TaskName, enqueue_task
+from esquina.core.statements import build_any_id_filter
 from esquina.geocoding.areas import get_area_name
 from esquina.trips import errors
 from esquina.trips.cost import estimate_road_miles
@@ -29,6 +30,21 @@ from esquina.users.models import User
 MAX_TRIPS_PER_USER = 20
 ARCHIVED_TRIP_VISIBILITY = timedelta(days=7)
 
+_OWN_TRIPS_QUERY = (
+    select(Trip)
+    .where(
+        Trip.owner_id == bindparam("owner_id"),
+        Trip.deleted_at.is_(None),
+        or_(Trip.single_date.is_(None), Trip.single_date >= bindparam("oldest_date")),
+    )
+    .order_by(Trip.status == TripStatus.ARCHIVED, Trip.start_minute, Trip.created_at)
+)
+_TRIPS_WITH_OWNERS_QUERY = (
+    select(Trip)
+    .where(build_any_id_filter(Trip.id, "trip_ids"))
+    .options(joinedload(Trip.owner, innerjoin=True))
+)
+
 
 def get_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
     trip = session.get(Trip, trip_id)
@@ -40,21 +56,16 @@ def get_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
 def list_own_trips(session: Session, owner: User) -> Sequence[Trip]:
     """Return the owner's trips by departure time, followed by the recently archived ones."""
     oldest_date = get_local_date(get_now()) - ARCHIVED_TRIP_VISIBILITY
-    return session.scalars(
-        select(Trip)
-        .where(
-            Trip.owner_id == owner.id,
-            Trip.deleted_at.is_(None),
-            or_(Trip.single_date.is_(None), Trip.single_date >= oldest_date),
-        )
-        .order_by(Trip.status == TripStatus.ARCHIVED, Trip.start_minute, Trip.created_at)
-    ).all()
+    parameters = {"owner_id": owner.id, "oldest_date": oldest_date}
+    return session.scalars(_OWN_TRIPS_QUERY, parameters).all()
 
 
 def load_trips(session: Session, trip_ids: Iterable[UUID | None]) -> dict[UUID | None, Trip]:
     """Return the trips, with their owners, by ID."""
-    query = select(Trip).where(Trip.id.in_(set(trip_ids)))
-    trips = session.scalars(query.options(joinedload(Trip.owner, innerjoin=True)))
+    unique_ids = list(set(trip_ids))
+    if not unique_ids:
+        return {}
+    trips = session.scalars(_TRIPS_WITH_OWNERS_QUERY, {"trip_ids": unique_ids})
     return {trip.id: trip for trip in trips}
 
 

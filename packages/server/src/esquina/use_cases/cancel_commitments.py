@@ -21,14 +21,14 @@ def lock_user_and_neighbors(session: Session, user_id: UUID) -> None:
 
 
 def cancel_trip_requests(session: Session, trip: Trip) -> None:
-    trip_filter = request_queries.build_trip_filter(trip.id)
+    trip_filter = request_queries.build_trip_filter([trip.id])
     requests = request_queries.lock_pending_requests(session, trip_filter)
     cancel_requests(session, requests, cancelled_by=trip.owner_id)
 
 
 def cancel_upcoming_trip_rides(session: Session, trip: Trip) -> None:
     rides = ride_queries.lock_rides(
-        session, ride_queries.build_trip_filter(trip.id), ride_queries.build_upcoming_filter()
+        session, ride_queries.build_trip_filter([trip.id]), ride_queries.build_upcoming_filter()
     )
     cancel_rides(session, rides, cancelled_by=trip.owner_id)
 
@@ -61,4 +61,4 @@ def cancel_shared_commitments(session: Session, user_id: UUID, neighbor_id: UUID
 
 
 def _build_active_ride_filter(user_id: UUID) -> ColumnElement[bool]:
-    return and_(ride_queries.build_participant_filter(user_id), Ride.state.in_(ACTIVE_STATES))
+    return and_(ride_queries.build_participant_filter([user_id]), Ride.state.in_(ACTIVE_STATES))

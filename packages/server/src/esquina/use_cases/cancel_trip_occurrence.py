@@ -24,7 +24,7 @@ from esquina.users.models import User
 def cancel_trip_occurrence(session: Session, driver: User, trip_id: UUID, ride_date: date) -> None:
     """Close `ride_date` to requests, and cancel its rides with notice."""
     _lock_occurrence(session, driver, trip_id, ride_date).is_cancelled = True
-    for request in lock_pending_requests(session, build_trip_filter(trip_id)):
+    for request in lock_pending_requests(session, build_trip_filter([trip_id])):
         withdraw_dates(session, request, [ride_date], withdrawn_by=driver.id)
     rides = list_occurrence_rides(session, trip_id, ride_date)
     active_rides = [ride for ride in rides if ride.state in ACTIVE_STATES]

@@ -49,7 +49,7 @@ def _find_changed_locked_field(trip: Trip, body: TripUpdate) -> str | None:
 
 def _revalidate_pending_requests(session: Session, trip: Trip) -> None:
     now = get_now()
-    requests = lock_pending_requests(session, build_trip_filter(trip.id))
+    requests = lock_pending_requests(session, build_trip_filter([trip.id]))
     pairs = load_trip_pairs(session, requests)
     for request in requests:
         pair = pairs.get(request.id)

@@ -144,8 +144,8 @@ CREATE TABLE rides (
 );
 CREATE INDEX rides_driver_idx ON rides (driver_id, state, meet_at) INCLUDE (rider_id);
 CREATE INDEX rides_rider_idx ON rides (rider_id, state, meet_at) INCLUDE (driver_id);
-CREATE INDEX rides_occurrence_idx ON rides (driver_trip_id, ride_date);
-CREATE INDEX rides_rider_trip_idx ON rides (rider_trip_id);
+CREATE INDEX rides_occurrence_idx ON rides (driver_trip_id, ride_date, state);
+CREATE INDEX rides_rider_trip_idx ON rides (rider_trip_id, state);
 CREATE INDEX rides_active_idx ON rides (state, window_end_at) WHERE state IN ('scheduled', 'live');
 CREATE UNIQUE INDEX rides_rider_date_idx ON rides (rider_trip_id, rider_date)
     WHERE state <> 'cancelled';
