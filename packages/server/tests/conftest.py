@@ -1,8 +1,12 @@
 """Fixtures for tests against the real app, PostgreSQL and Redis."""
 
+import logging
+from contextlib import ExitStack, redirect_stdout
+from io import StringIO
 from uuid import uuid4
 
 import pytest
+import structlog
 import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import select, text
@@ -13,6 +17,7 @@ from esquina.app import create_app
 from esquina.auth.sessions import create_session_token
 from esquina.core.database import create_database_engine
 from esquina.core.i18n import Locale
+from esquina.core.logs import configure_logging
 from esquina.core.settings import DatabaseSettings, Settings
 from esquina.geocoding.loading.bundled import load_bundled_gazetteer
 from esquina.migrations.runner import upgrade_database
@@ -21,6 +26,7 @@ from esquina.users.models import User
 from tests.support.api_user import ApiUser, book_rides
 from tests.support.clock import Clock, parse_local_time
 from tests.support.doubles import RecordingMailer, RecordingPushGateway
+from tests.support.sockets import connect_socket, run_socket_server
 
 # Deleting from these cascades to every other table that tests write, and spares the gazetteer.
 ROOT_TABLES = ["reports", "ride_requests", "sign_in_codes", "users"]
@@ -82,6 +88,43 @@ def client(shared_client, runtime):
     """A visitor who is not signed in."""
     shared_client.cookies.clear()
     return shared_client
+
+
+@pytest.fixture(scope="module")
+def socket_app(settings):
+    """A second app instance, so that every event from a REST call crosses Redis."""
+    return create_app(settings, RecordingPushGateway(), RecordingMailer())
+
+
+@pytest.fixture(scope="module")
+def socket_url(socket_app):
+    with run_socket_server(socket_app) as url:
+        yield url
+
+
+@pytest.fixture
+def open_socket(socket_url, runtime):
+    """Open a socket, authenticated as `user` if one is given."""
+    with ExitStack() as stack:
+
+        def open_client(user=None):
+            socket = stack.enter_context(connect_socket(socket_url))
+            if user:
+                socket.authenticate(user)
+            return socket
+
+        yield open_client
+
+
+@pytest.fixture
+def log_output(monkeypatch):
+    """Receives what a production process would write to its standard output."""
+    monkeypatch.setattr(logging.root, "handlers", [])
+    with redirect_stdout(StringIO()) as output:
+        configure_logging()
+    yield output
+    logging.captureWarnings(False)
+    structlog.reset_defaults()
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
 import inspect
+import json
 from importlib import import_module
 from pathlib import Path
+from unittest.mock import Mock
 
 import pytest
 from celery.contrib.testing.worker import start_worker
@@ -46,3 +48,15 @@ def test_commit_triggers_the_dispatch_without_beat(worker, runtime, rider, drive
         wait_until(lambda: runtime.push_gateway.sent_pushes)
 
     assert [push_type for _, push_type, _ in runtime.push_gateway.sent_pushes] == ["setoff"]
+
+
+def test_failed_task_is_logged_by_name_without_the_exceptions_text(
+    worker, runtime, rider, driver, log_output
+):
+    runtime.push_gateway.send = Mock(side_effect=ValueError(rider.email))
+    store_notifications(runtime, rider, NotificationKind.RIDE_STARTED, driver)
+
+    worker.tasks["dispatch_notifications"]()
+
+    assert json.loads(log_output.getvalue())["task"] == "dispatch_notifications"
+    assert rider.email not in log_output.getvalue()

@@ -4,6 +4,7 @@ import json
 import socket
 from contextlib import contextmanager
 from threading import Thread
+from uuid import uuid4
 
 import pytest
 import uvicorn
@@ -53,6 +54,13 @@ class SocketClient:
             frame = json.loads(self.connection.recv(RECEIVE_TIMEOUT_SECONDS))
             if frame_type in (None, frame["type"]):
                 return frame
+
+    def drain_frames(self):
+        """Return once the server, which keeps their order, has handled every frame sent so far."""
+        marker_id = str(uuid4())
+        self.send_frame("unknown", id=marker_id)
+        while self.receive_frame("error")["messageId"] != marker_id:
+            pass
 
     def receive_close_code(self):
         """Return the close code. Fails if another frame comes first."""
