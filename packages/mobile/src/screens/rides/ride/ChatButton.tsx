@@ -7,8 +7,12 @@ import type { Ride } from '../../../services/api';
 import { useUnreadCount } from '../../chat';
 import { joinParts, useRideText } from '../useRideText';
 
+interface ChatButtonProps {
+  ride: Pick<Ride, 'neighbor' | 'requestId'>;
+}
+
 /** Opens the ride's chat. A former member has none. */
-export function ChatButton({ ride: { neighbor, requestId } }: { ride: Ride }) {
+export function ChatButton({ ride: { neighbor, requestId } }: ChatButtonProps) {
   const { t } = useRideText();
   const navigation = useNavigation<RootNavigation>();
   const unreadCount = useUnreadCount(requestId);
