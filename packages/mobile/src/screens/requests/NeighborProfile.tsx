@@ -30,7 +30,7 @@ interface NeighborProfileProps {
 export function NeighborHeader({ neighbor, neighborRole }: NeighborProfileProps) {
   const { t } = useTranslation(['requests', 'trips']);
   const { formatMonth } = useFormatters();
-  const history = [t('neighbor.joined', { month: formatMonth(neighbor.joinedMonth) })];
+  const history: string[] = [t('neighbor.joined', { month: formatMonth(neighbor.joinedMonth) })];
   if (neighbor.completedRideCount > 0) {
     history.push(t('neighbor.rideCount', { count: neighbor.completedRideCount }));
   }

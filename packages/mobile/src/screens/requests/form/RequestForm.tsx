@@ -91,6 +91,7 @@ export function RequestForm(context: RequestFormContext) {
         requiresNetwork
         label={getSubmitLabel()}
         isLoading={form.isSubmitting}
+        isDisabled={!meetingPoint && suggestionQuery.isFetching}
         onPress={submitForm}
       />
     </>

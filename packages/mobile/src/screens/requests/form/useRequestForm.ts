@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +27,7 @@ export function useRequestForm(context: RequestFormContext, suggestedPoint: Stop
   const { clientId } = useClientId();
   const [createRequest] = api.useCreateRequestMutation();
   const form = useForm<RequestFormValues>({ defaultValues: getDefaultValues(context) });
-  const { control, formState } = form;
+  const { clearErrors, control, formState } = form;
   const { isDirty, isSubmitting, isSubmitted, isSubmitSuccessful } = formState;
   const { allowRemoval } = useDiscardConfirmation(isDirty);
   const { formError, showServerError } = useServerError(form, {
@@ -54,6 +55,11 @@ export function useRequestForm(context: RequestFormContext, suggestedPoint: Stop
   });
   const meetingPoint = meetingPointField.value ?? suggestedPoint;
   const rideDates = filterAvailableDates(rideDatesField.value);
+
+  // Suggestions that load after a retry fill the field without a change event.
+  useEffect(() => {
+    if (suggestedPoint) clearErrors('meetingPoint');
+  }, [clearErrors, suggestedPoint]);
 
   const submitForm = form.handleSubmit(async ({ dropOffPoint, meetTime, note }) => {
     if (!meetingPoint) return;
