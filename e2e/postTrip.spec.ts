@@ -160,3 +160,12 @@ test('closing a half-filled form asks first', async ({ createUser }) => {
 
   await expect(page.getByRole('button', { name: /^To: .*Colorado Ave/ })).toBeVisible();
 });
+
+test('the sheet keeps its height while the form covers it', async ({ createUser }) => {
+  const page = await (await createUser('Jordan')).openApp();
+  await fillTripForm(page);
+
+  await page.getByRole('button', { name: 'Post trip' }).click();
+
+  await expect(page.getByRole('button', { name: 'Invite a neighbor' })).toBeInViewport();
+});

@@ -68,3 +68,9 @@ div:has(> input[role='switch']) {
     left: 22px !important;
   }
 }
+
+/* On a phone, a covered screen keeps its layout. Measured at 0 high, its sheet would collapse. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
