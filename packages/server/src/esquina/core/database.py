@@ -14,6 +14,8 @@ from esquina.core.settings import DatabaseSettings, validate_environment
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 8
+# The default page cost of 4 is a spinning disk's, and prefers scanning a small table to its index.
+_SESSION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 
 
 class Model(DeclarativeBase):
@@ -37,7 +39,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_pre_ping=True,
         # Bound parameters hold coordinates and message bodies, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": _SESSION_OPTIONS},
     )
 
 

@@ -36,10 +36,15 @@ def inline_constant(value: StrEnum | float) -> ColumnElement[Any]:
     return literal_column(f"'{value}'" if isinstance(value, StrEnum) else repr(value))
 
 
+def build_any_filter(
+    column: SQLColumnExpression[Any], array: ColumnElement[Any]
+) -> ColumnElement[bool]:
+    """Return `column = ANY(array)`, which has one cached plan for arrays of any length."""
+    # The subquery hides the elements, which PostgreSQL would otherwise plan for, one by one.
+    return column == any_(cast(select(array).scalar_subquery(), array.type))
+
+
 def build_any_id_filter(
     column: SQLColumnExpression[UUID | None], parameter_name: str
 ) -> ColumnElement[bool]:
-    """Compare `column` with a list of IDs, by one prepared statement for lists of any length."""
-    ids = bindparam(parameter_name, type_=ARRAY(Uuid))
-    # The subquery hides the length, for which PostgreSQL would plan each execution anew.
-    return column == any_(cast(select(ids).scalar_subquery(), ids.type))
+    return build_any_filter(column, bindparam(parameter_name, type_=ARRAY(Uuid)))

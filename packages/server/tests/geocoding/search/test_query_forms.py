@@ -104,6 +104,7 @@ def test_search_finds_address_however_it_is_typed(get_first_result, query):
         ("Children’s Hospital", "Children's Hospital Los Angeles", "landmark"),
         ("childrens hospital", "Children's Hospital Los Angeles", "landmark"),
         ("wilshire/western station", "Wilshire/Western Station", "landmark"),
+        ("union sta", "Union Station", "landmark"),
         ("90042", "90042", "zip"),
         ("Los Angeles, CA 90042", "90042", "zip"),
         ("120 st", "120th St", "street"),

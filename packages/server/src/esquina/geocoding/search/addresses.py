@@ -1,39 +1,55 @@
 """Finds a house number by interpolating along the address range that holds it."""
 
 import polyline
-from sqlalchemy import func, select
+from sqlalchemy import (
+    Integer,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from esquina.core.geometry import Point
+from esquina.core.statements import (
+    inline_constant,
+)
 from esquina.geocoding.models import Street, StreetSegment
 from esquina.geocoding.projection import project_path, unproject_point
 from esquina.geocoding.schemas import GeocodePrecision
 from esquina.geocoding.search.candidate import MAX_CANDIDATE_COUNT, Candidate
 from esquina.geocoding.search.query_cleanup import Words
-from esquina.geocoding.search.street_matcher import MAX_MISMATCH_COUNT, StreetMatcher
+from esquina.geocoding.search.street_matcher import (
+    MAX_MISMATCH_COUNT,
+    StreetMatcher,
+    build_street_condition,
+)
 
 # Ranges have gaps. A number within a block of one is placed at its end, as approximate.
 _MAX_HOUSE_NUMBER_GAP = 100
+
+_HOUSE_NUMBER = bindparam("house_number", type_=Integer())
+_NUMBER_GAP = func.greatest(
+    StreetSegment.low_number - _HOUSE_NUMBER, _HOUSE_NUMBER - StreetSegment.high_number, 0
+).label("number_gap")
+_SEGMENTS_QUERY = (
+    select(Street, StreetSegment, _NUMBER_GAP)
+    .join(StreetSegment, StreetSegment.street_id == Street.id)
+    .where(
+        build_street_condition(Street),
+        StreetSegment.low_number <= _HOUSE_NUMBER + _MAX_HOUSE_NUMBER_GAP,
+        StreetSegment.high_number >= _HOUSE_NUMBER - _MAX_HOUSE_NUMBER_GAP,
+    )
+    .order_by(func.length(Street.search_key), _NUMBER_GAP)
+    .limit(inline_constant(MAX_CANDIDATE_COUNT))
+)
 
 
 def find_addresses(
     session: Session, house_number: int, street_words: Words, *, allow_typo: bool
 ) -> list[Candidate]:
     matcher = StreetMatcher(street_words, allow_typo=allow_typo)
-    number_gap = func.greatest(
-        StreetSegment.low_number - house_number, house_number - StreetSegment.high_number, 0
-    ).label("number_gap")
-    rows = session.execute(
-        select(Street, StreetSegment, number_gap)
-        .join(StreetSegment, StreetSegment.street_id == Street.id)
-        .where(
-            matcher.build_condition(Street),
-            StreetSegment.low_number <= house_number + _MAX_HOUSE_NUMBER_GAP,
-            StreetSegment.high_number >= house_number - _MAX_HOUSE_NUMBER_GAP,
-        )
-        .order_by(func.length(Street.search_key), number_gap)
-        .limit(MAX_CANDIDATE_COUNT)
-    )
+    parameters = {**matcher.build_parameters(), "house_number": house_number}
+    rows = session.execute(_SEGMENTS_QUERY, parameters)
     return [
         Candidate(
             f"{house_number} {street.name}",

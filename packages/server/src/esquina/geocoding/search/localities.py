@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from itertools import groupby
 
-from sqlalchemy import or_, select
+from sqlalchemy import Executable, or_, select
 from sqlalchemy.orm import Session
 
 from esquina.core.geometry import Point, calculate_distance_miles
@@ -15,6 +16,7 @@ from esquina.geocoding.search.query_parser import ParsedQuery
 from esquina.geocoding.search.spelling import (
     build_keys_condition,
     build_prefix_condition,
+    join_keys,
     list_typo_corrections,
 )
 
@@ -107,23 +109,27 @@ class LocalityResolver:
 
     def _load_localities(self, session: Session, keys: list[str]) -> dict[str, Locality]:
         corrections = [key for values in self._corrections_by_key.values() for key in values]
-        name_condition = or_(
-            build_keys_condition(PlaceName.search_key, keys + corrections),
-            *(
-                build_prefix_condition(PlaceName.search_key, key)
-                for key in self._corrections_by_key
-            ),
-        )
-        rows = session.execute(
-            select(PlaceName.search_key, Place, AreaPoint.lat, AreaPoint.lng)
-            .join_from(PlaceName, Place, Place.id == PlaceName.place_id)
-            .outerjoin(AreaPoint, AreaPoint.area_name == Place.name)
-            .where(name_condition, Place.kind != PlaceKind.LANDMARK)
-            .order_by(PlaceName.search_key, Place.id)
-        )
+        prefixes = {f"prefix_{index}": key for index, key in enumerate(self._corrections_by_key)}
+        parameters = {"keys": join_keys(keys + corrections), **prefixes}
+        rows = session.execute(_build_locality_query(*prefixes), parameters)
         return {
             search_key: Locality(
                 place, [place.point, *(Point(row.lat, row.lng) for row in group if row.lat)]
             )
             for (search_key, place), group in groupby(rows, lambda row: (row[0], row[1]))
         }
+
+
+@cache
+def _build_locality_query(*prefix_parameter_names: str) -> Executable:
+    name_condition = or_(
+        build_keys_condition(PlaceName.search_key, "keys"),
+        *(build_prefix_condition(PlaceName.search_key, name) for name in prefix_parameter_names),
+    )
+    return (
+        select(PlaceName.search_key, Place, AreaPoint.lat, AreaPoint.lng)
+        .join_from(PlaceName, Place, Place.id == PlaceName.place_id)
+        .outerjoin(AreaPoint, AreaPoint.area_name == Place.name)
+        .where(name_condition, Place.kind != PlaceKind.LANDMARK)
+        .order_by(PlaceName.search_key, Place.id)
+    )

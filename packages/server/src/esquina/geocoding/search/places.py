@@ -2,10 +2,13 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import cast, func, select
+from sqlalchemy import bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
+from esquina.core.statements import (
+    inline_constant,
+)
 from esquina.geocoding.models import Place, PlaceKind, PlaceName
 from esquina.geocoding.normalization import normalize_place_words
 from esquina.geocoding.schemas import GeocodePrecision
@@ -15,8 +18,10 @@ from esquina.geocoding.search.spelling import (
     MatchQuality,
     build_keys_condition,
     build_prefix_condition,
+    join_keys,
     list_typo_corrections,
 )
+from esquina.geocoding.vocabulary import ABBREVIATIONS
 
 _PRECISIONS_BY_KIND = {
     PlaceKind.LANDMARK: GeocodePrecision.LANDMARK,
@@ -24,6 +29,18 @@ _PRECISIONS_BY_KIND = {
 }
 _AREA_KINDS = (PlaceKind.CITY, PlaceKind.NEIGHBORHOOD, PlaceKind.REGION)
 _PRIORITIES_BY_KIND = {kind: index for index, kind in enumerate(PlaceKind)}
+
+_PLACES_QUERY = (
+    select(Place, PlaceName.search_key)
+    .join(PlaceName, PlaceName.place_id == Place.id)
+    .where(
+        build_prefix_condition(PlaceName.search_key, "key")
+        | build_keys_condition(PlaceName.search_key, "corrections")
+        | PlaceName.words.bool_op("@@")(cast(bindparam("word_query"), TSQUERY))
+    )
+    .order_by(func.length(PlaceName.search_key), Place.id)
+    .limit(inline_constant(MAX_CANDIDATE_COUNT))
+)
 
 
 class PlaceMatches(NamedTuple):
@@ -34,23 +51,22 @@ class PlaceMatches(NamedTuple):
 
 def find_places(session: Session, subject: Words, *, allow_typo: bool) -> PlaceMatches:
     """Match the start of a name, or the starts of its words in any order."""
-    words = normalize_place_words([word for word in subject if word != CONNECTOR])
+    typed_words = [word for word in subject if word != CONNECTOR]
+    words = normalize_place_words(typed_words)
     if not words:
         return PlaceMatches([], is_outside=False)
     key = "".join(words)
     corrections = list_typo_corrections(key) if allow_typo else []
-    word_query = cast(" & ".join(f"{word}:*" for word in words), TSQUERY)
-    rows = session.execute(
-        select(Place, PlaceName.search_key)
-        .join(PlaceName, PlaceName.place_id == Place.id)
-        .where(
-            build_prefix_condition(PlaceName.search_key, key)
-            | build_keys_condition(PlaceName.search_key, corrections)
-            | PlaceName.words.bool_op("@@")(word_query)
-        )
-        .order_by(func.length(PlaceName.search_key), Place.id)
-        .limit(MAX_CANDIDATE_COUNT)
-    ).all()
+    terms = [f"{word}:*" for word in words]
+    if typed_words[-1] in ABBREVIATIONS:
+        # The "sta" of "Union Sta" is the start of Station, and not short for Santa.
+        terms[-1] = f"({terms[-1]} | {typed_words[-1]}:*)"
+    parameters = {
+        "key": key,
+        "corrections": join_keys(corrections),
+        "word_query": " & ".join(terms),
+    }
+    rows = session.execute(_PLACES_QUERY, parameters).all()
 
     candidates = []
     for place, stored_key in rows:

@@ -1,12 +1,18 @@
 """Index conditions for a search key that is complete, still being typed, or mistyped."""
 
+from collections.abc import Iterable
 from enum import IntEnum
 from string import ascii_lowercase
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, bindparam, func
+
+from esquina.core.statements import (
+    build_any_filter,
+)
 
 _MIN_TYPO_KEY_LENGTH = 4
 _MAX_TYPO_KEY_LENGTH = 30
+_KEY_SEPARATOR = "\n"
 
 
 class MatchQuality(IntEnum):
@@ -37,10 +43,22 @@ def list_typo_corrections(search_key: str) -> list[str]:
     return list(corrections)
 
 
-def build_keys_condition(column: SQLColumnExpression[str], keys: list[str]) -> ColumnElement[bool]:
-    return column == any_(literal(keys, ARRAY(Text)))
+def join_keys(keys: Iterable[str]) -> str:
+    """Hundreds of typo corrections are quicker to send as one string than as an array."""
+    return _KEY_SEPARATOR.join(keys)
 
 
-def build_prefix_condition(column: SQLColumnExpression[str], prefix: str) -> ColumnElement[bool]:
+def build_keys_condition(
+    column: SQLColumnExpression[str], parameter_name: str
+) -> ColumnElement[bool]:
+    """The parameter's value is the result of `join_keys`."""
+    keys = func.string_to_array(bindparam(parameter_name), _KEY_SEPARATOR, type_=ARRAY(Text))
+    return build_any_filter(column, keys)
+
+
+def build_prefix_condition(
+    column: SQLColumnExpression[str], parameter_name: str
+) -> ColumnElement[bool]:
     """A range, since LIKE cannot use the index in a prepared statement. "~" sorts after "z"."""
-    return column.between(prefix, f"{prefix}~")
+    prefix = bindparam(parameter_name, type_=Text())
+    return column.between(prefix, prefix + "~")

@@ -1,6 +1,6 @@
 """Resolves a typed street name to stored streets, and grades how well each one matches."""
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Text, and_, bindparam, or_
 
 from esquina.geocoding.models import Street
 from esquina.geocoding.search.query_cleanup import Words
@@ -8,6 +8,7 @@ from esquina.geocoding.search.spelling import (
     MatchQuality,
     build_keys_condition,
     build_prefix_condition,
+    join_keys,
     list_typo_corrections,
 )
 from esquina.geocoding.street_names import parse_street_name
@@ -17,6 +18,16 @@ from esquina.geocoding.vocabulary import STREET_ALIASES, STREET_SUFFIXES
 MAX_MISMATCH_COUNT = 1
 
 _SPANISH_ARTICLES = ("la", "el")
+
+
+def build_street_condition(street: type[Street], alias: str = "street") -> ColumnElement[bool]:
+    """`StreetMatcher.build_parameters`, with the same `alias`, gives the parameters' values."""
+    suffix = bindparam(f"{alias}_suffix", type_=Text())
+    return and_(
+        build_keys_condition(street.search_key, f"{alias}_keys")
+        | build_prefix_condition(street.search_key, f"{alias}_prefix"),
+        or_(street.suffix == suffix, suffix.is_(None)),
+    )
 
 
 class StreetMatcher:
@@ -29,15 +40,13 @@ class StreetMatcher:
         self._prefix = key if is_word and len(key) >= min_prefix_length else None
         self._typo_keys = list_typo_corrections(key) if is_word and allow_typo else []
 
-    def build_condition(self, street: type[Street]) -> ColumnElement[bool]:
-        keys = [*self._exact_keys, *self._partial_keys, *self._typo_keys]
-        condition = build_keys_condition(street.search_key, keys)
-        if self._prefix:
-            condition |= build_prefix_condition(street.search_key, self._prefix)
-        if self._name.is_sequential and self._name.suffix:
+    def build_parameters(self, alias: str = "street") -> dict[str, str | None]:
+        return {
+            f"{alias}_keys": join_keys([*self._exact_keys, *self._partial_keys, *self._typo_keys]),
+            f"{alias}_prefix": self._prefix,
             # "Sunset Ave" is a slip for Sunset Blvd, but "6th Ave" is never 6th St.
-            condition &= street.suffix == self._name.suffix
-        return condition
+            f"{alias}_suffix": self._name.suffix if self._name.is_sequential else None,
+        }
 
     def has_other_direction(self, street: Street) -> bool:
         return _are_different(self._name.direction, street.direction)

@@ -3,6 +3,9 @@
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from esquina.core.statements import (
+    inline_constant,
+)
 from esquina.geocoding.intersections import (
     INTERSECTIONS_WITH_STREETS,
     CrossStreet,
@@ -13,8 +16,31 @@ from esquina.geocoding.schemas import GeocodePrecision
 from esquina.geocoding.search.candidate import MAX_CANDIDATE_COUNT, Candidate
 from esquina.geocoding.search.localities import SearchScope
 from esquina.geocoding.search.query_cleanup import Words
-from esquina.geocoding.search.spelling import build_keys_condition
-from esquina.geocoding.search.street_matcher import MAX_MISMATCH_COUNT, StreetMatcher
+from esquina.geocoding.search.spelling import build_keys_condition, join_keys
+from esquina.geocoding.search.street_matcher import (
+    MAX_MISMATCH_COUNT,
+    StreetMatcher,
+    build_street_condition,
+)
+
+_INTERSECTIONS_QUERY = (
+    INTERSECTIONS_WITH_STREETS.where(
+        build_street_condition(Street), build_street_condition(CrossStreet, "cross_street")
+    )
+    .order_by(func.length(Street.search_key + CrossStreet.search_key))
+    .limit(inline_constant(MAX_CANDIDATE_COUNT))
+)
+_SECTIONS_QUERY = (
+    select(Street, StreetSection)
+    .join(StreetSection, StreetSection.street_id == Street.id)
+    .where(build_street_condition(Street))
+    .order_by(
+        build_keys_condition(StreetSection.area_name, "area_names").desc(),
+        func.length(Street.search_key),
+        StreetSection.sample_count.desc(),
+    )
+    .limit(inline_constant(MAX_CANDIDATE_COUNT))
+)
 
 
 def find_intersections_by_name(
@@ -22,13 +48,8 @@ def find_intersections_by_name(
 ) -> list[Candidate]:
     matcher = StreetMatcher(street_words, allow_typo=allow_typo)
     cross_matcher = StreetMatcher(cross_street_words, allow_typo=allow_typo)
-    rows = session.execute(
-        INTERSECTIONS_WITH_STREETS.where(
-            matcher.build_condition(Street), cross_matcher.build_condition(CrossStreet)
-        )
-        .order_by(func.length(Street.search_key + CrossStreet.search_key))
-        .limit(MAX_CANDIDATE_COUNT)
-    )
+    parameters = matcher.build_parameters() | cross_matcher.build_parameters("cross_street")
+    rows = session.execute(_INTERSECTIONS_QUERY, parameters)
     return [
         Candidate(
             format_intersection_label(street, cross_street),
@@ -49,18 +70,8 @@ def find_streets(
 ) -> list[Candidate]:
     """Return a candidate for each area that a matching street runs through, longest first."""
     matcher = StreetMatcher(words, allow_typo=allow_typo, min_prefix_length=3)
-    area_names = [locality.place.name for locality in scope.localities]
-    rows = session.execute(
-        select(Street, StreetSection)
-        .join(StreetSection, StreetSection.street_id == Street.id)
-        .where(matcher.build_condition(Street))
-        .order_by(
-            build_keys_condition(StreetSection.area_name, area_names).desc(),
-            func.length(Street.search_key),
-            StreetSection.sample_count.desc(),
-        )
-        .limit(MAX_CANDIDATE_COUNT)
-    )
+    area_names = join_keys(locality.place.name for locality in scope.localities)
+    rows = session.execute(_SECTIONS_QUERY, matcher.build_parameters() | {"area_names": area_names})
     return [
         Candidate(
             street.short_name,
