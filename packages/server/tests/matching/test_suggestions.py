@@ -24,6 +24,15 @@ def test_smallest_shift_of_up_to_30_minutes_is_suggested(
     assert shifts == expected_shifts
 
 
+def test_shift_across_midnight_is_suggested(driver, rider):
+    driver.post_trip("driver", windowStart="23:30", windowEnd="00:00", days=[1])
+    trip = rider.post_trip("rider", windowStart="00:00", windowEnd="00:30", days=[2])
+
+    [suggestion] = list_suggestions(rider, trip)
+
+    assert (suggestion["shiftMinutes"], suggestion["schedule"]["days"]) == (-15, [1])
+
+
 def test_suggestion_holds_a_count_and_the_changed_trip_but_no_person(rider, driver_trip):
     trip = rider.post_trip("rider", windowStart="07:30", windowEnd="08:00", days=[1])
 

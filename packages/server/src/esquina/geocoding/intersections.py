@@ -2,10 +2,13 @@
 
 from math import ceil
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
 from esquina.core.geometry import Point, calculate_distance_miles
+from esquina.core.statements import (
+    inline_constant,
+)
 from esquina.geocoding import schemas
 from esquina.geocoding.areas import get_area_name, list_area_names
 from esquina.geocoding.models import Intersection, Street
@@ -26,6 +29,12 @@ INTERSECTIONS_WITH_STREETS = (
     .join_from(Intersection, Street, Street.id == Intersection.street_id)
     .join(CrossStreet, CrossStreet.id == Intersection.cross_street_id)
 )
+_NEAREST_QUERY = (
+    INTERSECTIONS_WITH_STREETS.where(Intersection.is_canonical)
+    .order_by(Intersection.build_distance_order(bindparam("lat"), bindparam("lng")))
+    .limit(inline_constant(_CANDIDATE_ROW_COUNT))
+)
+_NEAREST_ON_MAIN_STREET_QUERY = _NEAREST_QUERY.where(Intersection.is_on_main_street)
 
 
 def format_intersection_label(street: Street, cross_street: Street) -> str:
@@ -57,14 +66,8 @@ def reverse_geocode(session: Session, point: Point) -> schemas.ReverseGeocodeRes
 def _find_intersections(
     session: Session, point: Point, max_distance_miles: float, *, main_streets_only: bool = False
 ) -> list[schemas.Intersection]:
-    query = (
-        INTERSECTIONS_WITH_STREETS.where(Intersection.is_canonical)
-        .order_by(Intersection.build_distance_order(point.lat, point.lng))
-        .limit(_CANDIDATE_ROW_COUNT)
-    )
-    if main_streets_only:
-        query = query.where(Intersection.is_on_main_street)
-    rows = session.execute(query).all()
+    query = _NEAREST_ON_MAIN_STREET_QUERY if main_streets_only else _NEAREST_QUERY
+    rows = session.execute(query, point._asdict()).all()
     area_names = list_area_names(session, [intersection.point for intersection, _, _ in rows])
 
     intersections_by_label: dict[str, schemas.Intersection] = {}

@@ -5,19 +5,22 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.ride_requests.models import RequestStatus, RideRequest
 from esquina.ride_requests.queries import get_request, lock_request
 from esquina.rides.models import Ride, RideState
+from esquina.rides.queries import build_ride_query
 from esquina.rides.timing import needs_confirmation
 from esquina.trips.models import Role
 from esquina.users.models import User
 from esquina.users.visibility import is_user_visible
 
 READ_ONLY_DELAY = timedelta(hours=48)
+
+_REQUEST_RIDES_QUERY = build_ride_query(Ride.request_id == bindparam("request_id"))
 
 
 @dataclass(frozen=True)
@@ -66,10 +69,9 @@ def _load_context(session: Session, viewer: User, ride_request: RideRequest) -> 
     is_sender = ride_request.from_user_id == viewer.id
     is_driver = is_sender == (ride_request.from_role is Role.DRIVER)
     neighbor_id = ride_request.get_neighbor_id(viewer.id)
-    rides = select(Ride).where(Ride.request_id == ride_request.id).order_by(Ride.meet_at)
     return ChatContext(
         ride_request=ride_request,
-        rides=session.scalars(rides).all(),
+        rides=session.scalars(_REQUEST_RIDES_QUERY, {"request_id": ride_request.id}).all(),
         viewer_role=Role.DRIVER if is_driver else Role.RIDER,
         neighbor_id=neighbor_id if is_user_visible(session, neighbor_id, viewer.id) else None,
     )

@@ -10,7 +10,12 @@ from sqlalchemy.orm import Session
 
 from esquina.core.errors import ApiError
 from esquina.core.pagination import decode_cursor, split_page
-from esquina.core.statements import NOW, IdCollection, inline_constant
+from esquina.core.statements import (
+    NOW,
+    IdCollection,
+    IdExpression,
+    inline_constant,
+)
 from esquina.matching.pairs import TripPair, build_trip_pair
 from esquina.ride_requests.errors import REQUEST_NOT_FOUND
 from esquina.ride_requests.models import RequestStatus, RideRequest
@@ -27,7 +32,7 @@ def build_pending_filter() -> ColumnElement[bool]:
     return and_(has_pending_status, RideRequest.expires_at > NOW)
 
 
-def build_participant_filter(user_id: UUID) -> ColumnElement[bool]:
+def build_participant_filter(user_id: IdExpression) -> ColumnElement[bool]:
     return or_(RideRequest.from_user_id == user_id, RideRequest.to_user_id == user_id)
 
 

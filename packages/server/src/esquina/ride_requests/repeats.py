@@ -6,20 +6,35 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
+from esquina.core.statements import (
+    build_any_id_filter,
+)
 from esquina.matching.pairs import AvailabilityCalendar, TripPair
 from esquina.ride_requests import queries
 from esquina.ride_requests.models import RideRequest
 from esquina.rides.models import Ride, RideState
-from esquina.rides.queries import build_participant_filter, find_rides
+from esquina.rides.queries import build_participant_filter, build_ride_query
 from esquina.trips.schedule import get_day_index, get_first_open_date
 from esquina.users.models import User
 
 REPEAT_LOOKBACK = timedelta(days=14)
 _WEEK = timedelta(weeks=1)
+
+_RECENT_RIDES_QUERY = build_ride_query(
+    build_participant_filter(bindparam("user_ids")), Ride.meet_at >= bindparam("since")
+)
+_REQUESTS_QUERY = (
+    select(RideRequest)
+    .where(build_any_id_filter(RideRequest.id, "request_ids"))
+    .order_by(RideRequest.meet_minute, RideRequest.id)
+)
+_PENDING_TRIP_IDS_QUERY = select(RideRequest.from_trip_id, RideRequest.to_trip_id).where(
+    queries.build_pending_filter(), queries.build_participant_filter(bindparam("user_id"))
+)
 
 
 class RepeatSuggestion(NamedTuple):
@@ -33,11 +48,8 @@ def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggesti
     week_dates_by_request_id = _find_last_booked_weeks(session, user)
     if not week_dates_by_request_id:
         return []
-    requests = session.scalars(
-        select(RideRequest)
-        .where(RideRequest.id.in_(week_dates_by_request_id))
-        .order_by(RideRequest.meet_minute, RideRequest.id)
-    ).all()
+    request_ids = list(week_dates_by_request_id)
+    requests = session.scalars(_REQUESTS_QUERY, {"request_ids": request_ids}).all()
     pairs = queries.load_trip_pairs(session, requests)
     calendar = AvailabilityCalendar(session, pairs.values())
     pending_trip_ids = _list_pending_trip_ids(session, user)
@@ -59,11 +71,9 @@ def _find_last_booked_weeks(session: Session, user: User) -> dict[UUID, set[date
 
     A cancelled date counts as agreed, since one day off does not change the routine.
     """
-    rides = find_rides(
-        session, build_participant_filter([user.id]), Ride.meet_at >= get_now() - REPEAT_LOOKBACK
-    )
+    parameters = {"user_ids": [user.id], "since": get_now() - REPEAT_LOOKBACK}
     rides_by_pair: dict[object, list[Ride]] = defaultdict(list)
-    for ride in rides:
+    for ride in session.scalars(_RECENT_RIDES_QUERY, parameters):
         rides_by_pair[ride.trip_ids].append(ride)
 
     weeks = {}
@@ -89,7 +99,4 @@ def _advance_week(week_dates: set[date], pair: TripPair) -> set[date]:
 
 
 def _list_pending_trip_ids(session: Session, user: User) -> list[set[UUID | None]]:
-    query = select(RideRequest.from_trip_id, RideRequest.to_trip_id).where(
-        queries.build_pending_filter(), queries.build_participant_filter(user.id)
-    )
-    return [set(row) for row in session.execute(query)]
+    return [set(row) for row in session.execute(_PENDING_TRIP_IDS_QUERY, {"user_id": user.id})]
