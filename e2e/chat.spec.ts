@@ -113,6 +113,21 @@ test('scrolling up loads the history back to the request’s note', async ({ boo
   }).toPass();
 });
 
+test('the latest message stays in view when the keyboard takes its space', async ({ booking }) => {
+  const { driver, rider, requestId } = booking;
+  for (let index = 1; index <= 20; index++) {
+    await postMessage(driver, requestId, `Message ${index}`);
+  }
+  const page = await openConnectedApp(rider);
+  await openChat(page, 'Marisol');
+  await expect(getMessageBubble(page, 'Marisol: Message 20')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getComposer(page)).toBeInViewport();
+  await expect(getMessageBubble(page, 'Marisol: Message 20')).toBeInViewport();
+});
+
 test('an open chat closes when the neighbor deletes their account', async ({ booking }) => {
   const { driver, rider, requestId } = booking;
   await postMessage(driver, requestId, 'Good morning');

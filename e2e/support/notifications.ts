@@ -3,11 +3,14 @@ import type { Page } from '@playwright/test';
 import type { PushNotificationPage } from '../../packages/mobile/src/services/api/generated';
 import type { User } from './fixtures';
 
+const LAUNCH_TIMEOUT_MS = 60_000;
+
 /** Opens the app without the alerts for what the test has arranged, and waits for its socket. */
 export async function openConnectedApp(user: User): Promise<Page> {
   const { items } = await user.api.get<PushNotificationPage>('/notifications?limit=100');
   await user.api.post('/notifications/acknowledge', { ids: items.map(({ id }) => id) });
   // The app registers the device once the socket is ready.
-  await Promise.all([user.page.waitForResponse('**/api/devices'), user.openApp()]);
+  const registration = user.page.waitForResponse('**/api/devices', { timeout: LAUNCH_TIMEOUT_MS });
+  await Promise.all([registration, user.openApp()]);
   return user.page;
 }

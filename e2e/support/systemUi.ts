@@ -13,6 +13,7 @@ export async function pressAlertButton(page: Page, name: string): Promise<void> 
 export async function openNotificationTray(page: Page): Promise<Locator> {
   const tray = page.getByRole('group', { name: /^(Notifications|Notificaciones)$/ });
   await tray.evaluate(element => element.setAttribute('open', ''));
+  await tray.locator('summary').focus();
   return tray;
 }
 

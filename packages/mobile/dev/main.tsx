@@ -5,7 +5,6 @@ import { App } from '../src/App';
 import { startRuntime } from '../src/runtime';
 import { createFakePlatform } from './createFakePlatform';
 import { applyServerClockOffset } from './fakes/clock';
-import { correctInvertedScrolling } from './invertedScrolling';
 import './page.css';
 
 // A phone has its fonts before the first layout. The map also rasterizes each glyph only once.
@@ -15,8 +14,6 @@ await Promise.all([...document.fonts].map(font => font.load()));
 if (import.meta.env.DEV) {
   await applyServerClockOffset().catch(console.warn);
 }
-
-correctInvertedScrolling();
 
 const platform = createFakePlatform();
 const { store } = startRuntime(platform);

@@ -1,4 +1,4 @@
-// The system tray. It opens briefly for a new notification, then collapses to a count.
+// The system tray. It opens briefly for a new notification, then collapses unless it has focus.
 import { createRoot } from 'react-dom/client';
 
 import type { LocalNotification, NotificationData, NotificationService } from '../../src/platform';
@@ -49,7 +49,10 @@ export function createFakeNotificationService(): NotificationService {
     notifications.set(notification.id, notification);
     renderTray(true);
     window.clearTimeout(collapseTimeoutId);
-    collapseTimeoutId = window.setTimeout(() => renderTray(false), EXPANDED_DURATION_MS);
+    collapseTimeoutId = window.setTimeout(
+      () => renderTray(tray.contains(document.activeElement)),
+      EXPANDED_DURATION_MS,
+    );
   }
 
   function removeReminder(id: string): void {

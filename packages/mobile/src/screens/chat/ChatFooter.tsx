@@ -53,7 +53,7 @@ function QuickReplyList({ chat }: { chat: Chat }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: spacing.s },
+  footer: { paddingTop: spacing.m },
   notice: { marginHorizontal: spacing.page },
   replies: { gap: spacing.s, paddingHorizontal: spacing.page },
 });

@@ -49,7 +49,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
           items={items}
           neighborName={getUserName(chat.neighbor)}
           isLoadingHistory={messagesQuery.isFetchingNextPage}
-          onHistoryEndReached={() => {
+          onStartReached={() => {
             if (messagesQuery.hasNextPage) void messagesQuery.fetchNextPage();
           }}
         />

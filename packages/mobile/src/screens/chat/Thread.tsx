@@ -1,80 +1,85 @@
-// The virtualized thread. It is inverted, so the latest row stays in view when the keyboard opens.
+// The virtualized thread. It follows new rows and the keyboard unless the user has scrolled up.
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { IconButton } from '../../components';
 import { spacing, useTheme } from '../../theme';
 import type { ThreadItem } from './threadItems';
 import { ThreadRow } from './ThreadRow';
 
-/** Beyond this scroll offset the user is reading the history, and a new row does not move it. */
-const HISTORY_SCROLL_OFFSET = 240;
+/** The distance from the end, as a fraction of the list's height, within which it follows new rows. */
+const AUTOSCROLL_THRESHOLD = 0.5;
 
 interface ThreadProps {
   /** Oldest first. */
   items: readonly ThreadItem[];
   neighborName: string;
   isLoadingHistory: boolean;
-  onHistoryEndReached: () => void;
+  onStartReached: () => void;
 }
 
-export function Thread({
-  items,
-  neighborName,
-  isLoadingHistory,
-  onHistoryEndReached,
-}: ThreadProps) {
+export function Thread({ items, neighborName, isLoadingHistory, onStartReached }: ThreadProps) {
   const { t } = useTranslation(['chat', 'common']);
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const [isReadingHistory, setIsReadingHistory] = useState(false);
-  const invertedItems = useMemo(() => [...items].reverse(), [items]);
   const latestItem = items.at(-1);
+  const latestOutboxId = latestItem?.type === 'outbox' ? latestItem.id : undefined;
 
-  function scrollToLatest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+  useEffect(() => {
+    if (latestOutboxId) listRef.current?.scrollToEnd({ animated: true });
+  }, [latestOutboxId]);
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsReadingHistory(endDistance > layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
   }
 
-  const handleNewItem = useEffectEvent(() => {
-    if (!isReadingHistory || latestItem?.type === 'outbox') scrollToLatest();
-  });
-  useEffect(() => handleNewItem(), [latestItem?.id]);
+  // The keyboard can shrink the list by more than the autoscroll threshold.
+  function handleLayout(): void {
+    if (!isReadingHistory) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
-        inverted
-        data={invertedItems}
+        data={items}
         keyExtractor={item => item.id}
         getItemType={item => item.type}
         renderItem={({ item }) => <ThreadRow item={item} neighborName={neighborName} />}
-        maintainVisibleContentPosition={{ disabled: !isReadingHistory }}
-        onScroll={event => {
-          setIsReadingHistory(event.nativeEvent.contentOffset.y > HISTORY_SCROLL_OFFSET);
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
         }}
-        onEndReached={onHistoryEndReached}
-        onEndReachedThreshold={1}
-        keyboardDismissMode="on-drag"
+        onScroll={event => handleScroll(event.nativeEvent)}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListFooterComponent={
-          isLoadingHistory ? (
-            <ActivityIndicator aria-label={t('common:loading')} color={colors.textMuted} />
-          ) : null
-        }
       />
+      {isLoadingHistory && (
+        <ActivityIndicator
+          aria-label={t('common:loading')}
+          color={colors.textMuted}
+          style={styles.historyIndicator}
+        />
+      )}
       {isReadingHistory && (
         <View style={styles.scrollButton}>
           <IconButton
             variant="floating"
             icon={ArrowDown}
             label={t('scrollToLatest')}
-            onPress={scrollToLatest}
+            onPress={() => void listRef.current?.scrollToEnd({ animated: true })}
           />
         </View>
       )}
@@ -84,6 +89,7 @@ export function Thread({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: spacing.page, paddingVertical: spacing.s },
+  content: { paddingHorizontal: spacing.page },
+  historyIndicator: { position: 'absolute', top: spacing.s, alignSelf: 'center' },
   scrollButton: { position: 'absolute', right: spacing.page, bottom: spacing.m },
 });

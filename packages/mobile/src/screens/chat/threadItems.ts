@@ -68,7 +68,8 @@ export function buildThreadItems(sources: ThreadSources): ThreadItem[] {
   );
 
   const items: ThreadItem[] = [];
-  let previousDate: string | undefined;
+  // The oldest loaded day may begin on an earlier page, so its separator comes with that page.
+  let previousDate = hasOlderMessages ? getServiceDate(startTimestamp) : undefined;
   function appendItem(item: ThreadItem, date: string): void {
     if (date !== previousDate) items.push({ type: 'date', id: `date:${item.id}`, date });
     previousDate = date;
