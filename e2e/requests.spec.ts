@@ -50,31 +50,32 @@ test('acceptance: declining a request notifies its sender and creates no ride', 
   expect(await listRideDates(rider)).toEqual([]);
 });
 
-test('the notification of a declined request opens Outgoing', async () => {
+test('the notification of a declined request opens it and leads to Outgoing', async () => {
   const { id } = await sendRequest(rider, riderTrip, driverTrip);
   const page = await openConnectedApp(rider);
 
   await driver.api.post(`/requests/${id}/decline`, {});
   await getNotificationBanner(page).getByText('Marisol can’t this time').click();
+  await expect(page.getByText(/^This request was declined/)).toBeVisible();
+  await getButton(page, 'See all requests').click();
 
   await expect(page.getByRole('tab', { name: 'Outgoing', selected: true })).toBeVisible();
   await expect(getButton(page, /Marisol.*Declined/)).toBeVisible();
 });
 
-test('the notification of a new request switches to Incoming', async () => {
-  const page = await openRequests(driver);
-  await page.getByRole('tab', { name: 'Outgoing' }).click();
+test('the notification of a new request opens it for an answer', async () => {
+  const page = await openConnectedApp(driver);
 
   await sendRequest(rider, riderTrip, driverTrip);
   await getNotificationBanner(page).getByText('Jordan asked to ride with you').click();
 
-  await expect(page.getByText('Jordan wants to ride with you')).toBeVisible();
+  await expect(getButton(page, 'Accept')).toBeEnabled();
 });
 
 test('a rider asks for three days and the driver accepts two', async ({ setClock }) => {
   await setClock(`${getNextWeekDate(0)}T12:00`);
   const riderPage = await openConnectedApp(rider);
-  await getButton(riderPage, /Marisol/).click();
+  await getButton(riderPage, /Marisol.*Highland Park/).click();
   await getButton(riderPage, 'Request to ride with Marisol').click();
   await riderPage.getByRole('checkbox', { name: 'Tuesday' }).click();
   await riderPage.getByRole('checkbox', { name: 'Thursday' }).click();
@@ -91,7 +92,7 @@ test('a rider asks for three days and the driver accepts two', async ({ setClock
 
 test('a driver offers a seat and the rider accepts', async () => {
   const driverPage = await openConnectedApp(driver);
-  await getButton(driverPage, /Jordan/).click();
+  await getButton(driverPage, /Jordan.*Highland Park/).click();
   await getButton(driverPage, 'Offer a seat to Jordan').click();
   await expect(driverPage.getByRole('radio', { checked: true })).toBeVisible();
   await getButton(driverPage, /^Send offer for/).click();
@@ -126,7 +127,7 @@ test('Trip detail leads to the pending request instead of an offer', async () =>
   await sendRequest(rider, riderTrip, driverTrip, { note: 'I’m always early.' });
   const page = await openConnectedApp(driver);
 
-  await getButton(page, /Jordan/).click();
+  await getButton(page, /Jordan.*Highland Park/).click();
   await getButton(page, 'Answer Jordan').click();
 
   await expect(page.getByText('I’m always early.')).toBeVisible();

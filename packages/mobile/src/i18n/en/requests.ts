@@ -74,6 +74,7 @@ export const requests = {
     },
     sent: { rider: 'Request sent to {{name}}', driver: 'Offer sent to {{name}}' },
     errors: {
+      summary: 'Not sent yet. Check the marked field.',
       meetingPointRequired: 'Choose a corner to meet at.',
       dateRequired: 'Choose at least one day.',
       noteTooLong: 'Keep your note to {{maxLength}} characters.',
@@ -141,6 +142,7 @@ export const requests = {
       cancelled: 'This request was cancelled. Nothing is booked.',
       expired: 'This request expired: its last day came without an answer.',
     },
+    openList: 'See all requests',
     openRide: 'See the ride',
     notFoundTitle: 'This request is no longer here',
   },

@@ -83,6 +83,7 @@ export const requests: Translation<typeof source> = {
       driver: 'Le mandamos tu oferta a {{name}}',
     },
     errors: {
+      summary: 'Aún no se manda. Revisa lo marcado.',
       meetingPointRequired: 'Elige la esquina donde se van a ver.',
       dateRequired: 'Elige al menos un día.',
       noteTooLong: 'Tu nota puede tener hasta {{maxLength}} caracteres.',
@@ -150,6 +151,7 @@ export const requests: Translation<typeof source> = {
       cancelled: 'Esta solicitud se canceló. No quedó nada apartado.',
       expired: 'Esta solicitud venció: llegó su último día sin respuesta.',
     },
+    openList: 'Ver todas las solicitudes',
     openRide: 'Ver el viaje',
     notFoundTitle: 'Esta solicitud ya no está',
   },

@@ -53,17 +53,15 @@ export function RequestsScreen({ navigation, route }: TabScreenProps<'Requests'>
         getItemType={({ status }) => (status === 'pending' ? 'pending' : 'closed')}
         renderItem={renderRequest}
         empty={
-          <View style={styles.empty}>
-            <EmptyState
-              illustration="envelope"
-              title={t(`list.emptyTitles.${direction}`)}
-              message={t(`list.emptyMessages.${direction}`)}
-              action={{
-                label: t('list.emptyAction'),
-                onPress: () => navigation.navigate('Trips', { list: 'matches' }),
-              }}
-            />
-          </View>
+          <EmptyState
+            illustration="envelope"
+            title={t(`list.emptyTitles.${direction}`)}
+            message={t(`list.emptyMessages.${direction}`)}
+            action={{
+              label: t('list.emptyAction'),
+              onPress: () => navigation.navigate('Trips', { list: 'matches' }),
+            }}
+          />
         }
       />
     </Screen>
@@ -102,5 +100,4 @@ function EarlierHeader() {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.m },
-  empty: { paddingTop: spacing.xxl },
 });

@@ -2,16 +2,28 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DateTile, FieldError, IconButton, Row, Stack, Text, TextLink } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { toggleDate } from '../toggleDate';
 import type { MeetDateOption } from './schedule';
 
-const WORKWEEK_DAY_COUNT = 5;
+const DEFAULT_COLUMN_COUNT = 5;
+const MIN_TILE_WIDTH = 46;
+
+/** A week of six or seven dates takes one row if its tiles stay wide enough, otherwise two. */
+function calculateGrid(dateCount: number, rowWidth: number): { gap: number; tileWidth: number } {
+  const buildGrid = (columnCount: number, gap: number) => ({
+    gap,
+    tileWidth: Math.floor((rowWidth + gap) / columnCount - gap),
+  });
+  const singleRow = buildGrid(dateCount, spacing.xs);
+  const isSingleRow = dateCount > DEFAULT_COLUMN_COUNT && singleRow.tileWidth >= MIN_TILE_WIDTH;
+  return isSingleRow ? singleRow : buildGrid(DEFAULT_COLUMN_COUNT, spacing.s);
+}
 
 interface DatesFieldProps {
   weeks: readonly MeetDateOption[][];
@@ -32,6 +44,8 @@ export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
   const lastWeekIndex = weeks.length - 1;
   const weekIndex = Math.max(Math.min(selectedWeekIndex ?? initialWeekIndex, lastWeekIndex), 0);
   const week = weeks[weekIndex] ?? [];
+  const rowWidth = useWindowDimensions().width - 2 * spacing.page;
+  const { gap, tileWidth } = calculateGrid(week.length, rowWidth);
   const [firstOption, lastOption] = [week[0], week.at(-1)];
   const title =
     firstOption && lastOption && formatDateRange(firstOption.meetDate, lastOption.meetDate);
@@ -60,7 +74,7 @@ export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
         )}
       </Row>
       <Stack gap="s">
-        <Row isWrapping gap={week.length > WORKWEEK_DAY_COUNT ? 'xs' : 's'}>
+        <Row isWrapping style={{ gap }}>
           {week.map(({ rideDate, meetDate, availability }) => (
             <DateTile
               key={rideDate}
@@ -70,7 +84,7 @@ export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
                 availability === 'available' ? undefined : t(`form.availability.${availability}`)
               }
               onPress={() => onChange(toggleDate(value, rideDate))}
-              style={styles.tile}
+              style={[styles.tile, { width: tileWidth }]}
             />
           ))}
         </Row>
@@ -88,5 +102,5 @@ export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget },
   title: { flex: 1 },
-  tile: { flexGrow: 1, flexBasis: 46, minWidth: 46, maxWidth: 72, paddingHorizontal: 0 },
+  tile: { minWidth: 0, paddingHorizontal: 0 },
 });

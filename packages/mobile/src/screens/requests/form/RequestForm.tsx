@@ -49,6 +49,7 @@ export function RequestForm(context: RequestFormContext) {
   const meetTime = useWatch({ control, name: 'meetTime' });
   const options = listOptions(suggestions, meetingPoint);
   const alternatives = options.filter(({ label }) => label !== meetingPoint?.label);
+  const hasFieldError = Object.keys(errors).some(fieldName => fieldName !== 'root');
   const name = match.neighbor.firstName;
 
   const pickerOptions = {
@@ -86,6 +87,8 @@ export function RequestForm(context: RequestFormContext) {
     <PendingRequestLink request={form.conflictingRequest} neighborName={name} />
   ) : (
     <>
+      {/* On a small screen the invalid field can be outside the viewport. */}
+      <ErrorNotice message={hasFieldError ? t('form.errors.summary') : undefined} />
       <ErrorNotice message={form.formError} onRetry={submitForm} />
       <Button
         requiresNetwork

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, ErrorNotice, Row, TextLink } from '../../../components';
 import type { RootNavigation } from '../../../navigation/types';
 import type { RideRequest } from '../../../services/api';
-import { ChatButton } from '../../rides/ride/ChatButton';
+import { ChatButton } from '../../rides';
 import type { RequestActions } from './useRequestActions';
 
 interface RequestButtonsProps {

@@ -137,6 +137,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // The rows' touch targets already provide the spacing.
   stops: { marginVertical: -spacing.s },
-  tile: { minWidth: 56 },
+  tile: { minWidth: 54 },
   share: { flexGrow: 1 },
 }));

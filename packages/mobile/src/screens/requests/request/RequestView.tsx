@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   IntersectionMarker,
   MapSheetScreen,
   Notice,
@@ -12,11 +10,10 @@ import {
   type QueryResult,
 } from '../../../components';
 import { useFormatters } from '../../../i18n';
-import type { RootNavigation } from '../../../navigation/types';
 import type { RideRequest, Role } from '../../../services/api';
 import { NeighborFacts, NeighborHeader, NeighborMenuButton } from '../NeighborProfile';
 import { getDropOffPoint, getMeetingPoint } from '../stops';
-import { findCurrentRide } from './findCurrentRide';
+import { ClosedRequestButtons } from './ClosedRequestButtons';
 import { CounterRequestLink, RequestButtons } from './RequestButtons';
 import { RequestDates, RequestNote, RequestStops, type StopKind } from './RequestTerms';
 import { useRequestActions } from './useRequestActions';
@@ -37,26 +34,12 @@ interface RequestViewProps {
 export function RequestView({ request, query, visibleStop, onShowStop }: RequestViewProps) {
   const { neighbor, status } = request;
   const { t } = useTranslation(['requests', 'common']);
-  const navigation = useNavigation<RootNavigation>();
   const { formatIntersection } = useFormatters();
   const actions = useRequestActions(request);
   const stop =
     (visibleStop === 'dropOff' ? getDropOffPoint(request) : null) ?? getMeetingPoint(request);
   const neighborRole = getNeighborRole(request);
-  const ride = findCurrentRide(request);
-
-  const closedRequestButton = ride ? (
-    <Button
-      label={t('detail.openRide')}
-      onPress={() => navigation.navigate('Ride', { rideId: ride.id })}
-    />
-  ) : (
-    <Button
-      variant="tinted"
-      label={t('common:actions.goBack')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  const isAccepted = status === 'accepted';
 
   return (
     <MapSheetScreen
@@ -70,7 +53,7 @@ export function RequestView({ request, query, visibleStop, onShowStop }: Request
         status === 'pending' ? (
           <RequestButtons request={request} actions={actions} />
         ) : (
-          closedRequestButton
+          <ClosedRequestButtons request={request} />
         )
       }
     >
@@ -84,14 +67,14 @@ export function RequestView({ request, query, visibleStop, onShowStop }: Request
       {status !== 'pending' && (
         <Notice
           isAlert
-          tone={ride ? 'success' : 'neutral'}
-          icon={ride ? CircleCheck : Info}
+          tone={isAccepted ? 'success' : 'neutral'}
+          icon={isAccepted ? CircleCheck : Info}
           message={t(`detail.outcomes.${status}`)}
         />
       )}
       <RequestNote note={request.note} />
       <RequestStops request={request} visibleStop={visibleStop} onShowStop={onShowStop} />
-      {!ride && <RequestDates request={request} actions={actions} />}
+      {!isAccepted && <RequestDates request={request} actions={actions} />}
       {status === 'pending' && (
         <>
           <CounterRequestLink request={request} />

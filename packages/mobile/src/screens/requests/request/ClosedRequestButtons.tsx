@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components';
+import type { RootNavigation } from '../../../navigation/types';
+import type { RideRequest } from '../../../services/api';
+import { findCurrentRide } from './findCurrentRide';
+
+/** The next steps after a request is closed: its ride or other matches, and its list. */
+export function ClosedRequestButtons({ request }: { request: RideRequest }) {
+  const { t } = useTranslation('requests');
+  const navigation = useNavigation<RootNavigation>();
+  const ride = findCurrentRide(request);
+  const openMatches = (): void =>
+    navigation.popTo('Tabs', { screen: 'Trips', params: { list: 'matches' } });
+  const openList = (): void =>
+    navigation.popTo('Tabs', { screen: 'Requests', params: { direction: request.direction } });
+
+  return (
+    <>
+      {ride ? (
+        <Button
+          label={t('detail.openRide')}
+          onPress={() => navigation.navigate('Ride', { rideId: ride.id })}
+        />
+      ) : (
+        <Button label={t('list.emptyAction')} onPress={openMatches} />
+      )}
+      <Button variant="text" label={t('detail.openList')} onPress={openList} />
+    </>
+  );
+}
