@@ -3,7 +3,7 @@
 import { useEffect } from 'react';
 
 import { useCurrentUser } from '../../hooks';
-import { usePlatform, type NotificationData } from '../../platform';
+import { usePlatform } from '../../platform';
 import { openSubject } from '../../services/notifications';
 import { hideBanner, selectBannerNotification, useAppDispatch, useAppSelector } from '../../store';
 import { NotificationBanner } from './NotificationBanner';
