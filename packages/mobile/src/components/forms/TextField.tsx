@@ -1,10 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
+import { ScrollToInputContext } from '../layout/ScrollContent';
 import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -29,6 +30,13 @@ export function TextField(props: TextFieldProps) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const fullLabel = isOptional ? t('optionalLabel', { label }) : label;
+  const frameRef = useRef<View>(null);
+  const scrollToInput = useContext(ScrollToInputContext);
+
+  // Focus reveals only the input, which can leave the error below it behind the footer.
+  useEffect(() => {
+    if (error && isFocused && frameRef.current) scrollToInput?.(frameRef.current);
+  }, [error, isFocused, scrollToInput]);
 
   return (
     <View style={[styles.field, style]}>
@@ -37,7 +45,10 @@ export function TextField(props: TextFieldProps) {
           {fullLabel}
         </Text>
       )}
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        ref={frameRef}
+        style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+      >
         {icon && <Icon icon={icon} size={20} color="textMuted" />}
         <TextInput
           aria-label={fullLabel}

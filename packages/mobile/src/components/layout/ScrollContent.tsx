@@ -1,4 +1,11 @@
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type ScrollView } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -6,6 +13,9 @@ import { useBottomInset } from './useBottomInset';
 
 // Keeps the field's label visible above it.
 const FOCUSED_INPUT_OFFSET = 72;
+
+/** Scrolls a descendant input to the top of the enclosing ScrollContent, if there is one. */
+export const ScrollToInputContext = createContext<((input: View) => void) | null>(null);
 
 interface ScrollContentProps {
   scrollViewRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>;
@@ -18,22 +28,28 @@ export function ScrollContent({ scrollViewRef, hasFooter, children }: ScrollCont
   const contentRef = useRef<View>(null);
   const bottomInset = useBottomInset();
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const content = contentRef.current;
-      const input = TextInput.State.currentlyFocusedInput() as View | null;
-      if (content === null || input === null || !content.contains(input)) return;
-      input.measureLayout(content, (_left, top) => {
+  const scrollToInput = useCallback(
+    (input: View): void => {
+      if (contentRef.current === null) return;
+      input.measureLayout(contentRef.current, (_left, top) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(top - FOCUSED_INPUT_OFFSET, 0) });
       });
+    },
+    [scrollViewRef],
+  );
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput() as View | null;
+      if (input !== null && contentRef.current?.contains(input)) scrollToInput(input);
     });
     return () => subscription.remove();
-  }, [scrollViewRef]);
+  }, [scrollToInput]);
 
   const paddingBottom = spacing.page + (hasFooter ? 0 : bottomInset);
   return (
     <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
-      {children}
+      <ScrollToInputContext value={scrollToInput}>{children}</ScrollToInputContext>
     </View>
   );
 }
