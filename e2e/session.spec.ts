@@ -159,6 +159,5 @@ test('a neighbor keeps a deleted account’s amount under Former member', async 
   await rider.api.delete('/me');
 
   const page = await openRidesTab(driver);
-  await page.getByRole('tab', { name: /^Past/ }).click();
-  await expect(getButton(page, /(?=.*Former member)(?=.*\$1\.46)/).first()).toBeVisible();
+  await expect(getButton(page, /Former member.*\$1\.46/)).toBeVisible();
 });

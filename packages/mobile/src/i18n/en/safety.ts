@@ -17,7 +17,7 @@ export const safety = {
   },
   blocked: {
     title: 'Blocked neighbors',
-    notice: 'You don’t see each other’s trips, and they aren’t told.',
+    notice: 'You don’t see each other’s trips, and they can’t message you. We don’t tell them.',
     since: 'Since {{date}}',
     report: 'Report',
     emptyTitle: 'You haven’t blocked anyone',
@@ -27,7 +27,7 @@ export const safety = {
   report: {
     action: 'Report {{name}}',
     heading: 'What happened?',
-    message: 'Only the Esquina team sees this. We won’t tell {{name}}.',
+    message: 'Only our team sees this. We won’t tell {{name}}.',
     emergency: 'If you’re in danger right now, call 911.',
     reasons: {
       unsafe_driving: 'Unsafe driving',
