@@ -18,7 +18,8 @@ const MIN_TILE_WIDTH = 46;
 function calculateGrid(dateCount: number, rowWidth: number): { gap: number; tileWidth: number } {
   const buildGrid = (columnCount: number, gap: number) => ({
     gap,
-    tileWidth: Math.floor((rowWidth + gap) / columnCount - gap),
+    // One spare point keeps a rounding error from wrapping the last column.
+    tileWidth: (rowWidth - 1 + gap) / columnCount - gap,
   });
   const singleRow = buildGrid(dateCount, spacing.xs);
   const isSingleRow = dateCount > DEFAULT_COLUMN_COUNT && singleRow.tileWidth >= MIN_TILE_WIDTH;

@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   FieldError,
@@ -20,7 +21,7 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { IntersectionPage } from '../../../services/api';
-import { radius } from '../../../theme';
+import { radius, spacing } from '../../../theme';
 import type { Stop } from '../stops';
 
 const OPTION_HEIGHT = 70;
@@ -68,7 +69,7 @@ export function MeetingPointField(props: MeetingPointFieldProps) {
   const retryAction = { label: t('common:actions.retry'), onPress: suggestionQuery.refetch };
 
   return (
-    <Stack gap="xs">
+    <Stack>
       <Row isWrapping justify="space-between">
         <Text role="heading" variant="header">
           {t('form.title')}
@@ -111,7 +112,13 @@ export function MeetingPointField(props: MeetingPointFieldProps) {
           </ListGroup>
         </Stack>
       )}
-      <FieldError message={props.error} />
+      {props.error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={props.error} />
+        </View>
+      )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ error: { marginTop: spacing.s } });

@@ -117,7 +117,7 @@ export function RequestForm(context: RequestFormContext) {
       isSheetExpanded={form.hasSubmitFailed}
       footer={footer}
     >
-      <Stack gap="xs">
+      <Stack>
         <MeetingPointField
           suggestionQuery={suggestionQuery}
           options={options}
@@ -135,11 +135,13 @@ export function RequestForm(context: RequestFormContext) {
           onChange={form.setRideDates}
         />
       </Stack>
-      <DetailFields control={control} match={match} myTrip={myTrip} />
-      <Text variant="caption" color="textMuted">
-        {offer && `${t('form.replacesOffer', { name })} `}
-        {t('form.consent', { name })}
-      </Text>
+      <Stack gap="s">
+        <DetailFields control={control} match={match} myTrip={myTrip} />
+        <Text variant="caption" color="textMuted">
+          {offer && `${t('form.replacesOffer', { name })} `}
+          {t('form.consent', { name })}
+        </Text>
+      </Stack>
     </MapSheetScreen>
   );
 }
