@@ -74,7 +74,13 @@ export const requests = {
     },
     sent: { rider: 'Request sent to {{name}}', driver: 'Offer sent to {{name}}' },
     errors: {
-      summary: 'Not sent yet. Check the marked field.',
+      summaries: {
+        meetingPoint: 'Not sent yet. Check the corner.',
+        rideDates: 'Not sent yet. Check the days.',
+        meetTime: 'Not sent yet. Check the time.',
+        dropOffPoint: 'Not sent yet. Check the drop-off.',
+        note: 'Not sent yet. Check your note.',
+      },
       meetingPointRequired: 'Choose a corner to meet at.',
       dateRequired: 'Choose at least one day.',
       noteTooLong: 'Keep your note to {{maxLength}} characters.',

@@ -83,7 +83,13 @@ export const requests: Translation<typeof source> = {
       driver: 'Le mandamos tu oferta a {{name}}',
     },
     errors: {
-      summary: 'Aún no se manda. Revisa lo marcado.',
+      summaries: {
+        meetingPoint: 'Aún no se manda. Revisa la esquina.',
+        rideDates: 'Aún no se manda. Revisa los días.',
+        meetTime: 'Aún no se manda. Revisa la hora.',
+        dropOffPoint: 'Aún no se manda. Revisa la bajada.',
+        note: 'Aún no se manda. Revisa tu nota.',
+      },
       meetingPointRequired: 'Elige la esquina donde se van a ver.',
       dateRequired: 'Elige al menos un día.',
       noteTooLong: 'Tu nota puede tener hasta {{maxLength}} caracteres.',

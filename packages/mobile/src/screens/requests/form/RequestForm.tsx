@@ -27,6 +27,7 @@ import { useRequestForm } from './useRequestForm';
 export const FORM_MAP_RATIO = 0.29;
 
 const OPTION_COUNT = 2;
+const FIELD_NAMES = ['meetingPoint', 'rideDates', 'meetTime', 'dropOffPoint', 'note'] as const;
 
 /** Returns the first suggestions, with `selectedPoint` always among them. */
 function listOptions(suggestions: readonly Stop[], selectedPoint: Stop | undefined): Stop[] {
@@ -49,7 +50,7 @@ export function RequestForm(context: RequestFormContext) {
   const meetTime = useWatch({ control, name: 'meetTime' });
   const options = listOptions(suggestions, meetingPoint);
   const alternatives = options.filter(({ label }) => label !== meetingPoint?.label);
-  const hasFieldError = Object.keys(errors).some(fieldName => fieldName !== 'root');
+  const invalidField = FIELD_NAMES.find(fieldName => errors[fieldName]);
   const name = match.neighbor.firstName;
 
   const pickerOptions = {
@@ -88,7 +89,7 @@ export function RequestForm(context: RequestFormContext) {
   ) : (
     <>
       {/* On a small screen the invalid field can be outside the viewport. */}
-      <ErrorNotice message={hasFieldError ? t('form.errors.summary') : undefined} />
+      <ErrorNotice message={invalidField && t(`form.errors.summaries.${invalidField}`)} />
       <ErrorNotice message={form.formError} onRetry={submitForm} />
       <Button
         requiresNetwork
