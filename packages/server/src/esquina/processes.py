@@ -1,12 +1,13 @@
 """`esquina serve`, `esquina worker` and `esquina beat`, the processes of a production server."""
 
+import os
+import sys
 from importlib.metadata import version
 from tempfile import TemporaryFile
 from typing import Annotated
 
 import structlog
 import typer
-import uvicorn
 from celery.signals import setup_logging
 
 from esquina.core.database import connect_database
@@ -23,10 +24,23 @@ MAX_BUFFERED_FRAME_BYTES = 64 * 1024
 # Longer than a proxy keeps an idle connection, so that it never reuses one that is being closed.
 KEEP_ALIVE_TIMEOUT_SECONDS = 130
 SHUTDOWN_TIMEOUT_SECONDS = 15
-# Uvicorn's default of 5 s kills a process that is still importing on a busy host.
-PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 # Pushes go on while the three mail tasks wait for a slow SMTP server.
 DEFAULT_WORKER_CONCURRENCY = 4
+
+UVICORN_OPTIONS = [
+    # Under load, uvloop accepts a burst of new connections so slowly that clients time out.
+    "--loop=asyncio",
+    f"--ws-max-size={MAX_BUFFERED_FRAME_BYTES}",
+    # Compression keeps a zlib context for each socket.
+    "--ws-per-message-deflate=false",
+    f"--timeout-keep-alive={KEEP_ALIVE_TIMEOUT_SECONDS}",
+    f"--timeout-graceful-shutdown={SHUTDOWN_TIMEOUT_SECONDS}",
+    "--log-level=warning",
+    "--no-access-log",
+    "--no-server-header",
+]
+
+_APP_FACTORY = "esquina.production:create_production_app"
 
 processes_cli = typer.Typer()
 
@@ -43,23 +57,17 @@ def serve_api(
     _validate_photo_directory(settings)
     _validate_schema()
     _start_logging("api")
-    uvicorn.run(
-        "esquina.production:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=process_count,
-        forwarded_allow_ips=settings.trusted_proxies,
-        ws_max_size=MAX_BUFFERED_FRAME_BYTES,
-        # Compression keeps a zlib context for each socket.
-        ws_per_message_deflate=False,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
-        log_config=None,
-        access_log=False,
-        server_header=False,
-    )
+    options = [
+        "--factory",
+        f"--host={host}",
+        f"--port={port}",
+        f"--workers={process_count}",
+        f"--forwarded-allow-ips={settings.trusted_proxies}",
+        *UVICORN_OPTIONS,
+    ]
+    # Under `uvicorn.run`, each new process would import this whole CLI before it could answer the
+    # supervisor's health check, and on a busy host be killed for that.
+    os.execv(sys.executable, [sys.executable, "-m", "uvicorn", _APP_FACTORY, *options])
 
 
 @processes_cli.command("worker")

@@ -24,6 +24,9 @@ def configure_logging() -> None:
     handler.setFormatter(_create_formatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("esquina").setLevel(logging.INFO)
+    # Uvicorn's own handler would print the text of every unhandled exception.
+    logging.getLogger("uvicorn").handlers.clear()
+    logging.getLogger("uvicorn").propagate = True
     logging.captureWarnings(True)
 
 
