@@ -1,0 +1,76 @@
+"""Schemathesis sends each operation valid and invalid input, the same on every run."""
+
+import os
+
+import pytest
+import schemathesis
+from hypothesis import HealthCheck, Phase, given, settings
+from hypothesis import strategies as st
+from schemathesis import GenerationMode
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
+
+from tests.guards.operations import (
+    OPENAPI_DOCUMENT,
+    OPERATIONS,
+    build_body,
+    build_parameters,
+    call_operation,
+)
+
+SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
+CHECKS = [
+    not_a_server_error,
+    status_code_conformance,
+    content_type_conformance,
+    response_schema_conformance,
+]
+SETTINGS = settings(
+    max_examples=int(os.environ.get("CONTRACT_EXAMPLE_COUNT", "12")),
+    derandomize=True,
+    deadline=None,
+    phases=[Phase.generate],
+    suppress_health_check=list(HealthCheck),
+)
+
+
+@st.composite
+def generate_case(draw, operation_id, scenario):
+    """Random IDs never get past a 404, so most generated values give way to the scenario's."""
+    operation = SCHEMA.find_operation_by_id(operation_id)
+    modes = st.sampled_from(GenerationMode)
+    has_input = operation.body or operation.query or operation.path_parameters
+    case = draw(operation.as_strategy(draw(modes) if has_input else GenerationMode.POSITIVE))
+    parameters = build_parameters(operation_id, scenario)
+    for generated_values, known_values in [
+        (case.path_parameters, parameters),
+        (case.query, parameters),
+        (case.body, build_body(operation_id, parameters) or {}),
+    ]:
+        if isinstance(generated_values, dict):
+            for name in sorted(generated_values.keys() & known_values.keys()):
+                if draw(st.sampled_from([True, True, True, False])):
+                    generated_values[name] = known_values[name]
+    return case
+
+
+@pytest.mark.parametrize("operation_id", OPERATIONS)
+def test_responses_follow_the_contract(operation_id, scenario, client):
+    @SETTINGS
+    @given(generate_case(operation_id, scenario))
+    def check_case(case):
+        options = case.as_transport_kwargs(str(client.base_url), dict(scenario.driver.headers))
+        del options["cookies"]
+        if isinstance(options.get("data"), str | bytes):
+            options["content"] = options.pop("data")
+        request = client.build_request(**options)
+        request.read()
+        case.validate_response(client.send(request), CHECKS)
+
+    response = call_operation(scenario.driver, operation_id, scenario)
+    SCHEMA.find_operation_by_id(operation_id).validate_response(response)
+    check_case()
