@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IntersectionMarker, MapSheetScreen } from '../../../components';
 import { selectDriverLocation, useAppSelector } from '../../../store';
 import { getRidePhase, type Occurrence, type RidePhase } from '../occurrences';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { DriverOverlay } from './DriverOverlay';
 import { getMeetingPoint, isNearBounds } from './geometry';
 
@@ -24,6 +25,7 @@ type RideMapScreenProps = { rides: Occurrence } & Pick<
 /** The map of the meeting corners and the driver. Reframing it does not re-render `children`. */
 export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
   const { t } = useTranslation('rides');
+  const isNarrow = useIsNarrowWindow();
   const [ride] = rides;
   const isLive = ride.state === 'live';
   const meetingPoints = rides.map(getMeetingPoint);
@@ -43,7 +45,7 @@ export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
     <MapSheetScreen
       {...screenProps}
       mapLabel={t('map.label')}
-      mapRatio={rides.length > 1 ? undefined : MAP_RATIOS[getRidePhase(ride)]}
+      mapRatio={rides.length > 1 || isNarrow ? undefined : MAP_RATIOS[getRidePhase(ride)]}
       framedPoints={framedLocation ? [...meetingPoints, framedLocation] : meetingPoints}
       overlays={
         <>
