@@ -7,6 +7,7 @@ import pytest
 from sqlalchemy import select, text
 
 from dev.servers import wait_until
+from esquina.matching.tasks import notify_new_matches
 from esquina.ride_requests.service import accept_request
 from esquina.rides.models import Ride
 from esquina.trips.models import Trip, TripStatus
@@ -103,6 +104,14 @@ def test_trip_write_during_an_account_removal_leaves_no_open_trip(
     with runtime.begin_transaction() as session:
         statuses = session.scalars(select(Trip.status).where(Trip.owner_id == driver.id)).all()
     assert TripStatus.OPEN not in statuses
+
+
+def test_match_scan_during_an_account_deletion_skips_that_account(
+    run_race, delete_user, runtime, driver, driver_trip, rider, rider_trip, list_notification_kinds
+):
+    run_race(rider, delete_user, lambda: notify_new_matches(runtime))
+
+    assert list_notification_kinds(driver) == []
 
 
 def test_message_during_the_senders_removal_returns_401(run_race, remove_user, rider, ride):

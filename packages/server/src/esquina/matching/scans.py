@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,9 +13,20 @@ from esquina.notifications.models import NotificationKind
 from esquina.notifications.service import NotificationDraft, create_notifications
 from esquina.trips.models import MatchScan, Role, Trip, TripStatus
 
+_SCAN_LOCK_KEY = func.hashtext("match_scans")
+
+
+def lock_scan_queue(session: Session) -> None:
+    """Wait for the running scans, and hold off new ones until the transaction ends.
+
+    A scan inserts rows that refer to many users, so it would deadlock with the deletion of one.
+    """
+    session.execute(select(func.pg_advisory_xact_lock(_SCAN_LOCK_KEY)))
+
 
 def process_next_scan(session: Session) -> bool:
     """Process the oldest scan that no other worker holds. Returns False if there is none."""
+    session.execute(select(func.pg_advisory_xact_lock_shared(_SCAN_LOCK_KEY)))
     scan = session.scalar(
         select(MatchScan).order_by(MatchScan.id).limit(1).with_for_update(skip_locked=True)
     )

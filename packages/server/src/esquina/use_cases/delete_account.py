@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from esquina.auth.sessions import revoke_sessions
 from esquina.core.settings import Settings
+from esquina.matching.scans import lock_scan_queue
 from esquina.ride_requests.models import RideRequest
 from esquina.ride_requests.queries import build_participant_filter
 from esquina.use_cases.cancel_commitments import cancel_user_commitments
@@ -13,6 +14,7 @@ from esquina.users.photos import delete_photo
 
 
 def delete_account(session: Session, settings: Settings, user: User) -> None:
+    lock_scan_queue(session)
     cancel_user_commitments(session, user.id)
     session.execute(update(RideRequest).where(RideRequest.from_user_id == user.id).values(note=""))
     _delete_requests_with_deleted_neighbors(session, user)
