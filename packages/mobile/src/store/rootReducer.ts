@@ -28,7 +28,10 @@ export function createRootReducer(storage: CacheStorage) {
       { ...persistConfig, key: 'chat', whitelist: ['drafts', 'outbox'] },
       chatSlice.reducer,
     ),
-    banner: bannerSlice.reducer,
+    banner: persistReducer(
+      { ...persistConfig, key: 'banner', whitelist: ['cancellations'] },
+      bannerSlice.reducer,
+    ),
     connectivity: connectivitySlice.reducer,
     realtime: realtimeSlice.reducer,
     driverLocation: driverLocationSlice.reducer,
@@ -37,11 +40,11 @@ export function createRootReducer(storage: CacheStorage) {
 
   return (state: ReturnType<typeof combinedReducer> | undefined, action: UnknownAction) => {
     if (!state || !endSession.match(action)) return combinedReducer(state, action);
-    // listeners.ts resets `api` and `chat` with resetApiState, which also aborts the requests.
+    // listeners.ts resets `api`, `banner` and `chat` with resetApiState, which also aborts requests.
     // `places` resets itself: without its redux-persist state, the reset would not be stored.
-    const { places, preferences, connectivity } = state;
+    const { banner, chat, places, preferences, connectivity } = state;
     return combinedReducer(
-      { api: state.api, chat: state.chat, places, preferences, connectivity },
+      { api: state.api, banner, chat, places, preferences, connectivity },
       action,
     );
   };

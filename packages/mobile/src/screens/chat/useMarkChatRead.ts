@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks';
 import { usePlatform, type Unsubscribe } from '../../platform';
 import { api } from '../../services/api';
 import { getChatAlertId } from '../../services/notifications';
-import { hideBanner, selectBannerNotification, useAppStore } from '../../store';
+import { hideBanner, useAppDispatch } from '../../store';
 
 function subscribeToAppState(onChange: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', onChange);
@@ -15,7 +15,7 @@ function subscribeToAppState(onChange: () => void): Unsubscribe {
 
 /** While the chat is on screen, marks messages up to `sequence` as read and removes their alerts. */
 export function useMarkChatRead(requestId: string, sequence: number | undefined): void {
-  const { dispatch, getState } = useAppStore();
+  const dispatch = useAppDispatch();
   const { notifications } = usePlatform();
   const isOnline = useIsOnline();
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
@@ -25,11 +25,11 @@ export function useMarkChatRead(requestId: string, sequence: number | undefined)
     if (!isOnScreen || sequence === undefined) return;
     const alertId = getChatAlertId(requestId);
     void notifications.dismissNotification(alertId);
-    if (selectBannerNotification(getState())?.id === alertId) dispatch(hideBanner());
+    dispatch(hideBanner(alertId));
     if (!isOnline) return;
     const chatReadMarker = { sequence };
     void dispatch(
       api.endpoints.markChatRead.initiate({ requestId, chatReadMarker }, { track: false }),
     );
-  }, [dispatch, getState, isOnline, isOnScreen, notifications, requestId, sequence]);
+  }, [dispatch, isOnline, isOnScreen, notifications, requestId, sequence]);
 }

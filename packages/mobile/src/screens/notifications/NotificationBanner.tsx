@@ -8,19 +8,18 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
 import SteeringWheel from 'lucide-react-native/icons/steering-wheel';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeOutUp, SlideInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, IconCircle, Text, Touchable, type IconComponent } from '../../components';
 import { useAnnouncement } from '../../hooks';
 import type { LocalNotification, NotificationChannel } from '../../platform';
+import { openSubject } from '../../services/notifications';
+import { hideBanner, useAppDispatch } from '../../store';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme';
-
-const DURATION_MS = 5_000;
 
 const ICONS: Record<NotificationChannel, IconComponent> = {
   match: Route,
@@ -34,34 +33,41 @@ const ICONS: Record<NotificationChannel, IconComponent> = {
 
 interface NotificationBannerProps {
   notification: LocalNotification;
-  onPress: () => void;
-  onDismiss: () => void;
+  /** Without it, the banner stays until it is pressed or dismissed. */
+  timeoutMs?: number;
 }
 
-export function NotificationBanner({ notification, onPress, onDismiss }: NotificationBannerProps) {
-  const { channel, title, body } = notification;
+export function NotificationBanner({ notification, timeoutMs }: NotificationBannerProps) {
+  const { channel, title, body, data } = notification;
   const { t } = useTranslation('notifications');
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const handleTimeout = useEffectEvent(onDismiss);
-  const dismissGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
+  const dispatch = useAppDispatch();
+  const dismissBanner = (): void => void dispatch(hideBanner(notification.id));
+  const dismissGesture = Gesture.Fling()
+    .direction(Directions.UP)
+    .runOnJS(true)
+    .onStart(dismissBanner);
   useAnnouncement(`${title}. ${body}`);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => handleTimeout(), DURATION_MS);
+    if (timeoutMs === undefined) return;
+    const timeoutId = setTimeout(() => dispatch(hideBanner(notification.id)), timeoutMs);
     return () => clearTimeout(timeoutId);
-  }, [notification]);
+  }, [dispatch, notification, timeoutMs]);
+
+  function handlePress(): void {
+    dismissBanner();
+    openSubject(data);
+  }
 
   return (
     <GestureDetector gesture={dismissGesture}>
       <Animated.View
-        role="log"
-        aria-label={t('banner.label')}
         entering={SlideInUp.duration(320)}
         exiting={FadeOutUp.duration(180)}
-        style={[styles.banner, { top: insets.top + spacing.s }]}
+        style={styles.banner}
       >
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={handlePress} style={styles.content}>
           <IconCircle icon={ICONS[channel]} size={40} />
           <View style={styles.texts}>
             <Text variant="smallStrong" numberOfLines={2}>
@@ -72,7 +78,7 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
             </Text>
           </View>
         </Touchable>
-        <IconButton icon={X} label={t('banner.dismiss')} onPress={onDismiss} />
+        <IconButton icon={X} label={t('banner.dismiss')} onPress={dismissBanner} />
       </Animated.View>
     </GestureDetector>
   );
@@ -80,9 +86,6 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
 
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
-    position: 'absolute',
-    left: spacing.m,
-    right: spacing.m,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.xs,

@@ -1,10 +1,17 @@
 // Presents each notification once, whichever way it arrives, and acknowledges it in a batch.
 // It uses no timers, which Android suspends in the background.
 
-import type { LocalNotification } from '../../platform';
+import type { CacheStorage } from '../../platform';
 import { selectSessionToken, type AppStore } from '../../store';
 import { api, type Cursor, type PushNotification, type PushNotificationPage } from '../api';
-import { buildAlert, buildMatchSummary, presentAlerts } from './alerts';
+import {
+  buildAlert,
+  buildMatchSummary,
+  canPresentAlerts,
+  presentAlerts,
+  type Alert,
+} from './alerts';
+import { PresentedIdSet } from './PresentedIdSet';
 
 const PAGE_SIZE = 100;
 const MAX_BATCH_SIZE = 500;
@@ -12,13 +19,14 @@ const MATCH_GROUP_INTERVAL_MS = 60_000;
 
 export class NotificationInbox {
   private readonly store: AppStore;
-  private readonly presentedIds = new Set<string>();
+  private readonly presentedIds: PresentedIdSet;
   private queue: PushNotification[] = [];
   private processing: Promise<void> | null = null;
   private matchGroup = { count: 0, updatedAt: 0 };
 
-  constructor(store: AppStore) {
+  constructor(store: AppStore, storage: CacheStorage) {
     this.store = store;
+    this.presentedIds = new PresentedIdSet(storage);
   }
 
   /** Notifications that arrive while an acknowledgement is in flight form the next batch. */
@@ -44,10 +52,10 @@ export class NotificationInbox {
   }
 
   /** Discards the state of the account that signed out. */
-  clear(): void {
+  async resetState(): Promise<void> {
     this.queue = [];
-    this.presentedIds.clear();
     this.matchGroup = { count: 0, updatedAt: 0 };
+    await this.presentedIds.clearIds();
   }
 
   private async fetchPage(cursor: Cursor): Promise<PushNotificationPage | undefined> {
@@ -69,13 +77,19 @@ export class NotificationInbox {
   }
 
   private async processBatch(batch: readonly PushNotification[]): Promise<void> {
+    const token = selectSessionToken(this.store.getState());
+    await this.presentedIds.restoreIds();
+    // An unacknowledged batch is mailed, and is fetched again on resume.
+    if (!(await this.store.dispatch(canPresentAlerts()))) return;
+    if (selectSessionToken(this.store.getState()) !== token) return;
+
     const notificationsById = new Map(batch.map(notification => [notification.id, notification]));
     const ids = [...notificationsById.keys()];
     const newNotifications = [...notificationsById.values()].filter(
-      ({ id }) => !this.presentedIds.has(id),
+      ({ id }) => !this.presentedIds.hasId(id),
     );
     await this.store.dispatch(presentAlerts(this.buildAlerts(newNotifications)));
-    ids.forEach(id => this.presentedIds.add(id));
+    await this.presentedIds.addIds(ids);
     // If this fails, the next fetch returns the same IDs, which are then only acknowledged.
     await this.store.dispatch(
       api.endpoints.acknowledgeNotifications.initiate(
@@ -86,7 +100,7 @@ export class NotificationInbox {
   }
 
   /** Matches share one alert for as long as they arrive within `MATCH_GROUP_INTERVAL_MS`. */
-  private buildAlerts(notifications: readonly PushNotification[]): LocalNotification[] {
+  private buildAlerts(notifications: readonly PushNotification[]): Alert[] {
     const alerts = notifications.filter(({ type }) => type !== 'match').map(buildAlert);
     const matches = notifications.filter(({ type }) => type === 'match');
     const latestMatch = matches.at(-1);

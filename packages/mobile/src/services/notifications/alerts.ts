@@ -5,12 +5,13 @@ import { AppState } from 'react-native';
 import { i18n } from '../../i18n';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { LocalNotification, NotificationChannel } from '../../platform';
-import { showBanner, type AppThunk } from '../../store';
-import type { PushNotification } from '../api';
+import { enqueueCancellationBanner, showTransientBanner, type AppThunk } from '../../store';
+import type { NotificationKind, PushNotification } from '../api';
 
 const MATCH_ALERT_ID = 'matches';
+const CANCELLATION_KINDS: readonly NotificationKind[] = ['ride_cancelled', 'request_cancelled'];
 
-/** Of several alerts, the banner shows the newest one with the highest priority. */
+/** Of several alerts, the transient banner shows the newest one with the highest priority. */
 const BANNER_PRIORITIES: Record<NotificationChannel, number> = {
   match: 0,
   settled: 1,
@@ -20,6 +21,10 @@ const BANNER_PRIORITIES: Record<NotificationChannel, number> = {
   response: 4,
   setoff: 4,
 };
+
+export interface Alert extends LocalNotification {
+  isCancellation?: boolean;
+}
 
 /** A chat's alerts share an ID, so that each message replaces the previous one. */
 export function getChatAlertId(requestId: string): string {
@@ -31,13 +36,14 @@ function getAlertId({ id, subject, requestId }: PushNotification): string {
   return subject === 'chat' && requestId ? getChatAlertId(requestId) : id;
 }
 
-export function buildAlert(notification: PushNotification): LocalNotification {
-  const { type, title, body, subject, tripId, myTripId, requestId, rideId } = notification;
+export function buildAlert(notification: PushNotification): Alert {
+  const { type, kind, title, body, subject, tripId, myTripId, requestId, rideId } = notification;
   const subjectIds = Object.entries({ tripId, myTripId, requestId, rideId }).filter(
     (entry): entry is [string, string] => entry[1] !== null,
   );
   const data = { subject, ...Object.fromEntries(subjectIds) };
-  return { id: getAlertId(notification), channel: type, title, body, data };
+  const alert = { id: getAlertId(notification), channel: type, title, body, data };
+  return CANCELLATION_KINDS.includes(kind) ? { ...alert, isCancellation: true } : alert;
 }
 
 /** Builds the one alert that stands for `count` matches. */
@@ -56,18 +62,26 @@ function isAboutOpenChat(alert: LocalNotification): boolean {
   return route?.name === 'Chat' && alert.id === getChatAlertId(route.params.requestId);
 }
 
+/** Resolves to false in the background without the notification permission. */
+export function canPresentAlerts(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { notifications }) =>
+    AppState.currentState === 'active' || (await notifications.getPermissionStatus()) === 'granted';
+}
+
 /** `alerts` is ordered oldest first. */
-export function presentAlerts(alerts: readonly LocalNotification[]): AppThunk<Promise<void>> {
+export function presentAlerts(alerts: readonly Alert[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { notifications }) => {
     if (AppState.currentState !== 'active') {
       const latestAlertsById = new Map(alerts.map(alert => [alert.id, alert]));
       for (const alert of latestAlertsById.values()) await notifications.displayNotification(alert);
       return;
     }
-    const bannerAlert = alerts
-      .filter(alert => !isAboutOpenChat(alert))
+    const cancellations = alerts.filter(alert => alert.isCancellation);
+    cancellations.forEach(alert => dispatch(enqueueCancellationBanner(alert)));
+    const transientAlert = alerts
+      .filter(alert => !alert.isCancellation && !isAboutOpenChat(alert))
       .sort((left, right) => BANNER_PRIORITIES[left.channel] - BANNER_PRIORITIES[right.channel])
       .at(-1);
-    if (bannerAlert) dispatch(showBanner(bannerAlert));
+    if (transientAlert) dispatch(showTransientBanner(transientAlert));
   };
 }

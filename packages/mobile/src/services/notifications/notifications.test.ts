@@ -101,6 +101,21 @@ describe('background fetch', () => {
     expect(listAcknowledgedBatches()).toHaveLength(2);
     expect(listDisplayed(platform)).toHaveLength(1);
   });
+
+  it('does not repeat an alert after a failed acknowledgement and a restart', async () => {
+    http.onPost('/notifications/acknowledge').networkError();
+    const { platform, runBackgroundFetch } = await startTestRuntime();
+    await runBackgroundFetch();
+    await startRuntime(platform).runBackgroundFetch();
+    expect(listDisplayed(platform)).toHaveLength(1);
+  });
+
+  it('acknowledges nothing without the permission, so that the server mails it', async () => {
+    const { platform, runBackgroundFetch } = await startTestRuntime();
+    platform.notifications.getPermissionStatus.mockResolvedValue('denied');
+    await runBackgroundFetch();
+    expect(listAcknowledgedBatches()).toEqual([]);
+  });
 });
 
 describe('inbox', () => {

@@ -28,8 +28,8 @@ export interface NotificationTasks {
 
 export function startNotifications(store: AppStore, platform: Platform): NotificationTasks {
   const { dispatch, getState } = store;
-  const { backgroundFetch, crashReporter, notifications } = platform;
-  const inbox = new NotificationInbox(store);
+  const { backgroundFetch, cacheStorage, crashReporter, notifications } = platform;
+  const inbox = new NotificationInbox(store, cacheStorage);
   const scheduleReminders = createReminderScheduler(notifications);
   const reportError = (error: unknown): void => crashReporter.captureException(error);
 
@@ -94,7 +94,7 @@ export function startNotifications(store: AppStore, platform: Platform): Notific
       i18n.off('languageChanged', localizeNotifications);
       appStateSubscription.remove();
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-      inbox.clear();
+      inbox.resetState().catch(reportError);
       scheduleReminders([]).catch(reportError);
     };
   });
