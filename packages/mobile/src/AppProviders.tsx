@@ -1,6 +1,6 @@
 // The contexts that every screen needs.
 
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,13 +10,7 @@ import { ActionMenuProvider, ToastProvider } from './components';
 import { i18n } from './i18n';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { PlatformProvider, type Platform } from './platform';
-import {
-  selectAppearance,
-  selectIsSessionRestored,
-  subscribeToDeviceEvents,
-  useAppSelector,
-  type AppStore,
-} from './store';
+import { selectAppearance, selectIsSessionRestored, useAppSelector, type AppStore } from './store';
 import { ThemeProvider } from './theme';
 
 interface AppProvidersProps {
@@ -26,8 +20,6 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ platform, store, children }: AppProvidersProps) {
-  useEffect(() => subscribeToDeviceEvents(store, platform), [store, platform]);
-
   return (
     <PlatformProvider platform={platform}>
       <StoreProvider store={store}>

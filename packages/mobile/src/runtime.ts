@@ -5,7 +5,13 @@ import type { Platform } from './platform';
 import { startLocationSharing } from './services/location';
 import { startNotifications } from './services/notifications';
 import { startCacheUpdates, startConnection } from './services/realtime';
-import { createAppStore, initializeStore, runWhileSignedIn, type AppStore } from './store';
+import {
+  createAppStore,
+  initializeStore,
+  runWhileSignedIn,
+  subscribeToDeviceEvents,
+  type AppStore,
+} from './store';
 
 export interface Runtime {
   store: AppStore;
@@ -15,6 +21,7 @@ export interface Runtime {
 /** Creates the store and starts the services. An entry point calls it once. */
 export function startRuntime(platform: Platform): Runtime {
   const store = createAppStore(platform);
+  subscribeToDeviceEvents(store, platform);
   const notificationTasks = startNotifications(store, platform);
   startCacheUpdates(store);
   runWhileSignedIn(store, token => startConnection(store, platform, token));

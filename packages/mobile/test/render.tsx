@@ -10,7 +10,13 @@ import type { Language } from '../src/i18n';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import { api } from '../src/services/api';
-import { createAppStore, initializeStore, setLanguage, type AppStore } from '../src/store';
+import {
+  createAppStore,
+  initializeStore,
+  setLanguage,
+  subscribeToDeviceEvents,
+  type AppStore,
+} from '../src/store';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 
 export const SESSION_TOKEN = 'test-session-token';
@@ -45,6 +51,7 @@ export async function createTestStore(options: StoreOptions = {}) {
   if (isSignedIn) await platform.secureStorage.setSessionToken(SESSION_TOKEN);
   platform.setIsOnline(isOnline);
   const store = createAppStore(platform);
+  subscribeToDeviceEvents(store, platform);
   await initializeStore(store);
   if (language) store.dispatch(setLanguage(language));
   return { platform, store };

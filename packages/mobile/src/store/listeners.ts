@@ -1,15 +1,19 @@
 // Side effects of state changes.
 
-import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { createListenerMiddleware, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 
 import { i18n } from '../i18n';
 import type { Platform } from '../platform';
 import { api } from '../services/api';
 import type { RootState } from './rootReducer';
-import { endSession } from './sessionSlice';
+import { endSession, selectSessionToken, skipSessionRestore } from './sessionSlice';
+import { restoreSession } from './sessionThunks';
 
 export function createListeners(platform: Platform) {
-  const listeners = createListenerMiddleware<RootState>({
+  const listeners = createListenerMiddleware<
+    RootState,
+    ThunkDispatch<RootState, Platform, UnknownAction>
+  >({
     onError: error => platform.crashReporter.captureException(error),
   });
 
@@ -23,6 +27,15 @@ export function createListeners(platform: Platform) {
         platform.notifications.cancelAllNotifications(),
         platform.backgroundFetch.stop(),
       ]);
+    },
+  });
+
+  listeners.startListening({
+    // The system can launch the app in the background while secure storage is still locked.
+    actionCreator: skipSessionRestore,
+    effect: async (_action, { condition, dispatch, getState }) => {
+      await condition(api.internalActions.onFocus.match);
+      if (selectSessionToken(getState()) === null) await dispatch(restoreSession());
     },
   });
 
