@@ -105,6 +105,23 @@ describe('uploading', () => {
     expect(http.history.put).toEqual([]);
   });
 
+  it('keeps using the socket while the server echoes each position', async () => {
+    const { store, sentFrames, emitPosition } = await startService();
+    store.dispatch(setIsSocketConnected(true));
+    await emitPosition(34.1);
+    store.dispatch(receiveFrame({ type: 'driver.location', location: buildDriverLocation() }));
+    await emitPosition(34.2);
+    expect(sentFrames).toMatchObject([{ lat: 34.1 }, { lat: 34.2 }]);
+  });
+
+  it('sends a position over REST when the socket has not echoed the previous one', async () => {
+    const { store, emitPosition } = await startService();
+    store.dispatch(setIsSocketConnected(true));
+    await emitPosition(34.1);
+    await emitPosition(34.2);
+    expect(getRequestBodies('put', LOCATION_URL)).toMatchObject([{ lat: 34.2 }]);
+  });
+
   it('sends a position over REST while the socket is down', async () => {
     const { emitPosition } = await startService();
     await emitPosition(34.1);

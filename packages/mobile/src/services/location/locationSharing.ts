@@ -7,6 +7,7 @@ import { i18n } from '../../i18n';
 import type { Platform } from '../../platform';
 import {
   addAppListener,
+  receiveFrame,
   restoreLiveRides,
   retryLocationSharing,
   runWhileSignedIn,
@@ -40,7 +41,7 @@ export function startLocationSharing(store: AppStore, { location }: Platform): v
   const { dispatch, getState } = store;
 
   runWhileSignedIn(store, () => {
-    const { uploadPosition, retryUpload } = createPositionUploader(store);
+    const { uploadPosition, retryUpload, confirmSocketUpload } = createPositionUploader(store);
 
     async function startWatch(): Promise<void> {
       let isStarted = false;
@@ -78,6 +79,11 @@ export function startLocationSharing(store: AppStore, { location }: Platform): v
       addAppListener({
         predicate: (_action, state, previous) => hasReconnected(state, previous),
         effect: retryUpload,
+      }),
+      addAppListener({
+        predicate: action =>
+          receiveFrame.match(action) && action.payload.type === 'driver.location',
+        effect: confirmSocketUpload,
       }),
     ].map(action => dispatch(action));
 

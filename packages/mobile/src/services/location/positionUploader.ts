@@ -1,4 +1,4 @@
-// Uploads the driver's positions: over the socket, or over REST while the socket is down.
+// Uploads the driver's positions: over the socket, or over REST while the socket is down or silent.
 
 import { LOCATION_UPDATE_INTERVAL_MS, type DevicePosition } from '../../platform';
 import {
@@ -18,6 +18,8 @@ interface PositionUploader {
   uploadPosition: (position: DevicePosition) => Promise<void>;
   /** Uploads the latest position if its upload was skipped or failed. There is no queue. */
   retryUpload: () => Promise<void>;
+  /** Call it for each `driver.location` frame: the server echoes every position that it stores. */
+  confirmSocketUpload: () => void;
 }
 
 function isRideOverError(error: unknown): boolean {
@@ -27,6 +29,8 @@ function isRideOverError(error: unknown): boolean {
 export function createPositionUploader({ dispatch, getState }: AppStore): PositionUploader {
   let latestPosition: DevicePosition | null = null;
   let needsRetry = false;
+  // A switch from Wi-Fi to cellular leaves the socket open, and its frames are then lost.
+  let isSocketUploadUnconfirmed = false;
 
   async function uploadPosition(position: DevicePosition): Promise<void> {
     const rideId = selectDrivenRideId(getState());
@@ -36,7 +40,8 @@ export function createPositionUploader({ dispatch, getState }: AppStore): Positi
     if (needsRetry) return;
 
     const { lat, lng, heading } = position;
-    if (selectIsSocketConnected(getState())) {
+    if (selectIsSocketConnected(getState()) && !isSocketUploadUnconfirmed) {
+      isSocketUploadUnconfirmed = true;
       dispatch(sendFrame({ type: 'location.update', lat, lng, heading }));
       return;
     }
@@ -57,5 +62,9 @@ export function createPositionUploader({ dispatch, getState }: AppStore): Positi
     await uploadPosition(latestPosition);
   }
 
-  return { uploadPosition, retryUpload };
+  function confirmSocketUpload(): void {
+    isSocketUploadUnconfirmed = false;
+  }
+
+  return { uploadPosition, retryUpload, confirmSocketUpload };
 }
