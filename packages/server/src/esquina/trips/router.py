@@ -10,6 +10,7 @@ from esquina.trips import presenters, schemas, service
 from esquina.use_cases import cancel_trip_occurrence as occurrence_use_case
 from esquina.use_cases import delete_trip as delete_use_case
 from esquina.use_cases import pause_trip as pause_use_case
+from esquina.use_cases import post_trip as post_use_case
 from esquina.use_cases import update_trip as update_use_case
 
 TRIP_SAVE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="trip_saves")
@@ -31,7 +32,7 @@ def list_trips(caller: CurrentCaller) -> schemas.TripPage:
 @router.post("", status_code=201)
 def create_trip(body: schemas.TripCreate, caller: CurrentCaller) -> schemas.Trip:
     with caller.begin_transaction(TRIP_SAVE_RATE_LIMIT) as (session, user):
-        return presenters.present_trip(session, service.create_trip(session, user, body))
+        return presenters.present_trip(session, post_use_case.post_trip(session, user, body))
 
 
 @router.get("/estimate")
@@ -66,7 +67,7 @@ def create_return_trip(
     trip_id: TripId, body: schemas.ReturnTripCreate, caller: CurrentCaller
 ) -> schemas.Trip:
     with caller.begin_transaction(TRIP_SAVE_RATE_LIMIT) as (session, user):
-        trip = service.create_return_trip(session, user, trip_id, body)
+        trip = post_use_case.post_return_trip(session, user, trip_id, body)
         return presenters.present_trip(session, trip)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from esquina.core.clock import get_local_date, get_now
-from esquina.core.errors import ID_CONFLICT, ApiError
+from esquina.core.errors import ApiError
 from esquina.core.outbox import TaskName, enqueue_task
 from esquina.core.statements import build_any_id_filter
 from esquina.geocoding.areas import get_area_name
@@ -22,7 +22,7 @@ from esquina.trips.schedule import (
     list_day_indexes,
     shift_days,
 )
-from esquina.trips.schemas import ReturnTripCreate, TripCreate, TripUpdate
+from esquina.trips.schemas import ReturnTripCreate, TripCreate, TripUpdate, TripWindow
 from esquina.trips.validation import parse_schedule, validate_trip, validate_window
 from esquina.users.locks import lock_users
 from esquina.users.models import User
@@ -69,17 +69,15 @@ def load_trips(session: Session, trip_ids: Iterable[UUID | None]) -> dict[UUID |
     return {trip.id: trip for trip in trips}
 
 
+def find_return_trip(session: Session, owner: User, outbound: Trip) -> Trip | None:
+    trips = list_own_trips(session, owner)
+    return next((trip for trip in trips if trip.outbound_trip_id == outbound.id), None)
+
+
 def create_trip(session: Session, owner: User, body: TripCreate) -> Trip:
-    lock_users(session, owner.id)
-    if existing_trip := _find_retried_trip(session, owner, body.id):
-        return existing_trip
+    """Store the outbound trip of `body`. The caller holds the lock on `owner`."""
     validate_trip(body)
-    trip = Trip(id=body.id, owner_id=owner.id, status=TripStatus.OPEN)
-    apply_trip_fields(session, trip, body)
-    _insert_trip(session, owner, trip)
-    if body.return_trip:
-        create_return_trip(session, owner, trip.id, body.return_trip, "returnTrip.windowEnd")
-    return trip
+    return _insert_trip(session, owner, Trip(id=body.id), body)
 
 
 def create_return_trip(
@@ -89,40 +87,37 @@ def create_return_trip(
     body: ReturnTripCreate,
     window_field: str = "windowEnd",
 ) -> Trip:
-    lock_users(session, owner.id)
+    """The caller holds the lock on `owner`."""
     outbound = get_own_trip(session, owner, outbound_trip_id)
-    if existing_trip := _find_retried_trip(session, owner, body.id):
-        return existing_trip
-    if any(trip.outbound_trip_id == outbound.id for trip in list_own_trips(session, owner)):
+    if find_return_trip(session, owner, outbound):
         raise ApiError(errors.RETURN_TRIP_EXISTS)
+    fields = build_return_trip_fields(outbound, body, window_field)
+    return _insert_trip(session, owner, Trip(id=body.id, outbound_trip_id=outbound.id), fields)
 
+
+def build_return_trip_fields(outbound: Trip, window: TripWindow, window_field: str) -> TripUpdate:
+    """Reverse `outbound`. An invalid `window` is reported under `window_field`."""
     days = outbound.single_date or list_day_indexes(outbound.day_mask)
-    schedule = build_schedule(body.window_start, body.window_end, days)
+    schedule = build_schedule(window.window_start, window.window_end, days)
     validate_window(schedule, window_field)
-    is_next_day = schedule.start_minute <= outbound.start_minute
-    trip = Trip(
-        id=body.id,
-        owner_id=owner.id,
-        outbound_trip_id=outbound.id,
-        status=TripStatus.OPEN,
+    if schedule.start_minute <= outbound.start_minute:
+        schedule = shift_days(schedule, 1)
+    if has_schedule_ended(schedule, get_now()):
+        raise ApiError(errors.DATE_IN_PAST, window_field)
+    return TripUpdate(
         role=outbound.role,
         origin_label=outbound.dest_label,
-        origin_area=outbound.dest_area,
         origin_lat=outbound.dest_lat,
         origin_lng=outbound.dest_lng,
         dest_label=outbound.origin_label,
-        dest_area=outbound.origin_area,
         dest_lat=outbound.origin_lat,
         dest_lng=outbound.origin_lng,
-        route_key=calculate_route_key(outbound.destination, outbound.origin),
-        schedule=shift_days(schedule, 1) if is_next_day else schedule,
+        window_start=window.window_start,
+        window_end=window.window_end,
+        days=None if schedule.single_date else list_day_indexes(schedule.day_mask),
+        date=schedule.single_date,
         seats_total=outbound.seats_total,
-        distance_miles=outbound.distance_miles,
     )
-    if has_schedule_ended(trip.schedule, get_now()):
-        raise ApiError(errors.DATE_IN_PAST, window_field)
-    _insert_trip(session, owner, trip)
-    return trip
 
 
 def apply_trip_fields(session: Session, trip: Trip, body: TripUpdate) -> None:
@@ -171,17 +166,13 @@ def archive_past_trips(session: Session) -> None:
             trip.status = TripStatus.ARCHIVED
 
 
-def _find_retried_trip(session: Session, owner: User, trip_id: UUID) -> Trip | None:
-    trip = session.get(Trip, trip_id)
-    if trip and trip.owner_id != owner.id:
-        raise ApiError(ID_CONFLICT)
-    return trip
-
-
-def _insert_trip(session: Session, owner: User, trip: Trip) -> None:
+def _insert_trip(session: Session, owner: User, trip: Trip, fields: TripUpdate) -> Trip:
     if owner.first_name is None:
         raise ApiError(errors.PROFILE_REQUIRED)
     validate_trip_count(session, owner)
+    trip.owner_id, trip.status = owner.id, TripStatus.OPEN
+    apply_trip_fields(session, trip, fields)
     session.add(trip)
     session.flush()
     enqueue_match_scan(session, trip.id)
+    return trip

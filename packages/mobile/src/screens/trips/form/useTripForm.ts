@@ -3,7 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../components';
-import { useCurrentUser, useDiscardConfirmation, useServerError } from '../../../hooks';
+import {
+  useClientId,
+  useCurrentUser,
+  useDiscardConfirmation,
+  useServerError,
+} from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/types';
 import { api, type MatchSuggestion, type Trip } from '../../../services/api';
 import { useAppDispatch } from '../../../store';
@@ -14,7 +19,6 @@ import {
   buildTripUpdate,
   type TripFormValues,
 } from './tripFormValues';
-import { useCreateTrip } from './useCreateTrip';
 
 const FORM_FIELDS_BY_API_FIELD = {
   originLabel: 'origin',
@@ -30,7 +34,9 @@ export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion 
   const dispatch = useAppDispatch();
   const profile = useCurrentUser()?.profile;
   const { showToast } = useToast();
-  const createTrip = useCreateTrip();
+  const { clientId: newTripId } = useClientId();
+  const { clientId: returnTripId } = useClientId();
+  const [createTrip] = api.useCreateTripMutation();
   const [updateTrip] = api.useUpdateTripMutation();
   const form = useForm<TripFormValues>({
     defaultValues: trip ? buildExistingTripValues(trip, suggestion) : buildNewTripValues(profile),
@@ -40,7 +46,9 @@ export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion 
   const { allowRemoval } = useDiscardConfirmation(isDirty);
 
   const submitNewTrip = async (values: TripFormValues): Promise<void> => {
-    const createdTrip = await createTrip(values);
+    const returnTrip = values.returnWindow && { id: returnTripId, ...values.returnWindow };
+    const tripCreate = { ...buildTripUpdate(values), id: newTripId, returnTrip };
+    const createdTrip = await createTrip({ tripCreate }).unwrap();
     dispatch(upsertCachedTrip(createdTrip));
     showToast(t(values.returnWindow ? 'form.createdWithReturn' : 'form.created'));
     allowRemoval();
