@@ -114,7 +114,21 @@ def test_pending_request_lists_the_dates_that_have_filled(
 
     book_rides(driver, driver_trip, second_rider, second_rider_trip)
 
-    assert driver.get_request(request)["unavailableDates"] == [MONDAY]
+    assert driver.get_request(request)["fullDates"] == [MONDAY]
+
+
+def test_pending_request_lists_the_dates_that_conflict_with_a_ride(
+    driver, rider, three_day_request, second_rider, second_rider_trip
+):
+    book_rides(rider, rider.post_trip("driver"), second_rider, second_rider_trip)
+
+    request = driver.get_request(three_day_request)
+
+    assert (request["bookedDates"], request["fullDates"]) == ([MONDAY], [])
+
+
+def test_another_rider_in_the_same_car_is_no_conflict(driver, ride_request, second_ride):
+    assert driver.get_request(ride_request)["bookedDates"] == []
 
 
 def test_accept_withdraws_its_date_from_the_riders_other_requests(

@@ -28,6 +28,42 @@ def test_repeated_request_creates_one_request_and_one_notification(
     assert list_notification_kinds(driver) == ["request_received"]
 
 
+@pytest.mark.parametrize(
+    "changes",
+    [{"meetTime": "07:20"}, {"rideDates": [TUESDAY]}, {"note": "Hi"}, {"meetLat": 34.12}],
+)
+def test_repeated_id_with_other_terms_returns_409(
+    driver_trip, rider, rider_trip, ride_request, changes
+):
+    body = build_request_body(rider_trip, driver_trip, id=ride_request["id"], **changes)
+
+    assert read_error(rider.post("/requests", json=body)) == (409, "id_conflict")
+
+
+def test_repeated_request_is_compared_after_normalization(driver_trip, rider, rider_trip):
+    terms = {"note": " Hi  there ", "rideDates": [TUESDAY, MONDAY], "meetLat": 34.12130000123457}
+    request = rider.send_request(rider_trip, driver_trip, **terms)
+
+    assert rider.send_request(rider_trip, driver_trip, id=request["id"], **terms) == request
+
+
+def test_sender_replaces_their_own_request(driver, driver_trip, rider, rider_trip, ride_request):
+    rider.send_request(
+        rider_trip, driver_trip, meetTime="07:20", replacesRequestId=ride_request["id"]
+    )
+
+    assert [(item["meetTime"], item["status"]) for item in driver.list_items("/requests")] == [
+        ("07:20", "pending"),
+        ("07:10", "cancelled"),
+    ]
+
+
+def test_driver_cannot_replace_the_riders_request(driver, driver_trip, rider_trip, ride_request):
+    body = build_request_body(driver_trip, rider_trip, replacesRequestId=ride_request["id"])
+
+    assert read_error(driver.post("/requests", json=body)) == (409, "request_already_received")
+
+
 def test_dates_are_sorted_and_deduplicated(rider, rider_trip, driver_trip):
     request = rider.send_request(rider_trip, driver_trip, rideDates=[TUESDAY, MONDAY, TUESDAY])
 

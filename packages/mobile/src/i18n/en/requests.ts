@@ -115,6 +115,7 @@ export const requests = {
     perRide: 'a ride',
     fullDates_one: 'Full that day: no seat is left on {{dates}}.',
     fullDates_other: 'Full those days: no seat is left on {{dates}}.',
+    bookedDates: 'One of you already has a ride at that time on {{dates}}.',
     accept: 'Accept',
     acceptDates_one: 'Accept {{count}} day',
     acceptDates_other: 'Accept {{count}} days',

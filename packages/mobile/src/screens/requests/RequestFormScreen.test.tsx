@@ -197,6 +197,29 @@ describe('RequestFormScreen', () => {
     expect(secondRequest.id).toBe(firstRequest.id);
   });
 
+  it('replaces the stored request with the edits made after a lost response', async () => {
+    await renderForm();
+    http.onPost('/requests').networkError();
+    await submitForm();
+    const [{ id: storedId }] = getSentRequests();
+    http
+      .onPost('/requests')
+      .reply(({ data }) =>
+        JSON.parse(data).id === storedId
+          ? [409, buildErrorBody({ code: 'id_conflict' })]
+          : [201, buildRideRequest()],
+      );
+
+    enterNote('Always early');
+    await submitForm();
+
+    expect(getSentRequests().at(-1)).toMatchObject({
+      id: expect.not.stringMatching(storedId),
+      replacesRequestId: storedId,
+      note: 'Always early',
+    });
+  });
+
   it('starts from the terms of the offer that it replaces', async () => {
     const terms = { meetLabel: PLACE.label, meetTime: '07:25', rideDates: ['2027-01-14'] };
     http.onGet('/requests/offer-1').reply(200, buildRideRequest({ id: 'offer-1', ...terms }));

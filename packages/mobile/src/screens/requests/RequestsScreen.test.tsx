@@ -78,10 +78,19 @@ describe('RequestsScreen', () => {
   it('disables Accept when every date is full', async () => {
     const rideDates = ['2027-01-12'];
 
-    await renderRequests([buildIncomingRequest({ rideDates, unavailableDates: rideDates })]);
+    await renderRequests([buildIncomingRequest({ rideDates, fullDates: rideDates })]);
 
     expect(screen.getByText('Full that day: no seat is left on Tue, Jan 12.')).toBeOnTheScreen();
     expect(getButton('Accept')).toBeDisabled();
+  });
+
+  it('names an existing ride as the reason that a date is unavailable', async () => {
+    const rideDates = ['2027-01-12'];
+
+    await renderRequests([buildIncomingRequest({ rideDates, bookedDates: rideDates })]);
+
+    expect(screen.getByRole('checkbox', { name: 'Tuesday, January 12, Booked' })).toBeDisabled();
+    expect(screen.getByText(/already has a ride at that time on Tue, Jan 12/)).toBeOnTheScreen();
   });
 
   it('shows the next day for a meeting after midnight', async () => {

@@ -977,8 +977,10 @@ export type RideRequest = {
   note: string;
   /** While the request is pending, only the dates that have not expired. */
   rideDates: string[];
-  /** The pending dates that cannot be accepted now, such as those without a seat. */
-  unavailableDates: string[];
+  /** The pending dates that cannot be accepted because no seat is left. */
+  fullDates: string[];
+  /** The pending dates that cannot be accepted because either user has a ride at that time. */
+  bookedDates: string[];
   /** Set while the request is pending. */
   maxShare: string | null;
   status: RequestStatus;
@@ -1005,7 +1007,7 @@ export type RideRequestCreate = {
   rideDates: string[];
   id: string;
   note?: string;
-  /** The driver's pending offer that this request answers with other terms. */
+  /** The driver's pending offer, or the sender's own pending request, that this one cancels. */
   replacesRequestId?: string | null;
 };
 export type RideRequestTerms = {
@@ -1365,6 +1367,9 @@ export type ErrorFrame = {
 export type HeartbeatFrame = {
   type: 'heartbeat';
 };
+export type MatchEvent = {
+  type: 'match';
+};
 export type MessageEvent = {
   type: 'message';
   message: Message;
@@ -1402,6 +1407,9 @@ export type ServerFrame =
   | ({
       type: 'heartbeat';
     } & HeartbeatFrame)
+  | ({
+      type: 'match';
+    } & MatchEvent)
   | ({
       type: 'message';
     } & MessageEvent)

@@ -20,7 +20,12 @@ from esquina.ride_requests.transitions import cancel_requests, expire_ride_reque
 from esquina.rides.booking import validate_bookings
 from esquina.rides.schemas import Stops
 from esquina.trips.models import Role, Trip
-from esquina.trips.schedule import WEEKLY_BOOKING_HORIZON, convert_to_minute
+from esquina.trips.schedule import (
+    WEEKLY_BOOKING_HORIZON,
+    convert_to_calendar_date,
+    convert_to_minute,
+    convert_to_wall_time,
+)
 from esquina.trips.service import get_own_trip
 from esquina.users.locks import lock_users
 from esquina.users.models import User
@@ -35,7 +40,7 @@ def create_request(session: Session, sender: User, body: RideRequestCreate) -> R
     recipient_id = session.scalar(select(Trip.owner_id).where(Trip.id == body.to_trip_id))
     lock_users(session, sender.id, recipient_id)
     if existing_request := session.get(RideRequest, body.id):
-        if existing_request.from_user_id != sender.id:
+        if existing_request.from_user_id != sender.id or not _has_terms(existing_request, body):
             raise ApiError(ID_CONFLICT)
         return existing_request
 
@@ -46,7 +51,7 @@ def create_request(session: Session, sender: User, body: RideRequestCreate) -> R
     meet_minute = convert_to_minute(body.meet_time, pair.overlap.start_minute)
     if not pair.includes_minute(meet_minute):
         raise ApiError(errors.MEET_TIME_OUTSIDE_WINDOW, "meetTime")
-    _validate_dates(pair, body.ride_dates)
+    _validate_dates(pair, body.ride_dates, meet_minute)
     validate_bookings(session, [pair.build_booking(day, meet_minute) for day in body.ride_dates])
 
     request = RideRequest(
@@ -71,17 +76,28 @@ def create_request(session: Session, sender: User, body: RideRequestCreate) -> R
     return request
 
 
+def _has_terms(request: RideRequest, body: RideRequestCreate) -> bool:
+    """A stored request is never edited, because its recipient may be accepting what they saw."""
+    return (
+        all(getattr(request, name) == getattr(body, name) for name in Stops.model_fields)
+        and convert_to_wall_time(request.meet_minute) == body.meet_time
+        and (request.ride_dates, request.note) == (body.ride_dates, body.note)
+    )
+
+
 def _clear_pending_request(
     session: Session, sender: User, pair: TripPair, body: RideRequestCreate
 ) -> None:
-    """A pair has one pending request: close an expired one or a replaced offer, or else raise."""
+    """A pair has one pending request: close an expired or a replaced one, or else raise."""
     pair_filter = build_pair_filter([pair.driver_trip.id, pair.rider_trip.id])
     expire_ride_requests(session, pair_filter)
     neighbor_name = pair.get_neighbor_trip(sender.id).owner.first_name
     for request in lock_pending_requests(session, pair_filter):
-        if request.from_user_id == sender.id:
+        is_replaced = request.id == body.replaces_request_id
+        is_own = request.from_user_id == sender.id
+        if is_own and not is_replaced:
             raise ApiError(errors.REQUEST_ALREADY_SENT, name=neighbor_name)
-        if request.from_role is Role.RIDER or request.id != body.replaces_request_id:
+        if not is_own and (request.from_role is Role.RIDER or not is_replaced):
             raise ApiError(errors.REQUEST_ALREADY_RECEIVED, name=neighbor_name)
         cancel_requests(session, [request], cancelled_by=None)
 
@@ -96,7 +112,7 @@ def _validate_stops(stops: Stops) -> None:
     validate_service_area(Point(lat, lng), "dropOffLabel")
 
 
-def _validate_dates(pair: TripPair, ride_dates: list[date]) -> None:
+def _validate_dates(pair: TripPair, ride_dates: list[date], meet_minute: int) -> None:
     now = get_now()
     shared_dates = pair.list_shared_dates()
     for ride_date in ride_dates:
@@ -104,4 +120,5 @@ def _validate_dates(pair: TripPair, ride_dates: list[date]) -> None:
             day_count = WEEKLY_BOOKING_HORIZON.days
             raise ApiError(errors.DATE_BEYOND_HORIZON, "rideDates", day_count=day_count)
         if ride_date not in shared_dates:
-            raise ApiError(errors.DATE_NOT_SHARED, "rideDates", ride_date=ride_date)
+            meet_date = convert_to_calendar_date(ride_date, meet_minute)
+            raise ApiError(errors.DATE_NOT_SHARED, "rideDates", meet_date=meet_date)

@@ -57,14 +57,14 @@ REQUEST_EXPIRED = ErrorType(
 DATE_NOT_REQUESTED = ErrorType(
     status=409,
     code="date_not_requested",
-    en="{ride_date} is no longer part of this request.",
-    es="El {ride_date} ya no es parte de esta solicitud.",
+    en="{meet_date} is no longer part of this request.",
+    es="El {meet_date} ya no es parte de esta solicitud.",
 )
 DATE_NOT_SHARED = ErrorType(
     status=422,
     code="date_not_shared",
-    en="{ride_date} has passed or isn’t a day you both travel.",
-    es="El {ride_date} ya pasó o no es un día en que viajen los dos.",
+    en="{meet_date} has passed or isn’t a day you both travel.",
+    es="El {meet_date} ya pasó o no es un día en que viajen los dos.",
 )
 DATE_BEYOND_HORIZON = ErrorType(
     status=422,

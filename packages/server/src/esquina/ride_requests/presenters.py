@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.statements import build_any_id_filter
-from esquina.matching.pairs import AvailabilityCalendar
 from esquina.ride_requests import schemas
+from esquina.ride_requests.availability import find_unavailable_dates
 from esquina.ride_requests.models import RequestStatus, RideRequest
 from esquina.ride_requests.queries import load_trip_pairs
 from esquina.ride_requests.repeats import RepeatSuggestion
@@ -42,7 +42,7 @@ def present_requests(
         session,
         [request for request in requests if request.get_status(now) is RequestStatus.PENDING],
     )
-    calendar = AvailabilityCalendar(session, pending_pairs.values())
+    unavailable_dates = find_unavailable_dates(session, requests, pending_pairs)
 
     presented_requests = []
     for request in requests:
@@ -52,7 +52,6 @@ def present_requests(
         shows_sender, shows_recipient = is_outgoing or neighbor, not is_outgoing or neighbor
         pair = pending_pairs.get(request.id)
         ride_dates = request.list_unexpired_dates(now) if pair else request.ride_dates
-        available_dates = calendar.list_available_dates(pair) if pair else ride_dates
         presented_requests.append(
             schemas.RideRequest(
                 **vars(Stops.model_validate(request)),
@@ -70,7 +69,8 @@ def present_requests(
                 meet_day_offset=request.meet_minute // MINUTES_PER_DAY,
                 note=request.note if shows_sender else "",
                 ride_dates=ride_dates,
-                unavailable_dates=[day for day in ride_dates if day not in available_dates],
+                full_dates=unavailable_dates[request.id].full,
+                booked_dates=unavailable_dates[request.id].booked,
                 max_share=pair.calculate_max_share() if pair else None,
                 status=request.get_status(now),
                 rides=rides[request.id],

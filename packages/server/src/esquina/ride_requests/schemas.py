@@ -14,7 +14,7 @@ from esquina.rides.schemas import Stops
 from esquina.trips.models import Role
 
 RideDates = Annotated[
-    list[date],
+    list[Annotated[date, Field(le=date(2999, 12, 31))]],
     Field(min_length=1, max_length=31),
     AfterValidator(lambda ride_dates: sorted(set(ride_dates))),
 ]
@@ -41,7 +41,7 @@ class RideRequestCreate(RideRequestTerms):
     id: UUID
     note: Annotated[str, StringConstraints(max_length=200), NORMALIZE_TEXT] = ""
     replaces_request_id: UUID | None = None
-    """The driver's pending offer that this request answers with other terms."""
+    """The driver's pending offer, or the sender's own pending request, that this one cancels."""
 
 
 class RideRequestAcceptance(Schema):
@@ -73,8 +73,10 @@ class RideRequest(Stops):
     note: str
     ride_dates: list[date]
     """While the request is pending, only the dates that have not expired."""
-    unavailable_dates: list[date]
-    """The pending dates that cannot be accepted now, such as those without a seat."""
+    full_dates: list[date]
+    """The pending dates that cannot be accepted because no seat is left."""
+    booked_dates: list[date]
+    """The pending dates that cannot be accepted because either user has a ride at that time."""
     max_share: Money | None
     """Set while the request is pending."""
     status: RequestStatus

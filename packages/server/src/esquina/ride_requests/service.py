@@ -21,6 +21,7 @@ from esquina.rides.booking import book_rides
 from esquina.rides.models import Ride
 from esquina.rides.schemas import Stops
 from esquina.trips.models import Trip
+from esquina.trips.schedule import convert_to_calendar_date
 from esquina.users.models import User
 
 _ERRORS_BY_STATUS = {
@@ -42,7 +43,8 @@ def accept_request(
     ride_dates = ride_dates or unexpired_dates
     for ride_date in ride_dates:
         if ride_date not in unexpired_dates:
-            raise ApiError(errors.DATE_NOT_REQUESTED, "rideDates", ride_date=ride_date)
+            meet_date = convert_to_calendar_date(ride_date, request.meet_minute)
+            raise ApiError(errors.DATE_NOT_REQUESTED, "rideDates", meet_date=meet_date)
 
     pair = queries.load_trip_pairs(session, [request])[request.id]
     bookings = [pair.build_booking(ride_date, request.meet_minute) for ride_date in ride_dates]

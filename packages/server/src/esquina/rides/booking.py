@@ -1,13 +1,14 @@
 """Creates rides, after checking that there is a seat and that both users are free."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from esquina.core.clock import get_now
+from esquina.core.clock import get_local_date, get_now
 from esquina.core.errors import ApiError
 from esquina.core.geometry import calculate_distance_miles
 from esquina.rides import errors
@@ -26,6 +27,8 @@ from esquina.rides.timing import estimate_travel_minutes
 from esquina.trips.cost import build_cost_basis
 from esquina.trips.models import Trip
 from esquina.trips.schedule import convert_to_instant
+
+RidesByUserId = Mapping[UUID | None, Sequence[Ride]]
 
 
 @dataclass(frozen=True)
@@ -48,14 +51,28 @@ def validate_bookings(session: Session, bookings: Sequence[Booking]) -> None:
     """Raise for the first of `bookings`, all of one trip pair, that cannot become a ride."""
     driver_trip, rider_trip = bookings[0].driver_trip, bookings[0].rider_trip
     occurrences = load_occurrences(session, [driver_trip.id])
-    rides = list_rides_since(
-        session, get_now() - timedelta(days=1), driver_trip.owner_id, rider_trip.owner_id
-    )
+    rides = load_current_rides(session, [driver_trip, rider_trip])
     for booking in bookings:
-        if any(_is_conflicting(booking, ride) for ride in rides):
-            raise ApiError(errors.RIDE_CONFLICT, "rideDates", ride_date=booking.ride_date)
+        meet_date = get_local_date(booking.meet_at)
+        if has_ride_conflict(booking, rides):
+            raise ApiError(errors.RIDE_CONFLICT, "rideDates", meet_date=meet_date)
         if not count_available_seats(driver_trip, booking.ride_date, occurrences):
-            raise ApiError(errors.NO_SEAT_AVAILABLE, "rideDates", ride_date=booking.ride_date)
+            raise ApiError(errors.NO_SEAT_AVAILABLE, "rideDates", meet_date=meet_date)
+
+
+def load_current_rides(session: Session, trips: Iterable[Trip]) -> RidesByUserId:
+    """Return the rides that a booking can conflict with, for each owner of `trips`."""
+    owner_ids = {trip.owner_id for trip in trips}
+    rides: dict[UUID | None, list[Ride]] = defaultdict(list)
+    for ride in list_rides_since(session, get_now() - timedelta(days=1), *owner_ids):
+        for user_id in ride.user_ids:
+            rides[user_id].append(ride)
+    return rides
+
+
+def has_ride_conflict(booking: Booking, rides: RidesByUserId) -> bool:
+    trips = booking.driver_trip, booking.rider_trip
+    return any(_is_conflicting(booking, ride) for trip in trips for ride in rides[trip.owner_id])
 
 
 def book_rides(

@@ -63,14 +63,14 @@ OTHER_RIDE_LIVE = ErrorType(
 NO_SEAT_AVAILABLE = ErrorType(
     status=409,
     code="no_seat_available",
-    en="The car is full that day ({ride_date}).",
-    es="El carro ya va lleno ese día ({ride_date}).",
+    en="The car is full that day ({meet_date}).",
+    es="El carro ya va lleno ese día ({meet_date}).",
 )
 RIDE_CONFLICT = ErrorType(
     status=409,
     code="ride_conflict",
-    en="One of you already has a ride at that time on {ride_date}.",
-    es="Uno de ustedes ya tiene un viaje a esa hora el {ride_date}.",
+    en="One of you already has a ride at that time on {meet_date}.",
+    es="Uno de ustedes ya tiene un viaje a esa hora el {meet_date}.",
 )
 SEATS_BELOW_BOOKED = ErrorType(
     status=409,

@@ -38,6 +38,10 @@ def convert_to_instant(day: date, minute: int) -> datetime:
     return (midnight + timedelta(minutes=minute)).astimezone(UTC)
 
 
+def convert_to_calendar_date(day: date, minute: int) -> date:
+    return day + timedelta(days=minute // MINUTES_PER_DAY)
+
+
 def get_day_index(day: date) -> int:
     return day.isoweekday() % DAYS_PER_WEEK
 

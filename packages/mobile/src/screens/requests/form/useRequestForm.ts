@@ -4,9 +4,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../components';
-import { useClientId, useDiscardConfirmation, useServerError } from '../../../hooks';
+import { useDiscardConfirmation, useServerError } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/types';
-import { api, type RideRequestCreate } from '../../../services/api';
 import { useAppDispatch } from '../../../store';
 import { cacheRequest } from '../requestCache';
 import type { Stop } from '../stops';
@@ -16,6 +15,7 @@ import {
   type RequestFormValues,
 } from './requestFormValues';
 import { listAvailableDates } from './schedule';
+import { useCreateRequest, type RequestDraft } from './useCreateRequest';
 
 /** The request form's state, validation and submission. */
 export function useRequestForm(context: RequestFormContext, suggestedPoint: Stop | undefined) {
@@ -24,8 +24,7 @@ export function useRequestForm(context: RequestFormContext, suggestedPoint: Stop
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const { clientId } = useClientId();
-  const [createRequest] = api.useCreateRequestMutation();
+  const { createRequest, requestIds } = useCreateRequest(offer?.id);
   const form = useForm<RequestFormValues>({ defaultValues: getDefaultValues(context) });
   const { clearErrors, control, formState } = form;
   const { isDirty, isSubmitting, isSubmitted, isSubmitSuccessful } = formState;
@@ -63,8 +62,7 @@ export function useRequestForm(context: RequestFormContext, suggestedPoint: Stop
 
   const submitForm = form.handleSubmit(async ({ dropOffPoint, meetTime, note }) => {
     if (!meetingPoint) return;
-    const rideRequestCreate: RideRequestCreate = {
-      id: clientId,
+    const draft: RequestDraft = {
       fromTripId: myTrip.id,
       toTripId: match.trip.id,
       meetLabel: meetingPoint.label,
@@ -76,22 +74,25 @@ export function useRequestForm(context: RequestFormContext, suggestedPoint: Stop
       meetTime,
       rideDates,
       note,
-      replacesRequestId: offer?.id,
     };
     try {
-      dispatch(cacheRequest(await createRequest({ rideRequestCreate }).unwrap()));
+      dispatch(cacheRequest(await createRequest(draft)));
     } catch (error) {
       showServerError(error);
       return;
     }
     allowRemoval();
     showToast(t(`form.sent.${myTrip.role}`, { name: match.neighbor.firstName }));
-    navigation.popTo('Tabs', { screen: 'Requests', params: { direction: 'outgoing' } });
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'Requests', params: { direction: 'outgoing' } });
+    }
   });
 
   // After a lost response, the pending request is this form's own, and Retry still applies.
   const { pendingRequest } = match;
-  const isOwnOrReplaced = pendingRequest?.id === clientId || pendingRequest?.id === offer?.id;
+  const isOwnOrReplaced = [requestIds.id, requestIds.replacesRequestId].includes(
+    pendingRequest?.id,
+  );
 
   return {
     control,

@@ -69,13 +69,18 @@ interface RequestDatesProps {
 
 /** The meeting dates and the share. The recipient of a pending request can toggle each date. */
 export function RequestDates({ request, actions }: RequestDatesProps) {
-  const { rideDates, unavailableDates, meetDayOffset, maxShare } = request;
+  const { rideDates, fullDates, bookedDates, meetDayOffset, maxShare } = request;
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const { formatDate, formatDateRange, formatList, formatMoney } = useFormatters();
   const isSelectable = request.direction === 'incoming' && request.status === 'pending';
   const getMeetDate = (rideDate: string): string => addDays(rideDate, meetDayOffset);
-  const fullDates = formatList(unavailableDates.map(date => formatDate(getMeetDate(date))));
+  const formatMeetDates = (dates: string[]): string =>
+    formatList(dates.map(date => formatDate(getMeetDate(date))));
+  const getUnavailableLabel = (date: string): string | undefined => {
+    if (bookedDates.includes(date)) return t('form.availability.booked');
+    return fullDates.includes(date) ? t('form.availability.full') : undefined;
+  };
   const [firstDate, lastDate] = [rideDates[0], rideDates.at(-1)];
   // A tile has no month, so dates outside the current month get a caption.
   const hasCaption =
@@ -96,9 +101,7 @@ export function RequestDates({ request, actions }: RequestDatesProps) {
             key={date}
             date={getMeetDate(date)}
             isSelected={isSelectable && actions.selectedDates.includes(date)}
-            unavailableLabel={
-              unavailableDates.includes(date) ? t('form.availability.full') : undefined
-            }
+            unavailableLabel={getUnavailableLabel(date)}
             onPress={isSelectable ? () => actions.toggleSelectedDate(date) : undefined}
             style={styles.tile}
           />
@@ -114,11 +117,21 @@ export function RequestDates({ request, actions }: RequestDatesProps) {
           </Stack>
         )}
       </Row>
-      {unavailableDates.length > 0 && (
+      {fullDates.length > 0 && (
         <Notice
           tone="warning"
           icon={CalendarX}
-          message={t('request.fullDates', { count: unavailableDates.length, dates: fullDates })}
+          message={t('request.fullDates', {
+            count: fullDates.length,
+            dates: formatMeetDates(fullDates),
+          })}
+        />
+      )}
+      {bookedDates.length > 0 && (
+        <Notice
+          tone="warning"
+          icon={CalendarX}
+          message={t('request.bookedDates', { dates: formatMeetDates(bookedDates) })}
         />
       )}
     </Stack>

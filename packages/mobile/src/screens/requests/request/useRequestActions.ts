@@ -17,7 +17,7 @@ export type RequestActions = ReturnType<typeof useRequestActions>;
 
 /** The date selection of a pending request, and the writes that close it. */
 export function useRequestActions(request: RideRequest) {
-  const { id: requestId, rideDates, unavailableDates } = request;
+  const { id: requestId, rideDates, fullDates, bookedDates } = request;
   const { t } = useTranslation('requests');
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
@@ -30,9 +30,8 @@ export function useRequestActions(request: RideRequest) {
   const [pendingAction, setPendingAction] = useState<ActionName>();
   const [failure, setFailure] = useState<{ action: ActionName; error: unknown }>();
   const [excludedDates, setExcludedDates] = useState<string[]>([]);
-  const selectedDates = rideDates.filter(
-    date => !excludedDates.includes(date) && !unavailableDates.includes(date),
-  );
+  const unselectedDates = [...excludedDates, ...fullDates, ...bookedDates];
+  const selectedDates = rideDates.filter(date => !unselectedDates.includes(date));
 
   const mutations = {
     accept: () => acceptRequest({ requestId, body: { rideDates: selectedDates } }),
