@@ -1,1 +1,0 @@
-export { NeighborFacts, NeighborHeader } from './NeighborProfile';
