@@ -1,22 +1,13 @@
 // From two new phones to an agreed ride and its cost split, through the UI alone.
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import type { ApiClient } from './support/ApiClient';
 import { getNextWeekDate } from './support/arrange';
 import { expect, test } from './support/fixtures';
 import { choosePlace } from './support/places';
-import { getSignInFrame } from './support/systemUi';
+import { getButton } from './support/rides';
+import { signUp, type ProfileInput } from './support/signUp';
 
 const ENGLISH_LABELS = {
-  signIn: 'Sign in',
-  email: 'Email',
-  sendCode: 'Send code',
-  code: 'Code',
-  continue: 'Continue',
-  firstName: 'First name',
-  home: /^Home/,
   postTrip: 'Post trip',
   roles: { driver: 'I drive', rider: 'I need a ride' },
   destination: /^To: /,
@@ -33,13 +24,6 @@ const ENGLISH_LABELS = {
 type Labels = typeof ENGLISH_LABELS;
 
 const SPANISH_LABELS: Labels = {
-  signIn: 'Iniciar sesión',
-  email: 'Correo electrónico',
-  sendCode: 'Enviar código',
-  code: 'Código',
-  continue: 'Continuar',
-  firstName: 'Nombre',
-  home: /^Casa/,
   postTrip: 'Publicar ruta',
   roles: { driver: 'Yo manejo', rider: 'Busco aventón' },
   destination: /^Hasta: /,
@@ -53,10 +37,8 @@ const SPANISH_LABELS: Labels = {
   breakdown: 'Así sale la cuenta',
 };
 
-interface Commuter {
-  firstName: string;
+interface Commuter extends ProfileInput {
   role: 'driver' | 'rider';
-  home: { query: string; resultName: RegExp };
   destination: { query: string; resultName: RegExp };
 }
 
@@ -75,32 +57,6 @@ const RIDER: Commuter = {
   home: { query: 'York and Figueroa', resultName: MEETING_POINT },
   destination: { query: '26th & Colorado', resultName: /Colorado Ave/ },
 };
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-async function signUp(
-  page: Page,
-  api: ApiClient,
-  labels: Labels,
-  commuter: Commuter,
-): Promise<void> {
-  const email = `${randomUUID()}@example.org`;
-  const frame = getSignInFrame(page);
-  await getButton(page, labels.signIn).click();
-  await frame.getByLabel(labels.email).fill(email);
-  await frame.getByRole('button', { name: labels.sendCode }).click();
-  const codeField = frame.getByLabel(labels.code, { exact: true });
-  await codeField.waitFor();
-  const [mail] = await api.get<{ subject: string }[]>(`/dev/mails?email=${email}`);
-  await codeField.fill(mail?.subject.slice(0, 6) ?? '');
-  await frame.getByRole('button', { name: labels.continue }).click();
-
-  await page.getByLabel(labels.firstName, { exact: true }).fill(commuter.firstName);
-  await getButton(page, labels.home).click();
-  await choosePlace(page, commuter.home.query, commuter.home.resultName);
-  await getButton(page, labels.continue).click();
-}
 
 /** Keeps the form's defaults: from home, on weekdays, 07:00–07:30. */
 async function postCommute(page: Page, labels: Labels, commuter: Commuter): Promise<void> {
@@ -133,7 +89,7 @@ for (const [language, labels] of [
     ] as const;
 
     for (const [page, commuter] of sessions) {
-      await signUp(page, api, labels, commuter);
+      await signUp(page, api, commuter, language);
       await postCommute(page, labels, commuter);
     }
 

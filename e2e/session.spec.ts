@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import type { ApiClient } from './support/ApiClient';
 import { bookRide } from './support/arrange';
 import { expect, test } from './support/fixtures';
 import { openConnectedApp } from './support/notifications';
@@ -16,27 +13,11 @@ import {
   TEN_MILE_TRIP,
 } from './support/rides';
 import { openSettings } from './support/settings';
-import { getSignInFrame, pressAlertButton } from './support/systemUi';
+import { signUp } from './support/signUp';
+import { pressAlertButton } from './support/systemUi';
 
 const REVOKED_SESSION_REQUEST = /401.*\/api\//;
-
-async function signUp(page: Page, api: ApiClient, firstName: string): Promise<void> {
-  const email = `${randomUUID()}@example.org`;
-  const frame = getSignInFrame(page);
-  await getButton(page, 'Sign in').click();
-  await frame.getByLabel('Email').fill(email);
-  await frame.getByRole('button', { name: 'Send code' }).click();
-  const codeField = frame.getByLabel('Code', { exact: true });
-  await codeField.waitFor();
-  const [mail] = await api.get<{ subject: string }[]>(`/dev/mails?email=${email}`);
-  await codeField.fill(mail?.subject.slice(0, 6) ?? '');
-  await frame.getByRole('button', { name: 'Continue' }).click();
-
-  await page.getByLabel('First name').fill(firstName);
-  await getButton(page, /^Home/).click();
-  await choosePlace(page, 'sunset and alvarado', /Sunset Blvd/);
-  await getButton(page, 'Continue').click();
-}
+const HOME = { query: 'sunset and alvarado', resultName: /Sunset Blvd/ };
 
 async function signOut(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -51,7 +32,7 @@ test('acceptance: a new user signs up with an emailed code and sees both empty s
 }) => {
   const page = await (await createDevice()).openApp();
 
-  await signUp(page, api, 'D’Andre');
+  await signUp(page, api, { firstName: 'D’Andre', home: HOME });
 
   await expect(getHeading(page, 'No matches yet — post your commute')).toBeVisible();
   await page.getByRole('tab', { name: 'My trips' }).click();
@@ -118,7 +99,7 @@ test('signing out leaves nothing on the phone for the next account', async ({
   await user.openApp();
 
   await signOut(page);
-  await signUp(page, api, 'Wei');
+  await signUp(page, api, { firstName: 'Wei', home: HOME });
 
   await expect(getHeading(page, 'No matches yet — post your commute')).toBeVisible();
   expect(await readStorage()).not.toMatch(new RegExp(`Jordan|Marisol|UCLA|York Blvd|${user.id}`));
