@@ -9,7 +9,7 @@ from esquina.geocoding.vocabulary import ABBREVIATIONS, DIRECTIONS, ORDINALS, TE
 _APOSTROPHES = re.compile("['`\u00b4\u02bc\u2018\u2019]")
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 _WORD = re.compile(r"[a-z0-9]+")
-_NUMERIC_ORDINAL = re.compile(r"^(\d+)(?:st|nd|rd|th|e?ra|da|ta|ma|va|na)$")
+_NUMERIC_ORDINAL = re.compile(r"^(\d+)(?:st?|nd?|rd?|th?|e?ra|da|ta|ma|va|na)$")
 _LEADING_PLACE_WORDS = {"n": "north", "s": "south", "e": "east", "w": "west", "st": "saint"}
 
 

@@ -57,20 +57,21 @@ ABBREVIATIONS = _index_spellings(
     }
 )
 
+# Spanish also uses a cardinal as a street's ordinal: "la ocho" is 8th St.
 ORDINALS = _index_spellings(
     {
-        "1": "first primera",
-        "2": "second segunda",
-        "3": "third tercera",
-        "4": "fourth cuarta",
-        "5": "fifth quinta",
-        "6": "sixth sexta",
-        "7": "seventh septima",
-        "8": "eighth octava",
-        "9": "ninth novena",
-        "10": "tenth decima",
-        "11": "eleventh",
-        "12": "twelfth",
+        "1": "first primera uno",
+        "2": "second segunda dos",
+        "3": "third tercera tres",
+        "4": "fourth cuarta cuatro",
+        "5": "fifth quinta cinco",
+        "6": "sixth sexta seis",
+        "7": "seventh septima siete",
+        "8": "eighth octava ocho",
+        "9": "ninth novena nueve",
+        "10": "tenth decima diez",
+        "11": "eleventh once",
+        "12": "twelfth doce",
         "13": "thirteenth",
         "14": "fourteenth",
         "15": "fifteenth",
@@ -106,5 +107,6 @@ STREET_ALIASES = _index_spellings(
         "cesarchavez": "chavez",
         "martinlutherking": "mlk king mlking martinking drmartinlutherking",
         "pacificcoast": "pch highway1 hwy1",
+        "santamonica": "sm",
     }
 )

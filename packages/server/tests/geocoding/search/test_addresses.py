@@ -73,7 +73,14 @@ def test_typed_city_outranks_exact_range_in_adjacent_area(import_edges, geocode)
 
 
 @pytest.mark.parametrize(
-    "query", ["225 Pearl St", "125 Paerl St", "125 Pearl Ave", "125 Pearl St, Springfield"]
+    "query",
+    [
+        "225 Pearl St",
+        "125 Paerl St",
+        "125 Pearl Ave",
+        "125 S Pearl St",
+        "125 Pearl St, Springfield",
+    ],
 )
 def test_inexact_address_is_approximate(import_edges, geocode, query):
     import_edges(Edge("Pearl St", SANTA_MONICA_BLOCK, ("101", "199")))

@@ -48,6 +48,25 @@ def test_typed_city_or_zip_code_decides_among_namesakes(search_places, query, ex
     assert {item["area"] for item in search_places(query)["items"]} == {expected_area}
 
 
+def test_typed_direction_decides_among_namesakes(get_first_result):
+    assert get_first_result("1570 E Colorado Blvd")["area"] == "Pasadena"
+
+
+def test_comma_in_landmark_name_does_not_select_another_landmark(get_first_result):
+    name = "University of California, Los Angeles"
+
+    assert get_first_result(name)["label"] == name
+
+
+@pytest.mark.parametrize("name", ["San Gabriel Valley", "Pico-Robertson"])
+def test_area_outranks_corner_of_its_words(get_first_result, name):
+    assert get_first_result(name)["label"] == name
+
+
+def test_zip_code_that_spans_mountains_is_in_its_city(get_first_result):
+    assert get_first_result("93550")["area"] == "Palmdale"
+
+
 def test_street_followed_by_city_is_not_read_as_corner(get_first_result):
     result = get_first_result("Ocean Blvd Long Beach")
 
@@ -89,6 +108,7 @@ def test_search_flags_place_outside_county(search_places, query):
     [
         "100 Main St, Anaheim",
         "100 main st santa ana ca",
+        "100 main st las vegas nv",
         "100 Main St 92801",
         "100 Main St, New York, NY 10001",
     ],

@@ -56,9 +56,12 @@ def find_addresses(
             _interpolate_house_number(segment, house_number),
             GeocodePrecision.ADDRESS,
             matcher.grade_match(street),
-            is_approximate=street.is_approximate or gap > 0,
+            is_approximate=(
+                street.is_approximate or gap > 0 or matcher.lacks_typed_direction(street)
+            ),
             priority=2 * gap + _is_on_other_side(street, segment, house_number),
             zip_code=segment.zip_code,
+            lacks_typed_direction=matcher.lacks_typed_direction(street),
         )
         for street, segment, gap in rows
         if matcher.count_mismatches(street) <= MAX_MISMATCH_COUNT

@@ -27,6 +27,8 @@ _PRECISIONS_BY_KIND = {
     PlaceKind.LANDMARK: GeocodePrecision.LANDMARK,
     PlaceKind.ZIP: GeocodePrecision.ZIP,
 }
+# Not "la", which usually precedes a street: "la Ventura".
+_ARTICLES = ("the", "el")
 _AREA_KINDS = (PlaceKind.CITY, PlaceKind.NEIGHBORHOOD, PlaceKind.REGION)
 _PRIORITIES_BY_KIND = {kind: index for index, kind in enumerate(PlaceKind)}
 
@@ -67,6 +69,9 @@ def find_places(session: Session, subject: Words, *, allow_typo: bool) -> PlaceM
         "word_query": " & ".join(terms),
     }
     rows = session.execute(_PLACES_QUERY, parameters).all()
+    if not rows and subject[0] in _ARTICLES:
+        name = tuple(word for word in subject if word not in _ARTICLES)
+        return find_places(session, name, allow_typo=allow_typo)
 
     candidates = []
     for place, stored_key in rows:

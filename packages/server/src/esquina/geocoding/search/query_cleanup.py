@@ -31,8 +31,11 @@ _CORNER_PREFIX = re.compile(
     r"(?:(?:corner|intersection) of|(?:esquina|esq\.?|cruce)(?: de)?) "
 )
 _TOKEN = re.compile(r"[a-z0-9]+|[&/\\@+]")
-_CONNECTORS = frozenset({*"&/\\@+", "and", "at", "near", "y", "con", "esquina", "esq"})
-_STATE_NAMES = frozenset({"ca", "calif", "california"})
+_CONNECTOR_PHRASE = re.compile(r"\bcerca del?\b")
+_CONNECTORS = frozenset(
+    {*"&/\\@+", "and", "at", "between", "by", "near", "y", "con", "entre", "esquina", "esq"}
+)
+_STATE_NAMES = frozenset({"ca", "calif", "california", "nv"})
 
 
 class CleanQuery(NamedTuple):
@@ -65,7 +68,8 @@ def lacks_street_name(words: Words) -> bool:
 
 
 def _split_tokens(part: str) -> Words:
-    return tuple(CONNECTOR if token in _CONNECTORS else token for token in _TOKEN.findall(part))
+    tokens = _TOKEN.findall(_CONNECTOR_PHRASE.sub(CONNECTOR, part))
+    return tuple(CONNECTOR if token in _CONNECTORS else token for token in tokens)
 
 
 def _ends_with_state(words: list[str]) -> bool:

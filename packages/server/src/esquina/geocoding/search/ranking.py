@@ -37,10 +37,12 @@ def rank_candidates(
     def build_sort_key(candidate: Candidate) -> tuple[float, ...]:
         return (
             candidate.quality,
+            candidate.lacks_connector,
             candidate.precision not in _POINT_PRECISIONS,
             candidate.precision is GeocodePrecision.STREET,
             candidate.zip_code not in typed_names,
             area_names_by_point.get(candidate.point) not in typed_names,
+            candidate.lacks_typed_direction,
             candidate.is_approximate,
             scope.calculate_distance_miles(candidate.point),
             candidate.priority,

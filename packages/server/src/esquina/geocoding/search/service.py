@@ -1,6 +1,7 @@
 """Tries each interpretation of a query as typed, then with one typo, then falls back to an area."""
 
 from collections.abc import Iterator
+from dataclasses import replace
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -90,7 +91,7 @@ def _find_on_streets(
             candidates += find_streets(session, words, scope, allow_typo=allow_typo)
         return candidates
     return find_streets(session, words, scope, allow_typo=allow_typo) or [
-        candidate
+        replace(candidate, lacks_connector=True)
         for pair in guess_street_pairs(words)
         if allow_typo or not _resembles_street_and_city(*pair)
         for candidate in find_intersections_by_name(session, *pair, allow_typo=allow_typo)

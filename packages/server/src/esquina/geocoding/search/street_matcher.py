@@ -18,6 +18,7 @@ from esquina.geocoding.vocabulary import STREET_ALIASES, STREET_SUFFIXES
 MAX_MISMATCH_COUNT = 1
 
 _SPANISH_ARTICLES = ("la", "el")
+_WORDS_AFTER_NAME = ("and", *STREET_SUFFIXES)
 
 
 def build_street_condition(street: type[Street], alias: str = "street") -> ColumnElement[bool]:
@@ -51,6 +52,9 @@ class StreetMatcher:
     def has_other_direction(self, street: Street) -> bool:
         return _are_different(self._name.direction, street.direction)
 
+    def lacks_typed_direction(self, street: Street) -> bool:
+        return bool(self._name.direction and not street.direction)
+
     def count_mismatches(self, street: Street) -> int:
         """Count how many of the typed direction, base name and suffix `street` contradicts."""
         return (
@@ -75,13 +79,13 @@ class StreetMatcher:
 
 
 def _list_partial_keys(words: Words) -> list[str]:
-    """Return the keys without an article ("la Vermont") or a half-typed suffix ("York boul")."""
+    """Return the keys without an article ("la Vermont") or a half-typed word ("York boul")."""
     if len(words) < 2:
         return []
     variants = []
     if words[0] in _SPANISH_ARTICLES:
         variants.append(words[1:])
-    if any(suffix.startswith(words[-1]) for suffix in STREET_SUFFIXES):
+    if any(word.startswith(words[-1]) for word in _WORDS_AFTER_NAME):
         variants.append((*words[:-1], "st"))
     keys = [parse_street_name(variant).search_key for variant in variants]
     return [STREET_ALIASES.get(key, key) for key in keys]
