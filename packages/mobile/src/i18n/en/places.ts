@@ -15,6 +15,7 @@ export const places = {
     resultCount_other: '{{count}} results',
     emptyTitle: 'We couldn’t find that',
     emptyMessage: 'Try the nearest corner, like “Sunset and Alvarado”, or add the city or ZIP.',
+    streetHint: 'Now add the street, as in “200 N Spring St”.',
     tip: {
       address:
         'Type it as you’d say it: “York and Figueroa”, “200 N Spring St”, “UCLA” or “90042”.',
@@ -22,6 +23,7 @@ export const places = {
     },
   },
   home: 'Home',
+  work: 'Work',
   chooseOnMap: 'Choose on the map',
   recent: 'Recent',
   clearRecent: 'Clear',

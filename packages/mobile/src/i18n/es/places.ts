@@ -19,12 +19,14 @@ export const places: Translation<typeof source> = {
     emptyTitle: 'No dimos con ese lugar',
     emptyMessage:
       'Prueba con la esquina más cercana, como “Sunset y Alvarado”, o agrega la ciudad o el código postal.',
+    streetHint: 'Ahora agrega la calle, como en “200 N Spring St”.',
     tip: {
       address: 'Escríbelo como lo dirías: “York y Figueroa”, “200 N Spring St”, “UCLA” o “90042”.',
       intersection: 'Prueba con “York y Figueroa”. La otra persona va a ver la esquina que elijas.',
     },
   },
   home: 'Casa',
+  work: 'Trabajo',
   chooseOnMap: 'Elegir en el mapa',
   recent: 'Recientes',
   clearRecent: 'Borrar',

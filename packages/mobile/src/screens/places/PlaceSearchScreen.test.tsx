@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildGeocodeResult,
   buildPage,
+  buildTrip,
   flushRequests,
   getCurrentRoute,
   http,
@@ -103,6 +104,21 @@ describe('PlaceSearchScreen', () => {
     expect(screen.getByText('We couldn’t find that')).toBeOnTheScreen();
   });
 
+  it('asks for the street after a house number', async () => {
+    http.onGet('/geocode').reply(200, buildResults([]));
+    await renderSearch();
+    await searchFor('1200 W');
+    expect(screen.getByText(/^Now add the street/)).toBeOnTheScreen();
+  });
+
+  it('does not report text as not found before it is searched', async () => {
+    http.onGet('/geocode').reply(200, buildResults([]));
+    await renderSearch();
+    await searchFor('1200 W');
+    fireEvent.changeText(screen.getByLabelText('Search for a place'), '1200 Wi');
+    expect(screen.queryByText('We couldn’t find that')).toBeNull();
+  });
+
   it('retries a failed search', async () => {
     http.onGet('/geocode').replyOnce(500);
     http.onGet('/geocode').replyOnce(200, buildResults([buildGeocodeResult()]));
@@ -118,6 +134,24 @@ describe('PlaceSearchScreen', () => {
     await renderSearch('origin', false);
     await searchFor('york');
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  it('submits the destination of the recurring outbound trip as Work', async () => {
+    const trips = [
+      buildTrip({ id: 'return', outboundTripId: 'commute', destLabel: 'York Blvd' }),
+      buildTrip({ id: 'single', days: null, date: '2027-01-12', destLabel: 'Dodger Stadium' }),
+      buildTrip({ id: 'commute', destLabel: 'SpaceX' }),
+    ];
+    http.onGet('/trips').reply(200, buildPage(trips));
+    const { store, user } = await renderSearch('destination');
+    await user.press(screen.getByText('Work'));
+    expect(selectRecentPlaces(store.getState(), 'address')).toMatchObject([{ label: 'SpaceX' }]);
+  });
+
+  it('does not offer Work in intersection mode', async () => {
+    http.onGet('/trips').reply(200, buildPage([buildTrip()]));
+    await renderSearch('dropOff');
+    expect(screen.queryByText('Work')).toBeNull();
   });
 
   it('offers neither Home nor a recent address in intersection mode', async () => {

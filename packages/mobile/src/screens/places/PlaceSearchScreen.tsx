@@ -76,7 +76,7 @@ export function PlaceSearchScreen({
       {text.trim() === '' ? (
         <PlaceShortcuts
           mode={mode}
-          hasHomeShortcut={mode === 'address' && params.purpose !== 'home'}
+          hasHomeAndWork={mode === 'address' && params.purpose !== 'home'}
           onSelect={submitPlace}
           onOpenMap={() => openPinPicker()}
         />

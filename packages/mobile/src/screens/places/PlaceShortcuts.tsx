@@ -1,5 +1,6 @@
 // What place search shows before the user types.
 
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -19,41 +20,42 @@ import {
 } from '../../store';
 import { PlaceRow } from './PlaceRow';
 import { useHomePlace } from './useHomePlace';
+import { useWorkPlace } from './useWorkPlace';
 
 interface PlaceShortcutsProps {
   mode: PlaceMode;
-  hasHomeShortcut: boolean;
+  hasHomeAndWork: boolean;
   onSelect: (place: Place) => void;
   onOpenMap: () => void;
 }
 
-export function PlaceShortcuts({
-  mode,
-  hasHomeShortcut,
-  onSelect,
-  onOpenMap,
-}: PlaceShortcutsProps) {
+export function PlaceShortcuts({ mode, hasHomeAndWork, onSelect, onOpenMap }: PlaceShortcutsProps) {
   const { t } = useTranslation('places');
   const { formatIntersection } = useFormatters();
   const dispatch = useAppDispatch();
-  const homePlace = useHomePlace();
-  const home = hasHomeShortcut ? homePlace : undefined;
+  const home = useHomePlace();
+  const work = useWorkPlace();
+  const shortcuts = [
+    { title: t('home'), icon: House, place: home },
+    { title: t('work'), icon: Briefcase, place: work },
+  ].flatMap(({ place, ...row }) => (hasHomeAndWork && place ? [{ ...row, place }] : []));
   const recentPlaces = useAppSelector(state => selectRecentPlaces(state, mode)).filter(
-    place => !home || !isSamePlace(place, home),
+    place => !shortcuts.some(shortcut => isSamePlace(place, shortcut.place)),
   );
 
   return (
     <>
       <ListGroup>
-        {home && (
+        {shortcuts.map(({ title, icon, place }) => (
           <PlaceRow
-            icon={House}
+            key={title}
+            icon={icon}
             tone="primary"
-            title={t('home')}
-            subtitle={formatIntersection(home.label)}
-            onPress={() => onSelect(home)}
+            title={title}
+            subtitle={formatIntersection(place.label)}
+            onPress={() => onSelect(place)}
           />
-        )}
+        ))}
         <PlaceRow icon={MapIcon} tone="primary" title={t('chooseOnMap')} onPress={onOpenMap} />
       </ListGroup>
       {recentPlaces.length === 0 ? (

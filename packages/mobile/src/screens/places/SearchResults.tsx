@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import LandPlot from 'lucide-react-native/icons/land-plot';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Milestone from 'lucide-react-native/icons/milestone';
@@ -11,6 +12,7 @@ import {
   Card,
   EmptyState,
   ListGroup,
+  Notice,
   QueryContent,
   RowSkeletons,
   type IconComponent,
@@ -33,24 +35,29 @@ const PRECISION_ICONS: Record<GeocodePrecision, IconComponent> = {
   zip: LandPlot,
 };
 
+/** A house number with too little of its street to search for: "1200", "1200 W", "1200 W. S". */
+const INCOMPLETE_ADDRESS = /^\d+(\s+[a-z]\.?){0,2}$/i;
+
 interface ResultListProps {
+  text: string;
   mode: PlaceMode;
   onSelect: (result: GeocodeResult) => void;
   onOpenMap: () => void;
 }
 
 /** The results for `text`, with their loading, empty and error states. */
-export function SearchResults({ text, ...list }: ResultListProps & { text: string }) {
-  const query = usePlaceSearch(text);
+export function SearchResults(props: ResultListProps) {
+  const query = usePlaceSearch(props.text);
   return (
     <QueryContent query={query} skeleton={<RowSkeletons />}>
-      {page => <ResultList {...list} page={page} />}
+      {page => <ResultList {...props} page={page} />}
     </QueryContent>
   );
 }
 
 function ResultList({
   page,
+  text,
   mode,
   onSelect,
   onOpenMap,
@@ -78,6 +85,9 @@ function ResultList({
         message={t('outside.message')}
       />
     );
+  }
+  if (items.length === 0 && INCOMPLETE_ADDRESS.test(text)) {
+    return <Notice tone="neutral" icon={Lightbulb} message={t('search.streetHint')} />;
   }
   if (items.length === 0) {
     return (

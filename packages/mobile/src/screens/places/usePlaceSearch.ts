@@ -15,7 +15,9 @@ export function usePlaceSearch(text: string): QueryResult<GeocodeResultPage> {
   }, [text]);
 
   const query = api.useSearchPlacesQuery({ q: debouncedText });
+  const isStale = text !== debouncedText || (query.isFetching && !query.currentData);
+  if (!isStale) return query;
   // The previous results stay visible while the next load, so the list does not flash on each key.
-  const previousData = query.isFetching && query.data?.items.length ? query.data : undefined;
-  return { ...query, currentData: query.currentData ?? previousData };
+  // An empty page does not, because it would report `text` as not found.
+  return { ...query, currentData: query.data?.items.length ? query.data : undefined };
 }
