@@ -1,9 +1,20 @@
+from esquina.matching.tasks import notify_new_matches
 from esquina.notifications.models import NotificationKind
 from esquina.notifications.redis_push_gateway import RedisPushGateway
 from esquina.notifications.tasks import dispatch_notifications
 from esquina.realtime import connection
 from tests.support.messages import send_message
 from tests.support.notifications import set_prefs, sign_in_another_device, store_notifications
+
+
+def test_match_event_ignores_the_match_toggle(runtime, open_socket, driver, driver_trip, rider):
+    set_prefs(driver, match=False)
+    socket = open_socket(driver)
+
+    rider.post_trip("rider")
+    notify_new_matches(runtime)
+
+    assert socket.receive_frame() == {"type": "match"}
 
 
 def test_request_event_reaches_the_recipient(open_socket, driver, driver_trip, rider, rider_trip):
@@ -93,6 +104,7 @@ def test_openapi_document_lists_every_frame(client):
     assert frame_types == {
         "ClientFrame": "authenticate location.update message.send",
         "ServerFrame": (
-            "driver.location error heartbeat message notification ready request response ride.state"
+            "driver.location error heartbeat match message notification ready request response"
+            " ride.state"
         ),
     }

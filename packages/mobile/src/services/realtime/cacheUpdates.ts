@@ -20,10 +20,8 @@ function getStaleTags(frame: ServerFrame): CacheTag[] {
       return BOOKING_TAGS;
     case 'message':
       return ['Badges'];
-    // A new match and an unconfirmed ride have no event of their own.
-    case 'notification':
-      if (frame.notification.kind === 'match_found') return ['Matches'];
-      return frame.notification.kind === 'ride_unconfirmed' ? ['Rides'] : [];
+    case 'match':
+      return ['Matches'];
     default:
       return [];
   }

@@ -1,4 +1,4 @@
-import { createTestPlatform, flushRequests, http, SESSION_TOKEN } from '../../../test';
+import { buildPage, createTestPlatform, flushRequests, http, SESSION_TOKEN } from '../../../test';
 import {
   advanceTime,
   connectSocket,
@@ -10,6 +10,7 @@ import {
   startTestRuntime,
 } from '../../../test/runtime';
 import { endSession, selectIsSocketConnected, sendFrame, signOut } from '../../store';
+import { api } from '../api';
 
 const LOCATION_FRAME = { type: 'location.update', lat: 34.1, lng: -118.2, heading: null } as const;
 
@@ -138,6 +139,15 @@ describe('cache updates', () => {
     http.resetHistory();
     await connectSocket();
     expect(countRequests('/rides')).toBe(1);
+  });
+
+  it('refetches the matches on a match event', async () => {
+    http.onGet('/matches').reply(200, buildPage([]));
+    const { store } = await startTestRuntime();
+    await connectSocket();
+    await store.dispatch(api.endpoints.listMatchPages.initiate({}));
+    await emitFrames({ type: 'match' });
+    expect(countRequests('/matches')).toBe(2);
   });
 
   it('refetches once for a burst of events', async () => {

@@ -6,8 +6,10 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from esquina.core.outbox import publish_event
 from esquina.matching.candidates import build_criteria
 from esquina.matching.models import NotifiedMatch
+from esquina.matching.schemas import MatchEvent
 from esquina.matching.service import Match, find_matches
 from esquina.notifications.models import NotificationKind
 from esquina.notifications.service import NotificationDraft, create_notifications
@@ -38,6 +40,7 @@ def process_next_scan(session: Session) -> bool:
         matches = _record_new_matches(session, trip, find_matches(session, build_criteria(trip)))
         drafts = [draft for match in matches for draft in _build_drafts(trip, match)]
         create_notifications(session, *drafts)
+        publish_event(session, MatchEvent(), *{draft.user_id for draft in drafts})
     return True
 
 

@@ -1,5 +1,6 @@
 import datetime as dt
 from enum import StrEnum, auto
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -86,3 +87,9 @@ class MatchSuggestion(Schema):
 
 class MatchSuggestionPage(Page[MatchSuggestion]):
     pass
+
+
+class MatchEvent(Schema):
+    """The recipient has a new match. Unlike the notification, no toggle mutes it."""
+
+    type: Literal["match"] = "match"

@@ -7,6 +7,7 @@ from pydantic import Field, RootModel
 
 from esquina.core.errors import ErrorBody
 from esquina.core.schemas import Schema
+from esquina.matching.schemas import MatchEvent
 from esquina.messages.schemas import MessageCreate, MessageEvent
 from esquina.notifications.schemas import NotificationEvent
 from esquina.ride_requests.schemas import RequestEvent, ResponseEvent
@@ -70,6 +71,7 @@ class ServerFrame(
             ReadyFrame
             | HeartbeatFrame
             | ErrorFrame
+            | MatchEvent
             | MessageEvent
             | RequestEvent
             | ResponseEvent
