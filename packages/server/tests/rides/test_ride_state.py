@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api_user import MONDAY, TUESDAY, book_rides, complete_ride, read_error, read_json
+from tests.support.notifications import list_titles
 
 
 def list_states(user, *rides):
@@ -18,6 +19,16 @@ def test_repeated_set_off_notifies_the_rider_once(driver, rider, ride, list_noti
     driver.change_ride(ride, "start")
 
     assert list_notification_kinds(rider).count("ride_started") == 1
+
+
+@pytest.mark.parametrize("action", ["end", "cancel"])
+def test_set_off_is_not_delivered_once_the_ride_is_over(driver, rider, ride, action):
+    driver.change_ride(ride, "start")
+    assert "Marisol set off" in list_titles(rider)
+
+    driver.change_ride(ride, action)
+
+    assert "Marisol set off" not in list_titles(rider)
 
 
 @pytest.mark.parametrize("action", ["start", "end"])

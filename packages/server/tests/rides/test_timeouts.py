@@ -63,6 +63,15 @@ def test_answer_ends_or_cancels_the_ride(rider, ride, clock, did_ride, expected_
     assert read_json(confirm_ride(rider, ride, did_ride))["state"] == expected_state
 
 
+def test_neighbor_is_not_asked_after_an_answer(runtime, driver, rider, ride, clock):
+    clock.move_to(THREE_HOURS_AFTER_WINDOW)
+    tasks.request_ride_confirmations(runtime)
+
+    confirm_ride(rider, ride, did_ride=True)
+
+    assert "ride_unconfirmed" not in [item["kind"] for item in driver.list_items("/notifications")]
+
+
 def test_confirmed_ride_keeps_its_share(rider, ride, second_rider, second_ride, clock):
     clock.move_to(THREE_HOURS_AFTER_WINDOW)
 

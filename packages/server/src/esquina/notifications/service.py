@@ -1,11 +1,12 @@
 """Stores notifications in the transaction that causes them, and expires obsolete ones."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, insert, tuple_, update
+from sqlalchemy import ColumnElement, and_, insert, tuple_, update
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
@@ -48,6 +49,16 @@ def expire_notifications_between(session: Session, user_id: UUID, neighbor_id: U
 
 def expire_message_notifications(session: Session, *message_ids: UUID) -> None:
     expire_notifications(session, Notification.message_id.in_(message_ids))
+
+
+def expire_ride_notifications(
+    session: Session, ride_id: UUID, user_ids: Collection[UUID | None]
+) -> None:
+    """Expire the set-off and the "Did you ride?" of a ride that has ended or was cancelled."""
+    kinds = [NotificationKind.RIDE_STARTED, NotificationKind.RIDE_UNCONFIRMED]
+    # `user_ids` selects the rows by index; `ride_id` has none.
+    is_about_ride = and_(Notification.user_id.in_(user_ids), Notification.ride_id == ride_id)
+    expire_notifications(session, and_(is_about_ride, Notification.kind.in_(kinds)))
 
 
 def expire_notifications(session: Session, condition: ColumnElement[bool]) -> None:

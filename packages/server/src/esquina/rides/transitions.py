@@ -10,7 +10,11 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.notifications.models import NotificationKind
-from esquina.notifications.service import NotificationDraft, create_notifications
+from esquina.notifications.service import (
+    NotificationDraft,
+    create_notifications,
+    expire_ride_notifications,
+)
 from esquina.rides.events import publish_ride_state
 from esquina.rides.models import DriverLocation, Ride, RideState
 from esquina.rides.occurrences import recount_occurrence
@@ -67,5 +71,7 @@ def notify_neighbors(
 def _finalize_rides(session: Session, rides: Sequence[Ride]) -> None:
     for ride in rides:
         session.execute(delete(DriverLocation).where(DriverLocation.ride_id == ride.id))
+        if ride.started_at or ride.confirmation_requested_at:
+            expire_ride_notifications(session, ride.id, ride.user_ids)
         recount_occurrence(session, ride)
         publish_ride_state(session, ride, *ride.user_ids)
