@@ -146,6 +146,22 @@ def test_match_polyline_runs_between_the_public_points(rider, rider_trip, driver
     assert (points[0], points[-1]) == ((34.12, -118.2), (34.03, -118.47))
 
 
+def test_distance_band_comes_from_the_public_point(driver, rider, rider_trip):
+    # The stored origin is 1.04 miles from the rider's, and the public one 0.78 miles.
+    driver_trip = driver.post_trip("driver", originLat=34.134)
+
+    assert get_match(rider, rider_trip, driver_trip)["originDistance"] == "under_one_mile"
+
+
+def test_list_order_comes_from_the_public_points(create_user, rider):
+    rider.post_trip("rider", originLat=34.12, originLng=-118.2)
+    # By stored origin they are 0.54 and 0.97 miles away; by public origin, 0.90 and 0.69 miles.
+    second = create_user().post_trip("driver", originLat=34.126, originLng=-118.206)
+    first = create_user().post_trip("driver", originLat=34.134, originLng=-118.2)
+
+    assert list_matched_trip_ids(rider) == [first["id"], second["id"]]
+
+
 def test_match_shows_the_shared_window(rider, driver_trip):
     rider_trip = rider.post_trip("rider", windowStart="07:15", windowEnd="08:00")
 
