@@ -5,5 +5,6 @@ export * from './useCurrentUser';
 export * from './useDiscardConfirmation';
 export * from './useIsKeyboardVisible';
 export * from './useIsOnline';
+export * from './usePollingOptions';
 export * from './useServerError';
 export * from './useUserName';

@@ -3,13 +3,13 @@
 import { useEffect, useMemo } from 'react';
 
 import type { PagedQueryResult, QueryResult } from '../../components';
-import { useAnnouncement, useCurrentUser } from '../../hooks';
+import { useAnnouncement, useCurrentUser, usePollingOptions } from '../../hooks';
 import { api, getPagedItems, type Chat, type Message } from '../../services/api';
 import { getMessagePagesArg } from '../../services/realtime';
 import { selectOutbox, useAppDispatch, useAppSelector } from '../../store';
 import { buildThreadItems, type ThreadItem } from './threadItems';
 import { useMarkChatRead } from './useMarkChatRead';
-import { useMessagePages, usePollingOptions } from './useMessagePages';
+import { useMessagePages } from './useMessagePages';
 
 interface ChatData {
   chatQuery: QueryResult<Chat>;

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { QueryResult } from '../../components';
+import { usePollingOptions } from '../../hooks';
 import { api, getPagedItems, type RideDetail } from '../../services/api';
 import { useAppStore, type RootState } from '../../store';
 import { getOccurrenceKey } from './occurrences';
@@ -30,7 +31,7 @@ function findListedRide(state: RootState, rideId: string): ListedRide | undefine
 /** Queries one ride. Until the response arrives, a cached list that is newer stands in for it. */
 export function useRide(rideId: string): QueryResult<RideDetail> {
   const store = useAppStore();
-  const query = api.useGetRideQuery({ rideId });
+  const query = api.useGetRideQuery({ rideId }, usePollingOptions());
   const listedRide = useMemo(() => findListedRide(store.getState(), rideId), [store, rideId]);
   const isListNewer = listedRide && listedRide.fulfilledTimeStamp > (query.fulfilledTimeStamp ?? 0);
   return isListNewer ? { ...query, ...listedRide } : query;

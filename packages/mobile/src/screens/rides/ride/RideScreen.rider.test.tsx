@@ -118,6 +118,23 @@ describe('a live ride', () => {
     expect(screen.getByText('About 4 min away')).toBeOnTheScreen();
   });
 
+  it('removes the marker when the ride ends while the socket is down', async () => {
+    await renderLiveRide();
+    http.onGet('/rides/ride-1').reply(200, buildRideDetail({ ...LIVE_RIDE, state: 'ended' }));
+    await act(() => jest.advanceTimersByTimeAsync(16_000));
+    expect(screen.queryByLabelText('Marisol’s car')).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['animates the marker to the next point', '2027-01-11T15:04:10Z', 10_000],
+    ['moves the marker at once after a gap', '2027-01-11T15:07:00Z', 0],
+  ])('%s', async (_name, updatedAt, expectedDurationMs) => {
+    const { store } = await renderLiveRide();
+    receiveLocation(store, { lat: 34.128, updatedAt });
+    const marker = screen.getByLabelText('Marisol’s car');
+    expect(marker).toHaveProp('animationDurationMs', expectedDurationMs);
+  });
+
   it('replaces the ETA with the point’s age after 60 s', async () => {
     await renderLiveRide();
     await act(() => jest.advanceTimersByTimeAsync(61_000));
