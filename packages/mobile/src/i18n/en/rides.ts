@@ -159,6 +159,11 @@ export const rides = {
     confirm_other: 'Cancel rides',
     keep: 'Go back',
   },
+  skipDate: {
+    offer: 'Not driving on {{date}}? Neighbors can still ask for a seat.',
+    action: 'Skip it',
+    done: 'You’re skipping {{date}}, so nobody can ask for a seat.',
+  },
   alternatives: {
     title: 'Also going your way that day',
     empty: 'Nobody else has a seat that day yet.',

@@ -162,6 +162,11 @@ export const rides: Translation<typeof source> = {
     confirm_other: 'Cancelar viajes',
     keep: 'Mejor no',
   },
+  skipDate: {
+    offer: '¿No manejas el {{date}}? Todavía te pueden pedir aventón.',
+    action: 'Saltarlo',
+    done: 'El {{date}} no manejas, así que nadie te puede pedir aventón.',
+  },
   alternatives: {
     title: 'Ese día también van por tu rumbo',
     empty: 'Por ahora nadie más tiene lugar ese día.',

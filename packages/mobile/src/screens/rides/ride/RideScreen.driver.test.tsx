@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildDrivenRide,
   buildErrorBody,
+  buildPage,
   createTestPlatform,
   flushRequests,
   http,
@@ -88,6 +89,28 @@ describe('End ride', () => {
     await pressButton('End ride');
     expect(platform.dialogs.confirm).not.toHaveBeenCalled();
     expect(http.history.post).toMatchObject([{ url: '/rides/ride-1/end' }]);
+  });
+});
+
+describe('after the driver’s cancellation', () => {
+  function renderCancelledRide(overrides = {}) {
+    const occurrence = { rideDate: '2027-01-11', seatsBooked: 0, isCancelled: false, ...overrides };
+    http.onGet('/trips/trip-jordan/occurrences').reply(200, buildPage([occurrence]));
+    return renderRide({ ...IMMINENT_RIDE, state: 'cancelled', cancelledByRole: 'driver' });
+  }
+
+  it.each([
+    ['Skip it', false, '/trips/trip-jordan/occurrences/2027-01-11/cancel'],
+    ['Undo', true, '/trips/trip-jordan/occurrences/2027-01-11/restore'],
+  ])('offers %s for the date', async (label, isCancelled, url) => {
+    const { pressButton } = await renderCancelledRide({ isCancelled });
+    await pressButton(label);
+    expect(http.history.post).toMatchObject([{ url }]);
+  });
+
+  it('does not offer to skip a date that has another rider', async () => {
+    await renderCancelledRide({ seatsBooked: 1 });
+    expect(screen.queryByRole('button', { name: 'Skip it' })).not.toBeOnTheScreen();
   });
 });
 

@@ -20,6 +20,7 @@ import { RideHeadline } from './RideHeadline';
 import { RideMapScreen } from './RideMapScreen';
 import { RideToolbar } from './RideToolbar';
 import { RiderRow } from './RiderRow';
+import { SkipDateNotice } from './SkipDateNotice';
 import { useLocationPermission } from './useLocationPermission';
 
 interface RideViewProps {
@@ -66,6 +67,9 @@ export function RideView({ query, occurrence }: RideViewProps) {
       {isActive && isRider && <RiderLocationNotice permission={permission} />}
       {isActive && !isRider && <DriverLocationNotice rides={rides} />}
       {phase === 'unconfirmed' && <Notice icon={Info} message={t('confirmation.explanation')} />}
+      {!isRider && ride.cancelledByRole === 'driver' && ride.myTripId !== null && (
+        <SkipDateNotice tripId={ride.myTripId} rideDate={ride.rideDate} />
+      )}
       {phase === 'cancelled' && <Notice icon={HandCoins} message={t('ride.nothingOwed')} />}
       {phase === 'cancelled' && isRider && <AlternativeMatches ride={ride} />}
     </RideMapScreen>
