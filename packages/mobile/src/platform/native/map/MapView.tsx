@@ -28,7 +28,8 @@ function MeasuredMap({
   children,
 }: MapViewProps & { size: Size }): ReactElement {
   const mapRef = useRef<GoogleMapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
+  const hasUserMovedCameraRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const mapPadding = { top, right, bottom, left };
   const { lat, lng, zoom } = calculateCamera(framedPoints, size, mapPadding);
@@ -36,16 +37,24 @@ function MeasuredMap({
 
   // The dependencies are numbers, so a new array of the same points does not undo the user's pan.
   useEffect(() => {
-    if (!isReady) {
+    if (readyCount === 0) {
       return;
     }
+    hasUserMovedCameraRef.current = false;
     const camera = convertCamera({ lat, lng, zoom });
     if (isMotionReduced) {
       mapRef.current?.setCamera(camera);
     } else {
       mapRef.current?.animateCamera(camera, { duration: CAMERA_ANIMATION_DURATION_MS });
     }
-  }, [isReady, isMotionReduced, lat, lng, zoom, top, right, bottom, left]);
+  }, [readyCount, isMotionReduced, lat, lng, zoom, top, right, bottom, left]);
+
+  // Android recreates the map when its screen returns, with the camera from before it was covered.
+  function handleMapReady(): void {
+    if (readyCount === 0 || !hasUserMovedCameraRef.current) {
+      setReadyCount(readyCount + 1);
+    }
+  }
 
   return (
     <GoogleMapView
@@ -67,9 +76,10 @@ function MeasuredMap({
       showsMyLocationButton={false}
       toolbarEnabled={false}
       zoomControlEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
         if (isGesture) {
+          hasUserMovedCameraRef.current = true;
           onCenterChange?.({ lat: latitude, lng: longitude });
         }
       }}

@@ -1,6 +1,6 @@
 // A map marker drawn from React children, which can move smoothly between positions.
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Marker as GoogleMarker, type MapMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,7 +8,7 @@ import type { MarkerProps } from '../../map';
 import { convertToLatLng } from './convertToLatLng';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const FRAME_INTERVAL_MS = 40;
+const FRAME_INTERVAL_MS = 100;
 
 export function Marker({
   coordinates: { lat, lng },
@@ -41,12 +41,8 @@ export function Marker({
       moveMarker(1);
       return;
     }
-    if (Platform.OS === 'android') {
-      displayedPosition.current = { lat, lng };
-      markerRef.current?.animateMarkerToCoordinate(convertToLatLng({ lat, lng }), durationMs);
-      return;
-    }
-    // With Google Maps on iOS, animateMarkerToCoordinate ignores its duration.
+    // animateMarkerToCoordinate ignores its duration on iOS. On Android it throws for a marker that
+    // mounted on a covered screen, and the position that it sets is lost when the screen returns.
     const startTime = Date.now();
     const intervalId = setInterval(() => {
       const progress = Math.min((Date.now() - startTime) / durationMs, 1);
