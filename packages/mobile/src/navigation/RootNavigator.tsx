@@ -28,11 +28,13 @@ import type { RootStackParamList } from './types';
 import { useAccountStatus } from './useAccountStatus';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+// From iOS 26, a swipe anywhere goes back by default, which would also catch a pan of the map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
   const status = useAccountStatus();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {status === 'signedOut' && (
         <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
       )}
