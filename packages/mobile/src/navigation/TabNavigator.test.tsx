@@ -3,6 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildAccount,
   buildBadges,
+  buildMatch,
+  buildPage,
+  buildPublicUser,
+  buildTrip,
   flushRequests,
   getCurrentRoute,
   getRequestBodies,
@@ -12,6 +16,21 @@ import {
 import { setLanguage } from '../store';
 
 describe('TabNavigator', () => {
+  it('shows the cached matches after a cold start before any request returns', async () => {
+    const match = buildMatch({ neighbor: buildPublicUser({ firstName: 'Daniel' }) });
+    http.onGet('/trips').reply(200, buildPage([buildTrip()]));
+    http.onGet('/matches').reply(200, { ...buildPage([match]), totalCount: 1 });
+    const { platform } = await renderApp();
+    screen.unmount();
+    await flushRequests();
+    http.reset();
+    http.onAny().reply(() => new Promise(() => {}));
+
+    await renderApp({ platform });
+
+    expect(screen.getByText('Daniel')).toBeOnTheScreen();
+  });
+
   it('opens the pressed tab', async () => {
     const { user } = await renderApp();
     await user.press(screen.getByRole('tab', { name: 'Rides' }));
