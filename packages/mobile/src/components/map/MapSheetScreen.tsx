@@ -1,4 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -53,6 +54,7 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
   const { scheme } = useTheme();
   const { MapView } = usePlatform().map;
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const { defaultPosition, ...layout } = useSheetLayout(mapRatio);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -65,7 +67,7 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
   const frameOffset = props.floatingAction ? FLOATING_ACTION_OFFSET : 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>
       <View style={styles.container} onLayout={layout.measureContainer}>
         <MapView
           accessibilityLabel={props.mapLabel}

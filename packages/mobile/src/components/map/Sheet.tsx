@@ -1,4 +1,5 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +29,9 @@ interface SheetProps {
 /** A persistent bottom sheet with three snap points. It expands while the keyboard is visible. */
 export function Sheet(props: SheetProps) {
   const { defaultHeight, expandedHeight, animatedPosition, onCollapsedChange, children } = props;
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isFocused = useIsFocused();
+  // Keyboard events also reach the screens below the focused one, which must keep their position.
+  const isKeyboardVisible = useIsKeyboardVisible() && isFocused;
   const snapPoints = useMemo(
     () => [COLLAPSED_SHEET_HEIGHT, defaultHeight, expandedHeight],
     [defaultHeight, expandedHeight],
