@@ -54,7 +54,8 @@ export function Avatar({ user, size = 44, localPhotoUri }: AvatarProps) {
       >
         {[...user.firstName][0]?.toUpperCase()}
       </Text>
-      {uri !== null && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {/* Without the key, a recycled row shows its previous user's photo until this one loads. */}
+      {uri !== null && <Image key={uri} source={{ uri }} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
