@@ -10,12 +10,11 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
-from esquina.core.statements import (
-    build_any_id_filter,
-)
+from esquina.core.statements import build_any_id_filter
 from esquina.matching.pairs import AvailabilityCalendar, TripPair
 from esquina.ride_requests import queries
 from esquina.ride_requests.models import RideRequest
+from esquina.rides.booking import has_ride_conflict, load_current_rides
 from esquina.rides.models import Ride, RideState
 from esquina.rides.queries import build_participant_filter, build_ride_query
 from esquina.trips.schedule import get_day_index, get_first_open_date
@@ -52,6 +51,8 @@ def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggesti
     requests = session.scalars(_REQUESTS_QUERY, {"request_ids": request_ids}).all()
     pairs = queries.load_trip_pairs(session, requests)
     calendar = AvailabilityCalendar(session, pairs.values())
+    trips = [trip for pair in pairs.values() for trip in (pair.driver_trip, pair.rider_trip)]
+    current_rides = load_current_rides(session, trips)
     pending_trip_ids = _list_pending_trip_ids(session, user)
 
     suggestions = []
@@ -61,7 +62,13 @@ def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggesti
         if pair is None or is_pending or not pair.includes_minute(request.meet_minute):
             continue
         next_dates = _advance_week(week_dates_by_request_id[request.id], pair)
-        if ride_dates := [day for day in calendar.list_available_dates(pair) if day in next_dates]:
+        ride_dates = [
+            day
+            for day in calendar.list_available_dates(pair)
+            if day in next_dates
+            and not has_ride_conflict(pair.build_booking(day, request.meet_minute), current_rides)
+        ]
+        if ride_dates:
             suggestions.append(RepeatSuggestion(request, pair, ride_dates))
     return suggestions
 
@@ -79,14 +86,26 @@ def _find_last_booked_weeks(session: Session, user: User) -> dict[UUID, set[date
     weeks = {}
     for pair_rides in rides_by_pair.values():
         if kept_rides := [ride for ride in pair_rides if ride.state is not RideState.CANCELLED]:
-            last_ride = kept_rides[-1]
-            weeks[last_ride.request_id] = _select_week_dates(pair_rides, last_ride.ride_date)
+            weeks[kept_rides[-1].request_id] = _select_last_week_dates(pair_rides)
     return weeks
 
 
-def _select_week_dates(rides: Sequence[Ride], day: date) -> set[date]:
-    sunday = day - timedelta(days=get_day_index(day))
-    return {ride.ride_date for ride in rides if sunday <= ride.ride_date < sunday + _WEEK}
+def _select_last_week_dates(rides: Sequence[Ride]) -> set[date]:
+    """Return the dates of the week that ends with the last of `rides`.
+
+    The week starts on Sunday, unless consecutive rides or the last request run across that day.
+    """
+    last_ride = rides[-1]
+    recent_rides = [ride for ride in rides if ride.ride_date > last_ride.ride_date - _WEEK]
+    recent_dates = {ride.ride_date for ride in recent_rides}
+    sunday = last_ride.ride_date - timedelta(days=get_day_index(last_ride.ride_date))
+    if recent_dates.issuperset([sunday - timedelta(days=1), sunday]):
+        return recent_dates
+    return {
+        ride.ride_date
+        for ride in recent_rides
+        if ride.ride_date >= sunday or ride.request_id == last_ride.request_id
+    }
 
 
 def _advance_week(week_dates: set[date], pair: TripPair) -> set[date]:
