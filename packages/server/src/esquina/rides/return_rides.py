@@ -15,19 +15,23 @@ from esquina.trips.models import Trip
 from esquina.trips.service import list_own_trips
 from esquina.users.models import User
 
-# Long enough for a double shift, and too short to reach the next day's outbound ride.
+# Long enough for a double shift, and too short to reach the next day's return ride.
 RETURN_RIDE_PERIOD = timedelta(hours=20)
 
 
 def find_rides_without_return(session: Session, user: User, rides: Sequence[Ride]) -> set[UUID]:
-    """Return the IDs of the upcoming `rides` that take `user` out, with no later ride that day."""
+    """Return the IDs of the upcoming `rides` that take `user` out, with no ride back."""
     now = get_now()
     candidates = [ride for ride in rides if ride.rider_id == user.id and is_upcoming(ride, now)]
     if not candidates:
         return set()
     trips = list_own_trips(session, user)
     outbound_trip_ids = {trip.id for trip in trips if _is_outbound(trip, trips, user)}
-    meet_times = [ride.meet_at for ride in list_rides_since(session, now, user.id)]
+    meet_times = [
+        ride.meet_at
+        for ride in list_rides_since(session, now, user.id)
+        if outbound_trip_ids.isdisjoint(ride.trip_ids)
+    ]
     return {
         ride.id
         for ride in candidates
