@@ -31,19 +31,19 @@ def list_balances(session: Session, user: User) -> list[schemas.Balance]:
     neighbors = load_public_users(
         session, user.id, (ride.get_neighbor_id(user.id) for ride in rides)
     )
-    rides_by_balance_id: dict[UUID, list[Ride]] = defaultdict(list)
+    ride_groups: dict[UUID, list[Ride]] = defaultdict(list)
     for ride in rides:
-        neighbor = neighbors.get(ride.get_neighbor_id(user.id))
-        # Former members have no ID. Grouping by request keeps their amounts from being netted.
-        rides_by_balance_id[neighbor.id if neighbor else ride.request_id].append(ride)
+        # Deleted accounts have no ID. Grouping by request keeps two of them from being netted.
+        ride_groups[ride.get_neighbor_id(user.id) or ride.request_id].append(ride)
     return [
         schemas.Balance(
-            id=balance_id,
-            neighbor=neighbors.get(balance_id),
+            # No response may contain the ID of a blocked or suspended neighbor.
+            id=group_key if group_key in neighbors else balance_rides[0].request_id,
+            neighbor=neighbors.get(group_key),
             amount=calculate_net_amount(balance_rides, user.id),
             rides=[_describe_ride(ride, user) for ride in balance_rides],
         )
-        for balance_id, balance_rides in rides_by_balance_id.items()
+        for group_key, balance_rides in ride_groups.items()
     ]
 
 

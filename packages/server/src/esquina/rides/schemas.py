@@ -122,7 +122,7 @@ class BalanceRide(Schema):
 
 class Balance(Schema):
     id: UUID
-    """The neighbor's ID or, for a former member, the ID of the rides' request."""
+    """The neighbor's ID or, for a former member, the ID of the first ride's request."""
     neighbor: PublicUser | None
     amount: Money
     """Positive when the neighbor owes the caller, negative when the caller owes the neighbor."""
