@@ -49,3 +49,29 @@ FROM ride_requests;
 
 INSERT INTO messages (id, request_id, sequence, sender_id, recipient_id, body, sent_at, is_read)
 SELECT id, id, 1, from_user_id, to_user_id, 'I’m at the corner', now(), true FROM ride_requests;
+
+INSERT INTO driver_locations (ride_id, lat, lng, initial_distance_miles, updated_at)
+SELECT id, meet_lat, meet_lng, 1, now() FROM rides;
+
+INSERT INTO match_scans (trip_id) SELECT id FROM trips;
+
+INSERT INTO notified_matches (driver_trip_id, rider_trip_id)
+SELECT driver_trip_id, rider_trip_id FROM rides;
+
+INSERT INTO notification_receipts (notification_id, auth_session_id) SELECT id, id FROM users;
+
+INSERT INTO sign_in_codes (lookup_hash, code_hash, failed_attempt_count, expires_at)
+VALUES ('lookup-hash', 'code-hash', 0, now());
+
+INSERT INTO authorization_codes (code_hash, user_id, redirect_uri, nonce, code_challenge, created_at)
+SELECT id, id, 'esquina://callback', 'nonce', 'challenge', now() FROM users;
+
+-- The gazetteer.
+INSERT INTO places VALUES (1, 'neighborhood', 'Highland Park', 34.119, -118.197, 1);
+INSERT INTO place_names VALUES ('highland park', 1, 'highland park');
+INSERT INTO area_points VALUES ('Highland Park', 34.119, -118.197);
+INSERT INTO streets VALUES (1, 'York Blvd', 'York', 'york', NULL, 'blvd', true),
+                           (2, 'Avenue 50', 'Avenue 50', 'avenue 50', NULL, NULL, true);
+INSERT INTO street_sections VALUES (1, 'Highland Park', 34.119, -118.197, 1);
+INSERT INTO street_segments VALUES (1, 5400, 5499, '90042', 'wzfoEfjlpUaInpA');
+INSERT INTO intersections VALUES (1, 2, 34.1213, -118.2065, true, true);
