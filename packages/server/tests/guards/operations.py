@@ -35,7 +35,7 @@ SIGN_OUT_OPERATION_IDS = ["deleteSession", "deleteMe"]
 
 # These name a trip, request, chat or ride, and are open only to its owner or its two members.
 MEMBER_OPERATION_IDS = [
-    *("listMatches", "listMatchSuggestions", "getMatch"),
+    *("listMatches", "listMatchSuggestions", "getMatch", "createRequestReport"),
     *("getChat", "listMessages", "sendMessage", "markChatRead"),
     *("getRequest", "acceptRequest", "declineRequest", "cancelRequest", "createRequest"),
     *("getRide", "getDriverLocation", "updateDriverLocation"),
@@ -105,6 +105,7 @@ def build_body(operation_id, parameters):
         "updateProfile": {"firstName": "Carla", "locale": "en", **home},
         "updateAccount": {"fuelPricePerGal": "5.10"},
         "createReport": {"id": new_id, "userId": parameters["userId"], "reason": "other"},
+        "createRequestReport": {"id": new_id, "reason": "other"},
         "createTrip": build_trip_body("driver"),
         "updateTrip": build_trip_body("driver", seatsTotal=2),
         "createReturnTrip": {"id": new_id, "windowStart": "17:00", "windowEnd": "17:30"},

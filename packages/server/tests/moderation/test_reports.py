@@ -64,3 +64,23 @@ def test_report_past_the_daily_limit_returns_429(report_body, rider):
         rider.post("/reports", json={**report_body, "id": str(uuid4())})
 
     assert read_error(rider.post("/reports", json=report_body)) == (429, "rate_limited")
+
+
+def post_request_report(user, ride_request):
+    body = {"id": str(uuid4()), "reason": "harassment"}
+    return user.post(f"/requests/{ride_request['id']}/reports", json=body)
+
+
+def test_request_report_names_the_blocker_to_the_operator(ride_request, runtime, driver, rider):
+    driver.put(f"/blocks/{rider.id}").raise_for_status()
+
+    post_request_report(rider, ride_request)
+    send_report_mails(runtime)
+
+    assert f"About: Marisol <{driver.email}>" in runtime.mailer.sent_mails[0].text_body
+
+
+def test_request_report_about_a_deleted_account_is_accepted(ride_request, driver, rider):
+    driver.delete("/me").raise_for_status()
+
+    assert post_request_report(rider, ride_request).status_code == 204

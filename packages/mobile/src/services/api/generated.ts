@@ -48,6 +48,13 @@ const injectedRtkApi = api.injectEndpoints({
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
       query: queryArg => ({ url: `/reports`, method: 'POST', body: queryArg.reportCreate }),
     }),
+    createRequestReport: build.mutation<CreateRequestReportApiResponse, CreateRequestReportApiArg>({
+      query: queryArg => ({
+        url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/reports`,
+        method: 'POST',
+        body: queryArg.reportFields,
+      }),
+    }),
     searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
       query: queryArg => ({
         url: `/geocode`,
@@ -403,6 +410,11 @@ export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
   reportCreate: ReportCreate;
 };
+export type CreateRequestReportApiResponse = unknown;
+export type CreateRequestReportApiArg = {
+  requestId: string;
+  reportFields: ReportFields;
+};
 export type SearchPlacesApiResponse = /** status 200 Successful Response */ GeocodeResultPage;
 export type SearchPlacesApiArg = {
   q: string;
@@ -707,8 +719,13 @@ export type ReportReason =
   'unsafe_driving' | 'harassment' | 'no_show' | 'overcharging' | 'fake_profile' | 'other';
 export type ReportCreate = {
   id: string;
+  reason: ReportReason;
+  details?: string;
   /** The user who is being reported. */
   userId: string;
+};
+export type ReportFields = {
+  id: string;
   reason: ReportReason;
   details?: string;
 };
@@ -1187,7 +1204,7 @@ export type BalanceRide = {
   shareEach: string;
 };
 export type Balance = {
-  /** The neighbor's ID or, for a former member, the ID of the rides' request. */
+  /** The neighbor's ID or, for a former member, the ID of the first ride's request. */
   id: string;
   neighbor: PublicUser | null;
   /** Positive when the neighbor owes the caller, negative when the caller owes the neighbor. */

@@ -7,9 +7,12 @@ from esquina.core.schemas import NORMALIZE_TEXT, Schema
 from esquina.moderation.models import ReportReason
 
 
-class ReportCreate(Schema):
+class ReportFields(Schema):
     id: UUID
-    user_id: UUID
-    """The user who is being reported."""
     reason: ReportReason
     details: Annotated[str, StringConstraints(max_length=1000), NORMALIZE_TEXT] = ""
+
+
+class ReportCreate(ReportFields):
+    user_id: UUID
+    """The user who is being reported."""

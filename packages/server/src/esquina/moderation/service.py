@@ -11,7 +11,8 @@ from esquina.core.clock import get_now
 from esquina.core.errors import ID_CONFLICT, ApiError
 from esquina.core.outbox import TaskName, enqueue_task
 from esquina.moderation.models import Report
-from esquina.moderation.schemas import ReportCreate
+from esquina.moderation.schemas import ReportCreate, ReportFields
+from esquina.ride_requests.queries import get_request
 from esquina.users.blocks import get_neighbor
 from esquina.users.models import User
 
@@ -23,17 +24,29 @@ _REPORTS_QUERY = (
 
 
 def create_report(session: Session, reporter: User, draft: ReportCreate) -> None:
-    reported_user = get_neighbor(session, reporter, draft.user_id)
+    _insert_report(session, reporter, get_neighbor(session, reporter, draft.user_id).id, draft)
+
+
+def create_request_report(
+    session: Session, reporter: User, request_id: UUID, draft: ReportFields
+) -> None:
+    request = get_request(session, reporter, request_id)
+    _insert_report(session, reporter, request.get_neighbor_id(reporter.id), draft)
+
+
+def _insert_report(
+    session: Session, reporter: User, reported_user_id: UUID | None, draft: ReportFields
+) -> None:
     statement = insert(Report).values(
         id=draft.id,
         reporter_id=reporter.id,
-        reported_user_id=reported_user.id,
+        reported_user_id=reported_user_id,
         reason=draft.reason,
         details=draft.details,
     )
     session.execute(statement.on_conflict_do_nothing())
     report = session.get_one(Report, draft.id)
-    if (report.reporter_id, report.reported_user_id) != (reporter.id, reported_user.id):
+    if (report.reporter_id, report.reported_user_id) != (reporter.id, reported_user_id):
         raise ApiError(ID_CONFLICT)
     enqueue_task(session, TaskName.SEND_REPORT_MAILS)
 
