@@ -73,8 +73,10 @@ class Runtime:
 
     def _flush_outbox(self, outbox: Outbox) -> None:
         try:
-            for user_id, event in outbox.events:
-                self.redis.publish(get_user_channel(user_id), event.model_dump_json())
+            with self.redis.pipeline(transaction=False) as pipeline:
+                for user_id, event in outbox.events:
+                    pipeline.publish(get_user_channel(user_id), event.model_dump_json())
+                pipeline.execute()
             for task_name in outbox.task_names:
                 self._task_producer.send_task(task_name.value)
         except (RedisError, BrokerError) as error:

@@ -6,13 +6,14 @@ from uuid import UUID
 
 from limits import RateLimitItemPerMinute
 from pydantic import TypeAdapter
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.errors import ID_CONFLICT, ApiError
 from esquina.core.outbox import publish_event
 from esquina.core.pagination import decode_cursor, split_page
+from esquina.core.statements import inline_constant
 from esquina.messages import schemas
 from esquina.messages.chats import get_chat, lock_chat
 from esquina.messages.errors import CHAT_READ_ONLY
@@ -29,6 +30,12 @@ MESSAGE_RATE_LIMIT = RateLimitItemPerMinute(60, namespace="messages")
 MAX_EXCERPT_LENGTH = 160
 
 _SORT_KEY_ADAPTER: TypeAdapter[int] = TypeAdapter(schemas.MessageSequence)
+_LAST_MESSAGE_QUERY = (
+    select(Message)
+    .where(Message.request_id == bindparam("request_id"))
+    .order_by(Message.sequence.desc())
+    .limit(inline_constant(1))
+)
 
 
 def send_message(session: Session, sender: User, draft: schemas.MessageCreate) -> Message:
@@ -99,12 +106,7 @@ def mark_chat_read(session: Session, reader: User, request_id: UUID, sequence: i
 def _append_message(
     session: Session, draft: schemas.MessageCreate, sender_id: UUID, recipient_id: UUID | None
 ) -> Message:
-    previous = session.scalar(
-        select(Message)
-        .where(Message.request_id == draft.request_id)
-        .order_by(Message.sequence.desc())
-        .limit(1)
-    )
+    previous = session.scalar(_LAST_MESSAGE_QUERY, {"request_id": draft.request_id})
     now = get_now()
     message = Message(
         id=draft.id,

@@ -21,13 +21,22 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session, aliased
 
-from esquina.core.clock import get_now
 from esquina.core.i18n import Locale
+from esquina.core.statements import NOW
 from esquina.notifications.models import Notification, NotificationPref
 from esquina.notifications.policies import POLICIES
 from esquina.notifications.schemas import PushNotification
 from esquina.notifications.texts import ANONYMOUS_KINDS, TEXTS
 from esquina.users.models import Block, User
+
+
+def build_pref_enabled_filter(pref_type: str | SQLColumnExpression[str]) -> ColumnElement[bool]:
+    return ~exists().where(
+        NotificationPref.user_id == Notification.user_id,
+        NotificationPref.type == pref_type,
+        ~NotificationPref.enabled,
+    )
+
 
 _Recipient = aliased(User)
 _Neighbor = aliased(User)
@@ -36,6 +45,18 @@ _IS_NEIGHBOR_VISIBLE = and_(
     _Neighbor.suspended_at.is_(None),
     ~exists().where(Block.blocker_id == _Recipient.id, Block.blocked_id == _Neighbor.id),
     ~exists().where(Block.blocker_id == _Neighbor.id, Block.blocked_id == _Recipient.id),
+)
+_DELIVERIES_QUERY = (
+    select(Notification, _Recipient.locale, _Neighbor.first_name)
+    .join(_Recipient, _Recipient.id == Notification.user_id)
+    .outerjoin(_Neighbor, and_(_Neighbor.id == Notification.neighbor_id, _IS_NEIGHBOR_VISIBLE))
+    .where(
+        Notification.expires_at > NOW,
+        _Recipient.suspended_at.is_(None),
+        or_(_Neighbor.id.is_not(None), Notification.kind.in_(ANONYMOUS_KINDS)),
+        build_pref_enabled_filter(Notification.type),
+    )
+    .order_by(Notification.created_at, Notification.id)
 )
 
 
@@ -83,30 +104,9 @@ def build_id_filter(notification_ids: Iterable[UUID]) -> ColumnElement[bool]:
     return Notification.id == any_(literal(list(notification_ids), ARRAY(Uuid)))
 
 
-def build_pref_enabled_filter(pref_type: str | SQLColumnExpression[str]) -> ColumnElement[bool]:
-    return ~exists().where(
-        NotificationPref.user_id == Notification.user_id,
-        NotificationPref.type == pref_type,
-        ~NotificationPref.enabled,
-    )
-
-
 def list_deliveries(
     session: Session, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> Sequence[Delivery]:
     """Return the deliverable notifications that meet `conditions`, oldest first."""
-    statement = (
-        select(Notification, _Recipient.locale, _Neighbor.first_name)
-        .join(_Recipient, _Recipient.id == Notification.user_id)
-        .outerjoin(_Neighbor, and_(_Neighbor.id == Notification.neighbor_id, _IS_NEIGHBOR_VISIBLE))
-        .where(
-            *conditions,
-            Notification.expires_at > get_now(),
-            _Recipient.suspended_at.is_(None),
-            or_(_Neighbor.id.is_not(None), Notification.kind.in_(ANONYMOUS_KINDS)),
-            build_pref_enabled_filter(Notification.type),
-        )
-        .order_by(Notification.created_at, Notification.id)
-        .limit(limit)
-    )
+    statement = _DELIVERIES_QUERY.where(*conditions).limit(limit)
     return [Delivery(*row) for row in session.execute(statement)]

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.push import PushDeliveryError, PushGateway
+from esquina.core.statements import NOW, inline_constant
 from esquina.notifications.deliveries import build_id_filter, list_deliveries
 from esquina.notifications.models import Notification
 from esquina.notifications.service import expire_notifications
@@ -17,6 +18,14 @@ logger = structlog.get_logger()
 PUSH_BATCH_SIZE = 500
 PUSH_RETRY_DELAYS = (timedelta(seconds=5), timedelta(seconds=20), timedelta(seconds=60))
 
+_DUE_IDS_QUERY = (
+    select(Notification.id)
+    .where(Notification.push_due_at <= NOW)
+    .order_by(Notification.push_due_at)
+    .limit(inline_constant(PUSH_BATCH_SIZE))
+    .with_for_update(key_share=True, skip_locked=True)
+)
+
 
 def dispatch_push_batch(session: Session, gateway: PushGateway) -> int:
     """Process up to `PUSH_BATCH_SIZE` due notifications and return their count.
@@ -24,13 +33,7 @@ def dispatch_push_batch(session: Session, gateway: PushGateway) -> int:
     The row locks keep other workers off the batch. If this worker dies, the transaction rolls back
     and the whole batch is due again.
     """
-    due_ids = session.scalars(
-        select(Notification.id)
-        .where(Notification.push_due_at <= get_now())
-        .order_by(Notification.push_due_at)
-        .limit(PUSH_BATCH_SIZE)
-        .with_for_update(key_share=True, skip_locked=True)
-    ).all()
+    due_ids = session.scalars(_DUE_IDS_QUERY).all()
     if not due_ids:
         return 0
 
@@ -47,8 +50,8 @@ def dispatch_push_batch(session: Session, gateway: PushGateway) -> int:
     session.execute(update(Notification).where(build_id_filter(sent_ids)).values(push_due_at=None))
 
     # Without this, turning a toggle back on would deliver everything that it had muted.
-    withheld_ids = set(due_ids) - {delivery.notification.id for delivery in deliveries}
-    expire_notifications(session, build_id_filter(withheld_ids))
+    if withheld_ids := set(due_ids) - {delivery.notification.id for delivery in deliveries}:
+        expire_notifications(session, build_id_filter(withheld_ids))
     return len(due_ids)
 
 
