@@ -4,6 +4,7 @@ import {
   buildErrorBody,
   buildMessage,
   buildPage,
+  buildRideDetail,
   flushRequests,
   getRequestBodies,
   http,
@@ -46,6 +47,27 @@ it('shows a repeated message event once', async () => {
     { type: 'message', message: NEW_MESSAGE },
   );
   expect(screen.getAllByText('Almost there')).toHaveLength(1);
+});
+
+it("shows the thread before any response when it is opened from the ride's screen", async () => {
+  mockChat({}, [NEW_MESSAGE]);
+  http.onGet('/rides/ride-1').reply(200, buildRideDetail());
+  await renderAppWithRuntime();
+  act(() => navigationRef.navigate('Ride', { rideId: 'ride-1' }));
+  await flushRequests();
+  http.reset();
+  http.onAny().reply(() => new Promise(() => {}));
+  fireEvent.press(screen.getByRole('button', { name: /^Message / }));
+  await flushRequests();
+  expect(screen.getByText('Almost there')).toBeOnTheScreen();
+});
+
+it('shows a new message without waiting for a pending refetch', async () => {
+  await openChat();
+  http.onGet('/messages').reply(() => new Promise(() => {}));
+  await setAppState('active');
+  await emitFrames({ type: 'message', message: NEW_MESSAGE });
+  expect(screen.getByText('Almost there')).toBeOnTheScreen();
 });
 
 it('keeps a message that arrives while an older response is in flight', async () => {

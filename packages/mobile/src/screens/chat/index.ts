@@ -1,4 +1,5 @@
 export { ChatScreen } from './ChatScreen';
 export { QuickReplies } from './QuickReplies';
+export { useChatPrefetch } from './useChatPrefetch';
 export { useLatestMessage } from './useMessagePages';
 export { useUnreadCount } from './useUnreadCount';

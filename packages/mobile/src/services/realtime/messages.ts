@@ -35,16 +35,16 @@ export function getMessagePagesArg(requestId: string): Omit<ListMessagesApiArg, 
 export function cacheMessage(message: Message): AppThunk<Promise<void>> {
   return async dispatch => {
     const queryArg = getMessagePagesArg(message.requestId);
-    // A response that is in flight can predate `message`, and would overwrite the insertion.
-    await dispatch(api.util.getRunningQueryThunk('listMessagePages', queryArg));
-    dispatch(
-      api.util.updateQueryData('listMessagePages', queryArg, data => {
-        if (getPagedItems(data).some(({ id }) => id === message.id)) return;
-        data.pages[0]?.items.push(message);
-        data.pages[0]?.items.sort((left, right) => right.sequence - left.sequence);
-      }),
-    );
+    const insertMessage = api.util.updateQueryData('listMessagePages', queryArg, data => {
+      if (getPagedItems(data).some(({ id }) => id === message.id)) return;
+      data.pages[0]?.items.push(message);
+      data.pages[0]?.items.sort((left, right) => right.sequence - left.sequence);
+    });
+    dispatch(insertMessage);
     dispatch(removeOutboxMessage(message.id));
+    // A response that is in flight can predate `message`, and overwrites the first insertion.
+    await dispatch(api.util.getRunningQueryThunk('listMessagePages', queryArg));
+    dispatch(insertMessage);
   };
 }
 

@@ -4,7 +4,7 @@ import { Avatar, Row, Stack, Text } from '../../../components';
 import { getServiceDate } from '../../../i18n';
 import type { Ride } from '../../../services/api';
 import { createThemedStyles, radius, spacing } from '../../../theme';
-import { useLatestMessage } from '../../chat';
+import { useChatPrefetch, useLatestMessage } from '../../chat';
 import { isRideActive } from '../occurrences';
 import { useRideText } from '../useRideText';
 import { ChatButton } from './ChatButton';
@@ -13,6 +13,7 @@ import { ChatButton } from './ChatButton';
 export function NeighborRow({ ride }: { ride: Ride }) {
   const { t, formatCar, getUserName } = useRideText();
   const styles = useStyles();
+  useChatPrefetch(ride);
   const { neighbor, licensePlate, role } = ride;
   const car = role === 'rider' && neighbor && formatCar(neighbor);
   const description = car || t('ride.ridesTogether', { count: neighbor?.ridesTogetherCount ?? 0 });

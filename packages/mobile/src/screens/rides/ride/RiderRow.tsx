@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Badge, IconButton, ListRow, Row } from '../../../components';
 import type { Ride } from '../../../services/api';
 import { spacing } from '../../../theme';
+import { useChatPrefetch } from '../../chat';
 import { joinParts, useRideText } from '../useRideText';
 import { ChatButton } from './ChatButton';
 import { useRideMenu } from './useRideMenu';
@@ -12,6 +13,7 @@ import { useRideMenu } from './useRideMenu';
 export function RiderRow({ ride, hasStatus }: { ride: Ride; hasStatus: boolean }) {
   const { t, formatIntersection, formatTimestampTime, getUserName } = useRideText();
   const showMenu = useRideMenu(ride);
+  useChatPrefetch(ride);
   const name = getUserName(ride.neighbor);
   const stops = [
     formatIntersection(ride.meetLabel),
