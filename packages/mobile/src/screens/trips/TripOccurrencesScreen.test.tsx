@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildPage, flushRequests, http, renderScreen } from '../../../test';
-import type { TripOccurrence } from '../../services/api';
+import { buildPage, buildTrip, flushRequests, http, renderScreen } from '../../../test';
+import { api, type Trip, type TripOccurrence } from '../../services/api';
 import { TripOccurrencesScreen } from './TripOccurrencesScreen';
 
 const OCCURRENCES_URL = '/trips/trip-1/occurrences';
@@ -61,4 +61,62 @@ it('says that a trip without dates has none to skip', async () => {
   await renderOccurrences();
 
   expect(screen.getByText('No dates to skip')).toBeOnTheScreen();
+});
+
+describe('with a return trip', () => {
+  const RETURN_URL = '/trips/trip-2/occurrences';
+
+  async function renderRoundTrip(returnTrip: Partial<Trip>, isCancelled = false) {
+    const returnOccurrences = ['2027-01-12', '2027-01-13'].map(rideDate => ({
+      ...OCCURRENCE,
+      rideDate,
+      isCancelled,
+    }));
+    const trips = [
+      buildTrip({ id: 'trip-1', role: 'driver', windowStart: '14:00' }),
+      buildTrip({ id: 'trip-2', role: 'driver', outboundTripId: 'trip-1', ...returnTrip }),
+    ];
+    http.onGet('/trips').reply(200, buildPage(trips));
+    http.onGet(RETURN_URL).reply(200, buildPage(returnOccurrences));
+    const { user, platform, store } = await renderOccurrences({ isCancelled });
+    await act(() => store.dispatch(api.endpoints.listTrips.initiate()));
+    const pressButton = async (name: RegExp) => {
+      await user.press(screen.getByRole('button', { name }));
+      await flushRequests();
+    };
+    return { platform, pressButton };
+  }
+
+  it('skips its date too after a confirmation', async () => {
+    const { pressButton } = await renderRoundTrip({ windowStart: '22:00' });
+
+    await pressButton(/^Skip Tuesday/);
+
+    expect(http.history.post[1]?.url).toBe(`${RETURN_URL}/2027-01-12/cancel`);
+  });
+
+  it('skips the next day after a night shift', async () => {
+    const { pressButton } = await renderRoundTrip({ windowStart: '02:00' });
+
+    await pressButton(/^Skip Tuesday/);
+
+    expect(http.history.post[1]?.url).toBe(`${RETURN_URL}/2027-01-13/cancel`);
+  });
+
+  it('keeps its date when the confirmation is declined', async () => {
+    const { platform, pressButton } = await renderRoundTrip({ windowStart: '22:00' });
+    platform.dialogs.confirm.mockResolvedValue(false);
+
+    await pressButton(/^Skip Tuesday/);
+
+    expect(http.history.post).toHaveLength(1);
+  });
+
+  it('restores its date too after a confirmation', async () => {
+    const { pressButton } = await renderRoundTrip({ windowStart: '22:00' }, true);
+
+    await pressButton(/^Undo/);
+
+    expect(http.history.post[1]?.url).toBe(`${RETURN_URL}/2027-01-12/restore`);
+  });
 });

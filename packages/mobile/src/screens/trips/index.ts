@@ -1,3 +1,4 @@
 export { MatchCard } from './MatchCard';
+export { useOccurrenceActions } from './myTrip/useOccurrenceActions';
 export { TripDays } from './TripDays';
 export { useMyTrip } from './useMyTrip';

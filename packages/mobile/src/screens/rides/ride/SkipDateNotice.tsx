@@ -1,7 +1,8 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
-import { Notice, useToast } from '../../../components';
+import { Notice } from '../../../components';
 import { api } from '../../../services/api';
+import { useOccurrenceActions } from '../../trips';
 import { useRideText } from '../useRideText';
 
 interface SkipDateNoticeProps {
@@ -12,15 +13,15 @@ interface SkipDateNoticeProps {
 /** A cancellation frees the seat, so a driver who will not drive at all can close the date here. */
 export function SkipDateNotice({ tripId, rideDate }: SkipDateNoticeProps) {
   const { t, formatDate } = useRideText();
-  const { showErrorToast } = useToast();
   const { currentData } = api.useListTripOccurrencesQuery({ tripId });
-  const [cancelOccurrence] = api.useCancelTripOccurrenceMutation();
-  const [restoreOccurrence] = api.useRestoreTripOccurrenceMutation();
+  const { cancelOccurrence, restoreOccurrence } = useOccurrenceActions(tripId, {
+    rideDate,
+    riderNames: [],
+  });
   const occurrence = currentData?.items.find(item => item.rideDate === rideDate);
   if (!occurrence || occurrence.seatsBooked > 0) return null;
 
   const { isCancelled } = occurrence;
-  const updateOccurrence = isCancelled ? restoreOccurrence : cancelOccurrence;
   return (
     <Notice
       icon={CalendarX}
@@ -29,7 +30,7 @@ export function SkipDateNotice({ tripId, rideDate }: SkipDateNoticeProps) {
       action={{
         label: t(isCancelled ? 'common:actions.undo' : 'skipDate.action'),
         requiresNetwork: true,
-        onPress: () => updateOccurrence({ tripId, rideDate }).unwrap().catch(showErrorToast),
+        onPress: isCancelled ? restoreOccurrence : cancelOccurrence,
       }}
     />
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { DateTimeField, FieldError, Notice, Row, Section } from '../../../components';
 import { addMinutes, countMinutesBetween } from '../../../i18n';
-import type { TripWindow } from './tripFormValues';
+import { isReturnOnNextDay, type TripWindow } from './tripFormValues';
 
 const HALF_DAY_MINUTES = 12 * 60;
 
@@ -25,7 +25,7 @@ export function WindowField({ value, onChange, error, outboundWindow }: WindowFi
   const durationMinutes = countMinutesBetween(windowStart, windowEnd);
   // An end shortly before the start is an input error, which the server reports.
   const crossesMidnight = windowEnd < windowStart && durationMinutes < HALF_DAY_MINUTES;
-  const isNextDay = outboundWindow !== undefined && windowStart <= outboundWindow.windowStart;
+  const isNextDay = outboundWindow !== undefined && isReturnOnNextDay(outboundWindow, value);
 
   const changeStart = (time: string): void =>
     onChange({

@@ -79,6 +79,10 @@ export function buildReturnWindow(outboundWindow: TripWindow): TripWindow {
   return { windowStart, windowEnd: addMinutes(windowStart, RETURN_WINDOW_MINUTES) };
 }
 
+export function isReturnOnNextDay(outboundWindow: TripWindow, returnWindow: TripWindow): boolean {
+  return returnWindow.windowStart <= outboundWindow.windowStart;
+}
+
 export function buildTripUpdate(values: TripFormValues): TripUpdate {
   const { role, origin, destination, recurrence } = values;
   if (!origin || !destination) {

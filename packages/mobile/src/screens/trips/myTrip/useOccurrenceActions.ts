@@ -6,9 +6,13 @@ import { usePlatform } from '../../../platform';
 import { api, type TripOccurrence } from '../../../services/api';
 import { useAppDispatch } from '../../../store';
 import { updateCachedOccurrence } from '../tripCache';
+import { useReturnOccurrencePrompt } from './useReturnOccurrencePrompt';
 
 /** Cancels and restores one date of a driver's trip. Cancelling a booked date asks first. */
-export function useOccurrenceActions(tripId: string, { rideDate, riderNames }: TripOccurrence) {
+export function useOccurrenceActions(
+  tripId: string,
+  { rideDate, riderNames }: Pick<TripOccurrence, 'rideDate' | 'riderNames'>,
+) {
   const { t } = useTranslation('trips', { keyPrefix: 'occurrences' });
   const { formatList, formatLongDate } = useFormatters();
   const { dialogs } = usePlatform();
@@ -16,6 +20,7 @@ export function useOccurrenceActions(tripId: string, { rideDate, riderNames }: T
   const { showToast, showErrorToast } = useToast();
   const [sendCancel] = api.useCancelTripOccurrenceMutation();
   const [sendRestore] = api.useRestoreTripOccurrenceMutation();
+  const returnPrompt = useReturnOccurrencePrompt(tripId, rideDate);
   const isBooked = riderNames.length > 0;
   const names = formatList(riderNames);
 
@@ -34,6 +39,7 @@ export function useOccurrenceActions(tripId: string, { rideDate, riderNames }: T
       await sendCancel({ tripId, rideDate }).unwrap();
       dispatch(updateCachedOccurrence(tripId, rideDate, { isCancelled: true, riderNames: [] }));
       showToast(isBooked ? t('doneWithNotice', { names }) : t('done'));
+      await returnPrompt.offerReturnCancellation();
     } catch (error) {
       showErrorToast(error);
     }
@@ -44,6 +50,7 @@ export function useOccurrenceActions(tripId: string, { rideDate, riderNames }: T
       await sendRestore({ tripId, rideDate }).unwrap();
       dispatch(updateCachedOccurrence(tripId, rideDate, { isCancelled: false }));
       showToast(t('restored'));
+      await returnPrompt.offerReturnRestoration();
     } catch (error) {
       showErrorToast(error);
     }
