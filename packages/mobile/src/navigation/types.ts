@@ -51,7 +51,8 @@ export type RootStackParamList = {
   EditProfile: undefined;
   FuelPrice: undefined;
   DeleteAccount: undefined;
-  Report: { userId: string; firstName: string; isBlocked?: boolean };
+  /** A former member has no ID, and is reported through a shared request. */
+  Report: { userId: string; firstName: string; isBlocked?: boolean } | { requestId: string };
   BlockedUsers: undefined;
 };
 

@@ -26,6 +26,7 @@ export const safety = {
   },
   report: {
     action: 'Report {{name}}',
+    unnamedNeighbor: 'this person',
     heading: 'What happened?',
     message: 'Only our team sees this. We won’t tell {{name}}.',
     emergency: 'If you’re in danger right now, call 911.',
@@ -43,6 +44,7 @@ export const safety = {
     detailsRequired: 'Tell us what happened, in a few words.',
     send: 'Send report',
     sentTitle: 'Thanks for telling us',
+    sentMessageUnnamed: 'We’ll look into it.',
     sentMessageBlocked: 'We’ll look into it. {{name}} stays blocked.',
     sentMessage:
       'We’ll look into it. If you don’t want to hear from {{name}} again, you can block them too.',

@@ -29,6 +29,7 @@ export const safety: Translation<typeof source> = {
   },
   report: {
     action: 'Reportar a {{name}}',
+    unnamedNeighbor: 'esta persona',
     heading: '¿Qué pasó?',
     message: 'Esto solo lo ve el equipo de Esquina. No le avisamos a {{name}}.',
     emergency: 'Si estás en peligro, llama al 911.',
@@ -46,6 +47,7 @@ export const safety: Translation<typeof source> = {
     detailsRequired: 'Cuéntanos en pocas palabras qué pasó.',
     send: 'Enviar reporte',
     sentTitle: 'Gracias por avisarnos',
+    sentMessageUnnamed: 'Lo vamos a revisar.',
     sentMessageBlocked: 'Lo vamos a revisar. Tu bloqueo a {{name}} sigue activo.',
     sentMessage:
       'Lo vamos a revisar. Si ya no quieres tener contacto, también puedes bloquear a {{name}}.',

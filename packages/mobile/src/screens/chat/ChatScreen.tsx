@@ -40,7 +40,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
     <Screen
       isScrollable={false}
       query={messagesQuery}
-      header={<ChatHeader neighbor={chat ? chat.neighbor : listedNeighbor} />}
+      header={<ChatHeader requestId={requestId} neighbor={chat ? chat.neighbor : listedNeighbor} />}
     >
       {chat && !isKeyboardVisible && <MeetingCard chat={chat} />}
       {chat && messagesQuery.currentData && items.length > 0 ? (
@@ -73,12 +73,17 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   );
 }
 
-/** `neighbor` is undefined while unknown, and null for a former member. */
-function ChatHeader({ neighbor }: { neighbor: Chat['neighbor'] | undefined }) {
+interface ChatHeaderProps {
+  requestId: string;
+  /** Undefined while unknown, and null for a former member. */
+  neighbor: Chat['neighbor'] | undefined;
+}
+
+function ChatHeader({ requestId, neighbor }: ChatHeaderProps) {
   const { t } = useTranslation(['chat', 'common']);
   const getUserName = useUserName();
   const showMenu = useActionMenu();
-  const actions = useNeighborActions(neighbor);
+  const actions = useNeighborActions(neighbor, requestId);
   if (neighbor === undefined) return <Header title={t('title')} />;
   return (
     <Header

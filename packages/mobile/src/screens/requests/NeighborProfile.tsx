@@ -18,6 +18,7 @@ import {
   Text,
   useActionMenu,
 } from '../../components';
+import { useUserName } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import type { PublicUser, Role } from '../../services/api';
 import { useNeighborActions } from '../safety';
@@ -82,21 +83,23 @@ export function NeighborFacts({ neighbor, neighborRole }: NeighborProfileProps) 
 
 interface NeighborMenuButtonProps {
   neighbor: PublicUser | null | undefined;
+  requestId?: string;
   variant: 'plain' | 'floating';
 }
 
-/** Opens the menu with Report and Block; renders nothing without a `neighbor`. */
-export function NeighborMenuButton({ neighbor, variant }: NeighborMenuButtonProps) {
+/** Opens the menu with Report and Block; renders nothing when it would be empty. */
+export function NeighborMenuButton({ neighbor, requestId, variant }: NeighborMenuButtonProps) {
   const { t } = useTranslation('requests');
   const showMenu = useActionMenu();
-  const actions = useNeighborActions(neighbor);
-  if (!neighbor) return null;
+  const actions = useNeighborActions(neighbor, requestId);
+  const name = useUserName()(neighbor ?? null);
+  if (actions.length === 0) return null;
   return (
     <IconButton
       variant={variant}
       icon={Ellipsis}
-      label={t('request.moreOptions', { name: neighbor.firstName })}
-      onPress={() => showMenu({ title: neighbor.firstName, actions })}
+      label={t('request.moreOptions', { name })}
+      onPress={() => showMenu({ title: name, actions })}
     />
   );
 }

@@ -14,8 +14,7 @@ import {
   Text,
 } from '../../components';
 import { useClientId, useDiscardConfirmation, useServerError } from '../../hooks';
-import { api, type ReportReason } from '../../services/api';
-import type { Neighbor } from './useBlockUser';
+import type { ReportFields, ReportReason } from '../../services/api';
 
 const REPORT_REASONS: readonly ReportReason[] = [
   'unsafe_driving',
@@ -31,28 +30,30 @@ interface ReportValues {
   details: string;
 }
 
-export function ReportForm({ neighbor, onSent }: { neighbor: Neighbor; onSent: () => void }) {
+interface ReportFormProps {
+  name: string;
+  onSubmit: (reportFields: ReportFields) => Promise<void>;
+}
+
+export function ReportForm({ name, onSubmit }: ReportFormProps) {
   const { t } = useTranslation('safety');
   const { clientId } = useClientId();
   const form = useForm<ReportValues>({ defaultValues: { reason: null, details: '' } });
   const { control, formState } = form;
   const { formError, showServerError } = useServerError(form);
-  const [createReport] = api.useCreateReportMutation();
   const { field: reasonField, fieldState: reasonState } = useController({
     control,
     name: 'reason',
     rules: { required: t('report.reasonRequired') },
   });
   useDiscardConfirmation(formState.isDirty);
-  const name = neighbor.firstName;
 
   const validateDetails = (details: string, { reason }: ReportValues): true | string =>
     reason !== 'other' || details.trim() !== '' || t('report.detailsRequired');
 
   const submitForm = form.handleSubmit(async ({ reason, details }) => {
     if (reason === null) return;
-    const reportCreate = { id: clientId, userId: neighbor.id, reason, details };
-    await createReport({ reportCreate }).unwrap().then(onSent, showServerError);
+    await onSubmit({ id: clientId, reason, details }).catch(showServerError);
   });
 
   return (

@@ -25,6 +25,17 @@ describe('ReportScreen', () => {
     ]);
   });
 
+  it('reports a former member through the shared request', async () => {
+    http.onPost().reply(204);
+    const { user } = await renderScreen(ReportScreen, { params: { requestId: 'request-1' } });
+    await user.press(screen.getByRole('radio', { name: 'Harassment or threats' }));
+    await user.press(screen.getByRole('button', { name: 'Send report' }));
+    await flushRequests();
+    expect(getRequestBodies('post', '/requests/request-1/reports')).toMatchObject([
+      { reason: 'harassment' },
+    ]);
+  });
+
   it('requires a reason', async () => {
     const { sendReport } = await renderReport();
     await sendReport();

@@ -7,11 +7,21 @@ import type { MenuAction } from '../../components';
 import type { RootNavigation } from '../../navigation/types';
 import { useBlockUser, type Neighbor } from './useBlockUser';
 
-/** Returns the Report and Block entries of an action menu; none for a deleted account. */
-export function useNeighborActions(neighbor: Neighbor | null | undefined): MenuAction[] {
+/**
+ * Returns the Report and Block entries of an action menu. A null `neighbor` may be someone who has
+ * blocked the user, so they can still be reported through `requestId`.
+ */
+export function useNeighborActions(
+  neighbor: Neighbor | null | undefined,
+  requestId?: string,
+): MenuAction[] {
   const { t } = useTranslation('safety');
   const navigation = useNavigation<RootNavigation>();
   const blockUser = useBlockUser();
+  if (neighbor === null && requestId) {
+    const label = t('report.action', { name: t('report.unnamedNeighbor') });
+    return [{ label, icon: Flag, onPress: () => navigation.navigate('Report', { requestId }) }];
+  }
   if (!neighbor) return [];
 
   const { id: userId, firstName } = neighbor;

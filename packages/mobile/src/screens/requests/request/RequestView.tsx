@@ -48,7 +48,7 @@ export function RequestView({ request, query, visibleStop, onShowStop }: Request
       mapLabel={t('detail.map', { intersection: formatIntersection(stop.label) })}
       framedPoints={[stop]}
       overlays={<IntersectionMarker coordinates={stop} label={stop.label} />}
-      actions={<NeighborMenuButton variant="floating" neighbor={neighbor} />}
+      actions={<NeighborMenuButton variant="floating" neighbor={neighbor} requestId={request.id} />}
       footer={
         status === 'pending' ? (
           <RequestButtons request={request} actions={actions} />

@@ -12,7 +12,7 @@ export function useRideMenu(ride: Ride): (() => void) | null {
   const { t, formatIntersection } = useRideText();
   const showMenu = useActionMenu();
   const openDirections = useDirections();
-  const neighborActions = useNeighborActions(ride.neighbor);
+  const neighborActions = useNeighborActions(ride.neighbor, ride.requestId);
   const directionsAction = {
     label: t('ride.directions'),
     subtitle: formatIntersection(ride.meetLabel),
