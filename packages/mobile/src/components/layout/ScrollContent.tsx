@@ -13,6 +13,8 @@ import { useBottomInset } from './useBottomInset';
 
 // Keeps the field's label visible above it.
 const FOCUSED_INPUT_OFFSET = 72;
+// Longer than the animation of a sheet that expands for the keyboard.
+const KEYBOARD_LAYOUT_DELAY_MS = 500;
 
 /** Scrolls a descendant input to the top of the enclosing ScrollContent, if there is one. */
 export const ScrollToInputContext = createContext<((input: View) => void) | null>(null);
@@ -39,11 +41,21 @@ export function ScrollContent({ scrollViewRef, hasFooter, children }: ScrollCont
   );
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    function scrollToFocusedInput(): void {
       const input = TextInput.State.currentlyFocusedInput() as View | null;
       if (input !== null && contentRef.current?.contains(input)) scrollToInput(input);
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      scrollToFocusedInput();
+      // Android starts to resize only now, and a sheet reverts any scroll until it has expanded.
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(scrollToFocusedInput, KEYBOARD_LAYOUT_DELAY_MS);
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      clearTimeout(timeoutId);
+    };
   }, [scrollToInput]);
 
   const paddingBottom = spacing.page + (hasFooter ? 0 : bottomInset);
