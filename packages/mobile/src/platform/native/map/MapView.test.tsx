@@ -93,6 +93,15 @@ describe('Marker', () => {
     screen.rerender(<Marker coordinates={end} animationDurationMs={animationDurationMs} />);
   }
 
+  it.each([
+    [0, true],
+    [1_000, false],
+  ])('after %d ms has tracksViewChanges %p', (elapsedMs, expected) => {
+    render(<Marker coordinates={start} />);
+    act(() => jest.advanceTimersByTime(elapsedMs));
+    expect(screen.getByTestId('marker').props.tracksViewChanges).toBe(expected);
+  });
+
   it('moves at once without a duration', () => {
     moveMarker('ios', undefined);
     expect(mockCommands.setCoordinates.mock.calls).toEqual([[{ latitude: 34.5, longitude: -118 }]]);

@@ -9,6 +9,7 @@ import { convertToLatLng } from './convertToLatLng';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const FRAME_INTERVAL_MS = 100;
+const VIEW_TRACKING_DURATION_MS = 1_000;
 
 export function Marker({
   coordinates: { lat, lng },
@@ -23,6 +24,13 @@ export function Marker({
   const [initialPosition] = useState({ lat, lng });
   const displayedPosition = useRef(initialPosition);
   const durationMs = useReducedMotion() ? 0 : animationDurationMs;
+  const [isTrackingView, setIsTrackingView] = useState(true);
+
+  // iOS redraws a tracked marker on every frame. Ending that before its layout would crop it.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsTrackingView(false), VIEW_TRACKING_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   // The marker moves through native commands, so an animation renders nothing.
   useEffect(() => {
@@ -60,6 +68,7 @@ export function Marker({
       coordinate={convertToLatLng(initialPosition)}
       anchor={anchor}
       zIndex={zIndex}
+      tracksViewChanges={isTrackingView}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress?.()}
     >
