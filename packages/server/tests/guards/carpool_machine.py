@@ -10,13 +10,14 @@ from tests.guards.scenario import DRIVER_POSITION
 from tests.support.api_user import MONDAY, TUESDAY, build_request_body, build_trip_body
 
 ROLES = ["driver", "driver", "rider", "rider", "rider"]
+DATES = [MONDAY, TUESDAY]
 
 user_indexes = st.integers(0, 4)
 driver_indexes = st.integers(0, 1)
 rider_indexes = st.integers(2, 4)
 member_roles = st.sampled_from(["driver", "rider"])
 scopes = st.sampled_from(["ride", "occurrence"])
-date_lists = st.sampled_from([[MONDAY, TUESDAY], [MONDAY], [TUESDAY]])
+date_lists = st.sampled_from([DATES, [MONDAY], [TUESDAY]])
 
 
 class CarpoolMachine(RuleBasedStateMachine):
@@ -36,15 +37,18 @@ class CarpoolMachine(RuleBasedStateMachine):
             session.execute(delete(User))
         self.users = [create_user() for _ in ROLES]
         self.trips = [self._post_trip(index) for index in range(len(ROLES))]
+        # Three riders ask for two seats, since random steps seldom fill a car.
+        self.initial_requests = [
+            request for index in (2, 3, 4) for request in self._send_request(0, index, DATES)
+        ]
 
-    @initialize(target=rides, dates=date_lists)
-    def book_first_seat(self, dates):
-        requests = self._send_request(0, 2, dates)
-        return multiple(*(ride for request in requests for ride in self._accept_request(request)))
+    @initialize(target=requests)
+    def add_initial_requests(self):
+        return multiple(*self.initial_requests)
 
-    @initialize(target=requests, dates=date_lists)
-    def request_last_seat_twice(self, dates):
-        return multiple(*self._send_request(0, 3, dates), *self._send_request(0, 4, dates))
+    @initialize(target=rides)
+    def fill_first_car(self):
+        return self.accept_requests(self.initial_requests[:2])
 
     @rule(target=requests, driver_index=driver_indexes, rider_index=rider_indexes, dates=date_lists)
     def send_request(self, driver_index, rider_index, dates):
@@ -58,8 +62,10 @@ class CarpoolMachine(RuleBasedStateMachine):
     def cancel_request(self, request):
         request["rider"].post(f"{request['path']}/cancel")
 
-    @rule(ride=rides, role=member_roles, scope=scopes)
-    def cancel_ride(self, ride, role, scope):
+    @rule(ride=rides, role=member_roles, scope=scopes, should_start=st.booleans())
+    def cancel_ride(self, ride, role, scope, should_start):
+        if should_start:
+            self.start_ride(ride)
         ride[role].post(f"{ride['path']}/cancel", params={"scope": scope})
 
     @rule(ride=rides)

@@ -1,8 +1,10 @@
 """Schemathesis sends each operation valid and invalid input, the same on every run."""
 
 import os
+from urllib.parse import urlsplit
 
 import pytest
+import requests
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
@@ -42,9 +44,9 @@ SETTINGS = settings(
 def generate_case(draw, operation_id, scenario):
     """Random IDs never get past a 404, so most generated values give way to the scenario's."""
     operation = SCHEMA.find_operation_by_id(operation_id)
-    modes = st.sampled_from(GenerationMode)
     has_input = operation.body or operation.query or operation.path_parameters
-    case = draw(operation.as_strategy(draw(modes) if has_input else GenerationMode.POSITIVE))
+    mode = draw(st.sampled_from(GenerationMode)) if has_input else GenerationMode.POSITIVE
+    case = draw(operation.as_strategy(mode))
     parameters = build_parameters(operation_id, scenario)
     for generated_values, known_values in [
         (case.path_parameters, parameters),
@@ -58,18 +60,26 @@ def generate_case(draw, operation_id, scenario):
     return case
 
 
+@pytest.fixture(scope="module")
+def http_session():
+    with requests.Session() as session:
+        session.trust_env = False
+        yield session
+
+
 @pytest.mark.parametrize("operation_id", OPERATIONS)
-def test_responses_follow_the_contract(operation_id, scenario, client):
+def test_responses_follow_the_contract(operation_id, scenario, socket_url, http_session):
+    base_url = f"http://{urlsplit(socket_url).netloc}"
+
     @SETTINGS
     @given(generate_case(operation_id, scenario))
     def check_case(case):
-        options = case.as_transport_kwargs(str(client.base_url), dict(scenario.driver.headers))
-        del options["cookies"]
-        if isinstance(options.get("data"), str | bytes):
-            options["content"] = options.pop("data")
-        request = client.build_request(**options)
-        request.read()
-        case.validate_response(client.send(request), CHECKS)
+        case.call_and_validate(
+            base_url=base_url,
+            session=http_session,
+            headers=dict(scenario.driver.headers),
+            checks=CHECKS,
+        )
 
     response = call_operation(scenario.driver, operation_id, scenario)
     SCHEMA.find_operation_by_id(operation_id).validate_response(response)
