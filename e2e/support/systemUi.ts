@@ -19,7 +19,7 @@ export async function openNotificationTray(page: Page): Promise<Locator> {
 
 /** The app's own alert, which replaces a system notification in the foreground. */
 export function getNotificationBanner(page: Page): Locator {
-  return page.getByRole('log', { name: /^(New notification|Aviso nuevo)$/ });
+  return page.getByRole('log', { name: /^(New notification|Notificación nueva)$/ });
 }
 
 export async function dismissNotificationBanner(page: Page): Promise<void> {

@@ -19,7 +19,7 @@ def test_mail_is_in_the_recipients_language(runtime, clock, create_user, driver)
 
     [mail] = send_all_mails(runtime, clock)
 
-    assert mail.subject == "Marisol ya va en camino"
+    assert mail.subject == "Marisol ya viene en camino"
 
 
 def test_simultaneous_cancellations_share_a_mail_with_every_date(runtime, clock, notify_rider):

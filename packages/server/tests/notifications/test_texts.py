@@ -79,4 +79,4 @@ def test_text_follows_a_later_change_of_language(notify_rider, rider):
 
     rider.patch("/me", json={"locale": "es"})
 
-    assert list_titles(rider) == ["Marisol ya va en camino"]
+    assert list_titles(rider) == ["Marisol ya viene en camino"]

@@ -97,7 +97,7 @@ export const requests = {
     emptyAction: 'See who’s going my way',
   },
   statuses: {
-    pending: 'Waiting',
+    pending: 'Pending',
     accepted: 'Accepted',
     declined: 'Declined',
     cancelled: 'Cancelled',

@@ -27,7 +27,7 @@ export const settings = {
       settled: 'Marked settled',
     },
     email: 'Email me what I miss',
-    emailHint: 'When an alert doesn’t reach your phone',
+    emailHint: 'If a notification doesn’t reach your phone',
   },
   safety: 'Safety',
   account: 'Account',

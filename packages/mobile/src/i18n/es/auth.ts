@@ -7,7 +7,7 @@ export const auth: Translation<typeof source> = {
   benefits: {
     consent: 'Los dos eligen con quién viajar',
     intersection: 'Se ven en la esquina, no en tu casa',
-    costSplit: 'Comparten la gasolina, sin comisiones',
+    costSplit: 'Dividen la gasolina, sin comisiones',
   },
   signIn: 'Iniciar sesión',
   signOut: 'Cerrar sesión',

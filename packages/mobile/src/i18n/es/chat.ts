@@ -2,7 +2,7 @@ import type { chat as source } from '../en/chat';
 import type { Translation } from '../types';
 
 export const chat: Translation<typeof source> = {
-  title: 'Mensajes',
+  title: 'Chat',
   empty: {
     title: 'Saluda a {{name}}',
     message: 'Aquí se ponen de acuerdo: de qué lado de la esquina se ven y cómo reconocerse.',
@@ -30,8 +30,8 @@ export const chat: Translation<typeof source> = {
     accepted: 'Aceptada',
     declined: 'Rechazada',
     cancelled: 'Se canceló',
-    expired: 'Venció',
-    scheduled: 'Agendado',
+    expired: 'Vencida',
+    scheduled: 'Apartado',
     live: 'En camino',
     ended: 'Terminado',
   },
@@ -63,6 +63,6 @@ export const chat: Translation<typeof source> = {
     seeYou: 'Hasta la próxima',
     afterRide: { rider: '¡Gracias por el aventón!', driver: '¡Gracias por la compañía!' },
     sent: 'Enviaste: “{{body}}”',
-    failed: 'No se envió tu mensaje. Intenta otra vez.',
+    failed: 'No se envió tu mensaje. Inténtalo de nuevo.',
   },
 };

@@ -20,7 +20,7 @@ export const common: Translation<typeof source> = {
     goBack: 'Regresar',
     more: 'Más opciones',
     notNow: 'Ahora no',
-    openSettings: 'Abrir ajustes',
+    openSettings: 'Abrir configuración',
     resizeSheet: 'Mostrar más o menos',
     retry: 'Reintentar',
     save: 'Guardar',
@@ -70,7 +70,7 @@ export const common: Translation<typeof source> = {
     network: 'No hay conexión con Esquina. Revisa tu internet e inténtalo de nuevo.',
     timeout: 'Esquina está tardando en responder. Inténtalo de nuevo.',
     unexpected: 'Algo falló de nuestro lado. Inténtalo en un momento.',
-    refresh: 'No pudimos traer lo más reciente.',
+    refresh: 'No pudimos actualizar.',
     openLink: 'No pudimos abrir ese enlace.',
   },
   offline: {

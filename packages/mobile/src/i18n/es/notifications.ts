@@ -2,15 +2,15 @@ import type { notifications as source } from '../en/notifications';
 import type { Translation } from '../types';
 
 export const notifications: Translation<typeof source> = {
-  banner: { label: 'Aviso nuevo', dismiss: 'Quitar aviso' },
+  banner: { label: 'Notificación nueva', dismiss: 'Quitar notificación' },
   matchSummary: {
     title: '{{matchCount}} rutas nuevas van por tu rumbo',
-    body: 'Mira de quiénes son y escoge con quién irte.',
+    body: 'Mira de quiénes son y elige con quién irte.',
   },
   permission: {
     title: '¿Quieres que te avisemos?',
     message:
-      'Te decimos cuando alguien vaya por tu rumbo, te conteste o ya venga en camino, y te recordamos cada viaje.',
+      'Te decimos cuando alguien vaya por tu rumbo, te responda o ya venga en camino, y te recordamos cada viaje.',
   },
   reminder: {
     channelName: 'Recordatorios de viaje',

@@ -42,7 +42,7 @@ export const places: Translation<typeof source> = {
   needsPin: 'Falta\u00A0marcar',
   outside: {
     title: 'Todavía no llegamos aquí',
-    message: 'Solo estamos en el condado de Los Ángeles.',
+    message: 'Por ahora solo estamos en el condado de Los Ángeles.',
   },
   pin: {
     mapLabel: 'Mapa. Arrástralo para mover el marcador.',

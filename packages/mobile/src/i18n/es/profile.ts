@@ -37,6 +37,6 @@ export const profile: Translation<typeof source> = {
     mpgHint: 'Para dividir la gasolina. Si lo dejas en blanco, usamos 25.',
     licensePlate: 'Placas',
     licensePlateHint: 'Solo las ve quien ya quedó de viajar contigo.',
-    seats: 'Asientos libres',
+    seats: 'Lugares que comparto',
   },
 };

@@ -14,7 +14,7 @@ export const safety: Translation<typeof source> = {
     action: 'Desbloquear a {{name}}',
     title: '¿Desbloquear a {{name}}?',
     message:
-      'Van a poder ver sus rutas y mandarse solicitudes otra vez. Los viajes cancelados siguen cancelados.',
+      'Van a poder ver sus rutas y enviarse solicitudes otra vez. Los viajes cancelados siguen cancelados.',
     confirm: 'Desbloquear',
     done: 'Desbloqueaste a {{name}}',
   },

@@ -25,7 +25,7 @@ function renderRides(rides: Ride[]) {
 
 it('offers the matches when there is no ride', async () => {
   const { user } = await renderRides([]);
-  await user.press(screen.getByRole('button', { name: 'See who’s going your way' }));
+  await user.press(screen.getByRole('button', { name: 'See who’s going my way' }));
   expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Trips' } });
 });
 

@@ -60,7 +60,7 @@ RATE_LIMITED = ErrorType(
     status=429,
     code="rate_limited",
     en="That’s too many in a row. Try again in {minutes} min.",
-    es="Son demasiados intentos seguidos. Prueba de nuevo en {minutes} min.",
+    es="Son demasiados intentos seguidos. Inténtalo de nuevo en {minutes} min.",
 )
 INTERNAL_ERROR = ErrorType(
     status=500,

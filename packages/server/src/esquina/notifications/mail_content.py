@@ -19,9 +19,9 @@ _MORE_MATCHES = LocalizedText(
 )
 _OPEN_APP = LocalizedText("Open Esquina for the details.", "Abre Esquina para ver los detalles.")
 _FOOTER = LocalizedText(
-    "We email you only when an alert hasn’t reached your phone. "
+    "We email you only when a notification hasn’t reached your phone. "
     "You can turn these emails off in the app’s Settings.",
-    "Solo te escribimos cuando un aviso no llega a tu teléfono. "
+    "Solo te escribimos cuando una notificación no llega a tu teléfono. "
     "Puedes desactivar estos correos en los Ajustes de la app.",
 )
 

@@ -28,14 +28,14 @@ TEXTS = {
         title=LocalizedText("{name} asked to ride with you", "{name} te pidió aventón"),
         body=LocalizedText(
             "Check the corner and the days, then answer.",
-            "Revisa la esquina y los días, y contéstale.",
+            "Revisa la esquina y los días, y respóndele.",
         ),
     ),
     NotificationKind.OFFER_RECEIVED: NotificationText(
-        title=LocalizedText("{name} offered you a seat", "{name} te ofreció aventón"),
+        title=LocalizedText("{name} offered you a seat", "{name} te ofreció lugar"),
         body=LocalizedText(
             "Check the corner and the days, then answer.",
-            "Revisa la esquina y los días, y contéstale.",
+            "Revisa la esquina y los días, y respóndele.",
         ),
     ),
     NotificationKind.REQUEST_ACCEPTED: NotificationText(
@@ -81,11 +81,11 @@ TEXTS = {
         ),
     ),
     NotificationKind.MESSAGE_RECEIVED: NotificationText(
-        title=LocalizedText("{name} sent you a message", "{name} te mandó un mensaje"),
+        title=LocalizedText("{name} sent you a message", "{name} te envió un mensaje"),
         body=LocalizedText("Open the chat to read it.", "Abre el chat para leerlo."),
     ),
     NotificationKind.RIDE_STARTED: NotificationText(
-        title=LocalizedText("{name} set off", "{name} ya va en camino"),
+        title=LocalizedText("{name} set off", "{name} ya viene en camino"),
         body=LocalizedText(
             "Get ready to meet at your corner.", "Prepárate para llegar a tu esquina."
         ),

@@ -10,13 +10,13 @@ RECIPIENT_ONLY = ErrorType(
     status=403,
     code="recipient_only",
     en="Only the person you asked can answer.",
-    es="Solo puede responder la persona a quien le preguntaste.",
+    es="Solo quien recibió la solicitud puede responderla.",
 )
 SENDER_ONLY = ErrorType(
     status=403,
     code="sender_only",
     en="Only the person who sent this request can cancel it.",
-    es="Solo quien mandó la solicitud puede cancelarla.",
+    es="Solo quien envió la solicitud puede cancelarla.",
 )
 REQUEST_ALREADY_SENT = ErrorType(
     status=409,
@@ -28,7 +28,7 @@ REQUEST_ALREADY_RECEIVED = ErrorType(
     status=409,
     code="request_already_received",
     en="{name} has already asked you. Answer that request first.",
-    es="{name} ya te mandó una solicitud. Respóndela primero.",
+    es="{name} ya te envió una solicitud. Respóndela primero.",
 )
 REQUEST_ACCEPTED = ErrorType(
     status=409,

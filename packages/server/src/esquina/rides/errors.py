@@ -40,7 +40,7 @@ RIDE_NOT_LIVE = ErrorType(
     status=409,
     code="ride_not_live",
     en="This ride isn’t under way.",
-    es="Este viaje no está en camino.",
+    es="Este viaje no está en curso.",
 )
 RIDE_NOT_ENDED = ErrorType(
     status=409,

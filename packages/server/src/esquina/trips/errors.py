@@ -16,7 +16,7 @@ TRIP_LIMIT_REACHED = ErrorType(
     status=409,
     code="trip_limit_reached",
     en="You can have up to {limit} trips. Delete one to post another.",
-    es="Puedes tener hasta {limit} rutas. Borra una para publicar otra.",
+    es="Puedes tener hasta {limit} rutas. Elimina una para publicar otra.",
 )
 RETURN_TRIP_EXISTS = ErrorType(
     status=409,
@@ -64,5 +64,5 @@ TRIP_LOCKED = ErrorType(
     status=409,
     code="trip_locked",
     en="This trip has rides coming up, so its role and route can’t change.",
-    es="Esta ruta tiene viajes pendientes, así que no puedes cambiar quién maneja ni el recorrido.",
+    es="Esta ruta tiene viajes apartados, así que no puedes cambiar quién maneja ni el recorrido.",
 )

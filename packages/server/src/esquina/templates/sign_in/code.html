@@ -4,7 +4,7 @@
 
 {% block content %}
 <p class="lead">
-  {{ localize(en="We sent a 6-digit code to", es="Mandamos un código de 6 dígitos a") }}
+  {{ localize(en="We sent a 6-digit code to", es="Enviamos un código de 6 dígitos a") }}
   <strong>{{ form.email | trim | lower }}</strong>.
 </p>
 <form method="post" action="verify-code?{{ authorization_query }}" novalidate>
@@ -17,7 +17,7 @@
   {% if error %}
   <p id="error" class="error" role="alert">{{ error.message }}</p>
   {% elif form.is_resend %}
-  <p class="success" role="status">{{ localize(en="We sent you a new code.", es="Te mandamos un código nuevo.") }}</p>
+  <p class="success" role="status">{{ localize(en="We sent you a new code.", es="Te enviamos un código nuevo.") }}</p>
   {% endif %}
   <button class="button">{{ localize(en="Continue", es="Continuar") }}</button>
 </form>

@@ -6,7 +6,7 @@
 <p class="lead">
   {{ localize(
     en="We’ll send you a code to sign in or create your account. No password needed.",
-    es="Te mandamos un código para entrar o crear tu cuenta. No necesitas contraseña.",
+    es="Te enviamos un código para entrar o crear tu cuenta. No necesitas contraseña.",
   ) }}
 </p>
 <form method="post" action="send-code?{{ authorization_query }}" novalidate>

@@ -6,7 +6,7 @@
 <p class="lead">
   {{ localize(
     en="You can’t use Esquina for now. If you think this is a mistake, or you want your account deleted, write to {address}.",
-    es="Por ahora no puedes usar Esquina. Si crees que es un error o quieres que borremos tu cuenta, escribe a {address}.",
+    es="Por ahora no puedes usar Esquina. Si crees que es un error o quieres que eliminemos tu cuenta, escribe a {address}.",
     address=operator_email,
   ) }}
 </p>
