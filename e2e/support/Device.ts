@@ -9,9 +9,11 @@ const FAILED_REQUEST_REPORT = /^(Failed to load resource|WebSocket connection to
 
 export interface DeviceOptions extends Pick<
   BrowserContextOptions,
-  'colorScheme' | 'reducedMotion' | 'timezoneId' | 'viewport'
+  'colorScheme' | 'deviceScaleFactor' | 'reducedMotion' | 'timezoneId' | 'viewport'
 > {
   language?: Language;
+  /** False draws maps without streets or gestures, which is much faster. */
+  hasBasemap?: boolean;
   /** Both permissions default to `granted`. */
   locationPermission?: PermissionStatus;
   notificationPermission?: PermissionStatus;
@@ -83,6 +85,7 @@ export async function launchDevice(
 ): Promise<Device> {
   const {
     language = 'en',
+    hasBasemap = true,
     locationPermission = 'granted',
     notificationPermission = 'granted',
     sessionToken,
@@ -102,6 +105,7 @@ export async function launchDevice(
       }
     },
     {
+      [STORAGE_KEYS.hasBasemap]: String(hasBasemap),
       [STORAGE_KEYS.location]: locationPermission,
       [STORAGE_KEYS.notifications]: notificationPermission,
       ...(sessionToken && { [STORAGE_KEYS.sessionToken]: sessionToken }),

@@ -10,7 +10,11 @@ import type {
   Trip,
   TripCreate,
 } from '../../packages/mobile/src/services/api/generated';
-import type { User } from './fixtures';
+import type { ApiClient } from './ApiClient';
+
+interface User {
+  api: ApiClient;
+}
 
 /** Returns the Los Angeles date `dayOffset` days from today, as YYYY-MM-DD. */
 export function getLocalDate(dayOffset: number): string {

@@ -15,6 +15,7 @@ import { createFakeNotificationService } from './fakes/notifications';
 import { fakePhotoPicker } from './fakes/photoPicker';
 import { fakeSharingService } from './fakes/sharing';
 import { systemLanguage } from './fakes/systemText';
+import { BlankMapView } from './map/BlankMapView';
 import { FakeMapView } from './map/FakeMapView';
 import { FakeCircle, FakeMarker, FakePolyline } from './map/overlays';
 import { STORAGE_KEYS } from './storageKeys';
@@ -58,6 +59,7 @@ function createFakeBackgroundFetchService(): BackgroundFetchService {
 
 export function createFakePlatform(): Platform {
   const apiUrl = `${location.origin}/api`;
+  const hasBasemap = sessionStorage.getItem(STORAGE_KEYS.hasBasemap) !== 'false';
   return {
     apiUrl,
     appearance: {
@@ -76,7 +78,12 @@ export function createFakePlatform(): Platform {
     dialogs: fakeDialogService,
     locale: { getPreferredLanguage: () => systemLanguage },
     location: createFakeLocationService(apiUrl, secureStorage),
-    map: { MapView: FakeMapView, Marker: FakeMarker, Polyline: FakePolyline, Circle: FakeCircle },
+    map: {
+      MapView: hasBasemap ? FakeMapView : BlankMapView,
+      Marker: FakeMarker,
+      Polyline: FakePolyline,
+      Circle: FakeCircle,
+    },
     notifications: createFakeNotificationService(),
     photoPicker: fakePhotoPicker,
     secureStorage,

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { startRuntime } from '../src/runtime';
 import { createFakePlatform } from './createFakePlatform';
+import { createPreviewController } from './createPreviewController';
 import { applyServerClockOffset } from './fakes/clock';
 import './page.css';
 
@@ -17,4 +18,7 @@ if (import.meta.env.DEV) {
 
 const platform = createFakePlatform();
 const { store } = startRuntime(platform);
-createRoot(document.getElementById('root')!).render(<App platform={platform} store={store} />);
+const root = createRoot(document.getElementById('root')!);
+const app = <App platform={platform} store={store} />;
+root.render(app);
+window.preview = createPreviewController(root, app, store);

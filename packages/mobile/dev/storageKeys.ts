@@ -3,4 +3,5 @@ export const STORAGE_KEYS = {
   sessionToken: 'device.sessionToken',
   location: 'device.locationPermission',
   notifications: 'device.notificationsPermission',
+  hasBasemap: 'device.hasBasemap',
 } as const;

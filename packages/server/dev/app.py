@@ -7,6 +7,7 @@ from fastapi.staticfiles import StaticFiles
 from jinja2 import ChoiceLoader, PackageLoader, PrefixLoader
 
 from dev import fake_clock, fake_mailer, fake_push_gateway, logins
+from dev.seed import router as seed_router
 from dev.settings import DevEnvironment, create_dev_settings
 from esquina.app import create_app
 
@@ -19,7 +20,7 @@ def create_dev_app() -> FastAPI:
     )
     app.state.clock = fake_clock.FakeClock(environment.data_directory)
     app.state.clock.apply_saved_offset()
-    for module in (fake_clock, fake_mailer, fake_push_gateway, logins):
+    for module in (fake_clock, fake_mailer, fake_push_gateway, logins, seed_router):
         app.include_router(module.router)
     app.mount("/dev/static", StaticFiles(packages=[("dev", "static")]))
     _add_dev_templates(app)

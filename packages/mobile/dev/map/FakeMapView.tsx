@@ -1,13 +1,13 @@
 // The map stand-in: MapLibre over local data, with no network access.
-import { Map as MapLibreMap, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import { Map as MapLibreMap, prewarm, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useReducer, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { Coordinates, MapViewProps } from '../../src/platform';
 import { calculateCamera } from '../../src/platform/native/map/camera';
 import { createMapStyle, SIDE_STREET_MIN_ZOOM, SIDE_STREET_SOURCE } from './mapStyle';
-import { FakeMarker, MapContext } from './overlays';
+import { FakeMarker, ProjectionContext } from './overlays';
 import { generateSideStreets } from './sideStreets';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
@@ -25,6 +25,14 @@ function updateSideStreets(map: MapLibreMap): void {
   }
 }
 
+/** The screenshot script waits on this attribute. */
+function reportRenderStatus(map: MapLibreMap): void {
+  const { dataset } = map.getContainer();
+  dataset.mapStatus = 'rendering';
+  map.on('move', () => (dataset.mapStatus = 'rendering'));
+  map.on('idle', () => (dataset.mapStatus = 'idle'));
+}
+
 export function FakeMapView({
   framedPoints,
   padding,
@@ -39,6 +47,7 @@ export function FakeMapView({
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const reportCenter = useEffectEvent(({ lat, lng }: Coordinates) =>
     onCenterChange?.({ lat, lng }),
   );
@@ -51,6 +60,8 @@ export function FakeMapView({
   });
 
   useEffect(() => {
+    // Keeps MapLibre's workers alive between maps.
+    prewarm();
     const instance = new MapLibreMap({
       container: containerRef.current!,
       style: createMapStyle(colorScheme),
@@ -64,6 +75,8 @@ export function FakeMapView({
       fadeDuration: 0,
       trackResize: false,
     });
+    reportRenderStatus(instance);
+    instance.on('move', forceRender);
     instance.on('style.load', () => updateSideStreets(instance));
     instance.on('moveend', event => {
       updateSideStreets(instance);
@@ -99,7 +112,7 @@ export function FakeMapView({
       <div ref={containerRef} className="map-canvas" />
       <div className="map-overlays">
         {map && (
-          <MapContext value={map}>
+          <ProjectionContext value={coordinates => map.project(coordinates)}>
             {showsUserLocation && firstPoint && (
               <FakeMarker
                 coordinates={{
@@ -111,7 +124,7 @@ export function FakeMapView({
               </FakeMarker>
             )}
             {children}
-          </MapContext>
+          </ProjectionContext>
         )}
       </div>
     </View>

@@ -1,12 +1,10 @@
 // Markers, lines and circles. They are DOM elements above the canvas, so that markers are the app's
 // own components and updating an overlay does not repaint the map.
-import type { Map as MapLibreMap, Point } from 'maplibre-gl';
 import {
   createContext,
   useContext,
   useEffect,
   useEffectEvent,
-  useReducer,
   useState,
   type ReactElement,
 } from 'react';
@@ -17,17 +15,17 @@ const METERS_PER_DEGREE_LATITUDE = 111_195;
 /** As on a phone, every marker is above every line and circle. */
 const MARKER_BASE_Z_INDEX = 1_000;
 
-export const MapContext = createContext<MapLibreMap | null>(null);
+/** Converts coordinates to pixels. The map provides a new function when its camera moves. */
+export type Projection = (coordinates: Coordinates) => { x: number; y: number };
 
-/** Returns a function from coordinates to pixels, and renders again when the camera moves. */
-function useProjection(): (coordinates: Coordinates) => Point {
-  const map = useContext(MapContext);
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => map?.on('move', forceRender).unsubscribe, [map]);
-  if (map === null) {
+export const ProjectionContext = createContext<Projection | null>(null);
+
+function useProjection(): Projection {
+  const project = useContext(ProjectionContext);
+  if (project === null) {
     throw new Error('A map overlay must be rendered inside <MapView>');
   }
-  return ({ lng, lat }) => map.project([lng, lat]);
+  return project;
 }
 
 function useAnimatedCoordinates({ lat, lng }: Coordinates, durationMs: number): Coordinates {
