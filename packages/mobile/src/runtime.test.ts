@@ -4,11 +4,13 @@ import {
   buildDrivenRide,
   buildPage,
   createTestPlatform,
+  flushRequests,
   http,
   LIVE_RIDE,
   SESSION_TOKEN,
 } from '../test';
 import { setAppState, startTestRuntime } from '../test/runtime';
+import { api } from './services/api';
 import { selectIsOnline, selectSessionToken, selectSharingStatus } from './store';
 
 beforeEach(() => setAppState('background'));
@@ -20,6 +22,17 @@ it('resumes location sharing when the user opens an app that a background fetch 
   const { store } = await startTestRuntime(platform);
   await setAppState('active');
   expect(selectSharingStatus(store.getState())).toBe('active');
+});
+
+it('tells a driver who left the app during Set off that sharing has not started', async () => {
+  http.onPost('/rides/ride-1/start').reply(200, buildDrivenRide('Ana', LIVE_RIDE));
+  const { platform, store } = await startTestRuntime();
+  platform.location.startSharing.mockResolvedValue(false);
+  await store.dispatch(api.endpoints.startRide.initiate({ rideId: 'ride-1' }));
+  await flushRequests();
+  expect(platform.notifications.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Location not shared' }),
+  );
 });
 
 it('tracks connectivity', async () => {

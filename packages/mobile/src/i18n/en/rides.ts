@@ -28,7 +28,7 @@ export const rides = {
     emptyUpcomingMessage: 'When you and a neighbor both say yes, your ride shows up here.',
     emptyPastTitle: 'No past rides yet',
     emptyPastMessage: 'After your first one, see the miles you shared and the money you saved.',
-    findNeighbor: 'See who’s going your way',
+    findNeighbor: 'See who’s going my way',
   },
   savings: {
     title: 'You’ve saved',
@@ -133,6 +133,8 @@ export const rides = {
     rationaleTitle: 'Show that you’re on the way?',
     rationaleMessage: 'Only {{names}} will see your location, and it’s deleted when the ride ends.',
     notificationChannel: 'Location sharing',
+    pausedTitle: 'Location not shared',
+    pausedBody: 'Open Esquina to start sharing it for this ride.',
     notificationTitle: 'Sharing your location',
     notificationBody: 'Your riders see where you are until you end the ride.',
   },

@@ -2,6 +2,7 @@
 // effects, because React does not render while the phone is locked.
 
 import { isAnyOf } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 
 import { i18n } from '../../i18n';
 import type { Platform } from '../../platform';
@@ -21,6 +22,8 @@ import {
 import { api, getPagedItems } from '../api';
 import { createPositionUploader } from './positionUploader';
 
+const PAUSED_NOTIFICATION_ID = 'location-paused';
+
 const selectUpcomingRides = api.endpoints.listRidePages.select({ scope: 'upcoming' });
 
 // A watch cannot start in the background, and the permission can change in the system settings.
@@ -37,7 +40,7 @@ function hasReconnected(state: RootState, previousState: RootState): boolean {
 }
 
 /** Call it once per store. Ending the session stops the watch; see store/listeners.ts. */
-export function startLocationSharing(store: AppStore, { location }: Platform): void {
+export function startLocationSharing(store: AppStore, { location, notifications }: Platform): void {
   const { dispatch, getState } = store;
 
   runWhileSignedIn(store, () => {
@@ -59,11 +62,26 @@ export function startLocationSharing(store: AppStore, { location }: Platform): v
         const status = isStarted ? 'active' : 'unavailable';
         if (selectIsDriving(getState())) dispatch(setSharingStatus(status));
       }
+      if (isStarted) await notifications.dismissNotification(PAUSED_NOTIFICATION_ID);
     }
 
     async function stopWatch(): Promise<void> {
       dispatch(setSharingStatus('inactive'));
       await location.stopSharing();
+      await notifications.dismissNotification(PAUSED_NOTIFICATION_ID);
+    }
+
+    /** The driver can leave the app before the response to Set off arrives. */
+    async function notifyIfPaused(rideId: string): Promise<void> {
+      if (AppState.currentState !== 'background') return;
+      if ((await location.getPermissionStatus()) !== 'granted') return;
+      await notifications.displayNotification({
+        id: PAUSED_NOTIFICATION_ID,
+        channel: 'reminder',
+        title: i18n.t('rides:location.pausedTitle'),
+        body: i18n.t('rides:location.pausedBody'),
+        data: { subject: 'ride', rideId },
+      });
     }
 
     const subscriptions = [
@@ -75,6 +93,10 @@ export function startLocationSharing(store: AppStore, { location }: Platform): v
       addAppListener({
         predicate: (action, state) => isRetryAction(action) && selectIsDriving(state),
         effect: startWatch,
+      }),
+      addAppListener({
+        matcher: api.endpoints.startRide.matchFulfilled,
+        effect: ({ payload: ride }) => notifyIfPaused(ride.id),
       }),
       addAppListener({
         predicate: (_action, state, previous) => hasReconnected(state, previous),
