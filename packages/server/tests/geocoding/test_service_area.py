@@ -28,6 +28,14 @@ def test_point_outside_county_is_not_in_service_area(name):
     assert not is_in_service_area(POINTS_OUTSIDE[name])
 
 
+@pytest.mark.parametrize(
+    ("lat", "expected_result"),
+    [pytest.param(34.824, True, id="448 m north"), pytest.param(34.825, False, id="559 m north")],
+)
+def test_service_area_extends_500_meters_beyond_county_outline(lat, expected_result):
+    assert is_in_service_area(Point(lat, -118.2)) == expected_result
+
+
 def test_validate_service_area_raises_error_for_field():
     with pytest.raises(ApiError) as error:
         validate_service_area(POINTS_OUTSIDE["Anaheim"], "originLabel")

@@ -73,6 +73,15 @@ def test_repeated_answer_notifies_the_sender_once(
     assert list_notification_kinds(rider) == [expected_kind]
 
 
+def test_repeated_cancel_notifies_the_recipient_once(
+    driver, rider, ride_request, list_notification_kinds
+):
+    for _ in range(2):
+        read_json(answer_request(rider, ride_request, "cancel"))
+
+    assert list_notification_kinds(driver).count("request_cancelled") == 1
+
+
 def test_declined_request_creates_no_ride(driver, rider, ride_request):
     answer_request(driver, ride_request, "decline")
 

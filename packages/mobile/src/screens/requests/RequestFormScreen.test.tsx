@@ -69,6 +69,16 @@ describe('RequestFormScreen', () => {
     });
   });
 
+  it("suggests intersections near the user's own origin", async () => {
+    const { originLat: lat, originLng: lng } = buildTrip();
+    const match = buildMatchDetail();
+
+    await renderForm({ match: { ...match, trip: { ...match.trip, originLat: 34.14 } } });
+
+    const requests = http.history.get.filter(({ url }) => url?.includes('intersections'));
+    expect(requests).toMatchObject([{ params: { lat, lng } }]);
+  });
+
   it('sends the selected suggestion', async () => {
     const { user } = await renderForm();
 
