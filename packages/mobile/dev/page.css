@@ -74,3 +74,8 @@ div:has(> input[role='switch']) {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Unlike a phone, a browser scrolls a sheet's container to reveal a focused element. */
+#root [style*='overflow: hidden;'] {
+  overflow: clip !important;
+}
