@@ -31,6 +31,11 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   // One question at a time keeps the upcoming rides in view.
   const unconfirmedRide = rides.find(ride => ride.needsConfirmation);
   const balances = balancesQuery.currentData?.items ?? [];
+  const repeatCards = suggestionsQuery.currentData?.items.map(suggestion => {
+    const { fromTripId, toTripId, rideDates } = suggestion.terms;
+    const key = [fromTripId, toTripId, ...rideDates].join('/');
+    return <RepeatCard key={key} suggestion={suggestion} />;
+  });
 
   const refetch = (): Promise<unknown> =>
     Promise.all([query.refetch(), balancesQuery.refetch(), suggestionsQuery.refetch()]);
@@ -67,16 +72,14 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
               ))}
             </ListGroup>
           )}
+          {/* With nothing booked, these are the main action, so they precede the empty state. */}
+          {!nextOccurrence && repeatCards}
         </>
       }
       footer={
         <>
           <ReturnRideNotice rides={activeRides} />
-          {suggestionsQuery.currentData?.items.map(suggestion => {
-            const { fromTripId, toTripId, rideDates } = suggestion.terms;
-            const key = [fromTripId, toTripId, ...rideDates].join('/');
-            return <RepeatCard key={key} suggestion={suggestion} />;
-          })}
+          {nextOccurrence && repeatCards}
         </>
       }
     />
