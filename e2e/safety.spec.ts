@@ -14,8 +14,8 @@ async function openRideMenu(driver: User, rider: User): Promise<Page> {
   return page;
 }
 
-async function sendReport(page: Page): Promise<void> {
-  await getButton(page, 'Report Marisol').click();
+async function sendReport(page: Page, name = 'Marisol'): Promise<void> {
+  await getButton(page, `Report ${name}`).click();
   await page.getByRole('radio', { name: 'Unsafe driving' }).click();
   await page.getByRole('textbox', { name: 'Details' }).fill('Ran a red light');
   await getButton(page, 'Send report').click();
@@ -33,6 +33,7 @@ test('blocking from a ride cancels it after a confirmation that says so', async 
   await pressAlertButton(page, 'Block');
 
   await expect(page.getByText('You blocked Marisol')).toBeVisible();
+  await expect(getHeading(page, 'No rides coming up')).toBeVisible();
   expect(queryDatabase(stack, 'SELECT state FROM rides')).toBe('cancelled');
 });
 
@@ -94,4 +95,17 @@ test('a blocked neighbor can still be reported', async ({ createUser, stack }) =
   await sendReport(page);
 
   expect(queryDatabase(stack, 'SELECT count(*) FROM reports')).toBe('1');
+});
+
+test('a neighbor who blocks first can still be reported', async ({ createUser, stack }) => {
+  const [driver, rider] = [await createUser('Marisol'), await createUser('Jordan')];
+  await bookRide(driver, rider);
+  const page = await openNextRide(rider);
+  await driver.api.put(`/blocks/${rider.id}`);
+  await getHeading(page, 'Ride cancelled').waitFor();
+  await getButton(page, 'More options').click();
+
+  await sendReport(page, 'this person');
+
+  expect(queryDatabase(stack, 'SELECT reported_user_id FROM reports')).toBe(driver.id);
 });
