@@ -8,7 +8,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Coordinates } from '../platform';
-import type { GeocodeResult, MatchSuggestion, RequestDirection } from '../services/api';
+import type { GeocodeResult, MatchSuggestion } from '../services/api';
 
 export interface PlacePickerParams {
   pickerId: string;
