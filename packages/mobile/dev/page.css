@@ -64,6 +64,9 @@ div:has(> input[role='switch']) {
     margin: 0 !important;
     background: #fff !important;
   }
+  &:has(:disabled) {
+    opacity: 0.5;
+  }
   &:has(:checked) > div:nth-child(2) {
     left: 22px !important;
   }

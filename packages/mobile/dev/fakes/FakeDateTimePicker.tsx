@@ -2,7 +2,7 @@
 import moment, { type Moment } from 'moment';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import type { DateTimePickerProps } from '../../src/platform';
+import type { DateTimePickerProps, Language } from '../../src/platform';
 import { SystemModal } from './SystemModal';
 
 const OPTION_HEIGHT = 44;
@@ -80,6 +80,12 @@ function Wheel({ label, options, selection, formatOption, onSelect }: WheelProps
   );
 }
 
+function formatWheelOption(option: Moment, format: string, language: Language): string {
+  // moment's Spanish locale has the English meridiems.
+  if (format === 'A' && language === 'es') return option.hour() < 12 ? 'a. m.' : 'p. m.';
+  return option.clone().locale(`${language}-us`).format(format);
+}
+
 export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, value, title, language, onConfirm, onCancel } = props;
   const [selection, setSelection] = useState(() => moment.utc(value, VALUE_FORMATS[mode]));
@@ -104,7 +110,7 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
             label={title}
             options={options}
             selection={selection}
-            formatOption={option => option.clone().locale(`${language}-us`).format(format)}
+            formatOption={option => formatWheelOption(option, format, language)}
             onSelect={setSelection}
           />
         ))}

@@ -27,6 +27,9 @@ const DATE_PATTERNS = {
   },
 } as const;
 
+// Spanish lines wrap often, and "a. m." must not start one.
+const MERIDIEM_SEPARATORS = { en: ' ', es: '\u00A0' } as const;
+
 /** Spanish weekday and month names are lowercase; use this where one starts a label. */
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -48,7 +51,8 @@ export function createDateFormatters(language: Language, t: TFunction) {
   const formatClockTime = (time: string): string => parseTime(time).format('h:mm');
 
   /** "7:10 AM", "7:10 a. m." */
-  const formatTime = (time: string): string => `${formatClockTime(time)} ${formatMeridiem(time)}`;
+  const formatTime = (time: string): string =>
+    formatClockTime(time) + MERIDIEM_SEPARATORS[language] + formatMeridiem(time);
 
   /** "7:00–7:30 AM", "11:30 PM–12:30 AM" */
   const formatTimeWindow = (start: string, end: string): string => {

@@ -22,9 +22,9 @@ describe('formatDistance', () => {
 
 describe('formatTime', () => {
   it.each([
-    ['07:10', '7:10 AM', '7:10 a.\u00A0m.'],
-    ['00:05', '12:05 AM', '12:05 a.\u00A0m.'],
-    ['12:00', '12:00 PM', '12:00 p.\u00A0m.'],
+    ['07:10', '7:10 AM', '7:10\u00A0a.\u00A0m.'],
+    ['00:05', '12:05 AM', '12:05\u00A0a.\u00A0m.'],
+    ['12:00', '12:00 PM', '12:00\u00A0p.\u00A0m.'],
   ])('formats %s on a 12-hour clock', (time, ...expected) => {
     expect([en.formatTime(time), es.formatTime(time)]).toEqual(expected);
   });
@@ -36,7 +36,9 @@ describe('formatTimeWindow', () => {
   });
 
   it('writes both meridiems across midnight', () => {
-    expect(es.formatTimeWindow('23:30', '00:30')).toBe('11:30 p.\u00A0m.–12:30 a.\u00A0m.');
+    expect(es.formatTimeWindow('23:30', '00:30')).toBe(
+      '11:30\u00A0p.\u00A0m.–12:30\u00A0a.\u00A0m.',
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones, useTheme, type Tone } from '../../theme';
-import { Icon, type IconComponent } from './Icon';
+import { InlineIcon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, hasDot }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
-      {icon && <Icon icon={icon} size={14} color={foreground} strokeWidth={2.2} />}
+      {icon && <InlineIcon icon={icon} size={14} color={foreground} strokeWidth={2.2} />}
       <Text variant="label" color={foreground}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { opacity, radius, shadows, sizes, spacing, useTheme, type ColorName } from '../../theme';
-import { Icon, type IconComponent } from '../content/Icon';
+import { InlineIcon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Stack';
 import { Touchable } from './Touchable';
@@ -52,7 +52,7 @@ export function Button(props: ButtonProps) {
     >
       {/* The label stays in the layout while busy, so that the button keeps its size. */}
       <Row gap="s" style={[styles.content, isDisabled && styles.disabled, isBusy && styles.hidden]}>
-        {icon && <Icon icon={icon} size={20} color={color} strokeWidth={2.1} />}
+        {icon && <InlineIcon icon={icon} size={20} color={color} strokeWidth={2.1} />}
         <Text
           variant="bodyStrong"
           color={color}
@@ -79,9 +79,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.s,
     borderRadius: radius.button,
   },
-  compact: { minHeight: sizes.touchTarget, borderRadius: radius.m },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.m, borderRadius: radius.m },
   compactLabel: { fontSize: 15 },
-  floating: { borderRadius: radius.full, boxShadow: shadows.floating },
+  floating: {
+    paddingHorizontal: spacing.l,
+    borderRadius: radius.full,
+    boxShadow: shadows.floating,
+  },
   content: { maxWidth: '100%' },
   disabled: { opacity: opacity.disabled },
   hidden: { opacity: 0 },

@@ -30,7 +30,14 @@ export function DateTile(props: DateTileProps) {
     style: [styles.tile, styles[state], style],
     children: (
       <>
-        <Text variant="label" color={TEXT_COLORS[state]} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="label"
+          color={TEXT_COLORS[state]}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={state === 'unavailable' && styles.unavailableLabel}
+        >
           {unavailableLabel ?? capitalizeText(formatWeekday(getWeekday(date)))}
         </Text>
         <Text variant="subheader" color={TEXT_COLORS[state]} maxFontSizeMultiplier={1.4}>
@@ -63,5 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   unselected: { backgroundColor: colors.control },
   selected: { backgroundColor: colors.primaryFill },
+  unavailableLabel: { fontSize: 11, letterSpacing: -0.5 },
   unavailable: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
 }));

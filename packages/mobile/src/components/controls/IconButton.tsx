@@ -58,7 +58,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
   },
   plain: {},
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  // The border separates the button from a dark map, on which a shadow is invisible.
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   tinted: { backgroundColor: colors.primaryTint },
   filled: { backgroundColor: colors.primaryFill },
   disabled: { opacity: opacity.disabled },

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '../../hooks';
+import { useAnnouncement, useFontScale } from '../../hooks';
 import { radius, sizes, spacing, tones, useTheme, type Tone } from '../../theme';
-import { Icon, type IconComponent } from '../content/Icon';
+import { InlineIcon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { TextLink, type TextLinkProps } from '../controls/TextLink';
 import { Row } from '../layout/Stack';
@@ -27,14 +27,14 @@ interface NoticeProps {
 /** A tinted row with an icon, one sentence and an optional action. */
 export function Notice(props: NoticeProps) {
   const { icon, title, message, tone = 'primary', action, isAlert, style } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const backgroundColor = useTheme().colors[tones[tone].background];
   const color = tone === 'primary' || tone === 'neutral' ? 'text' : tones[tone].foreground;
   useAnnouncement(isAlert ? (title ?? message) : undefined);
 
   return (
     <Row style={[styles.notice, { backgroundColor }, style]}>
-      <Icon icon={icon} size={20} color={color} />
+      <InlineIcon icon={icon} size={20} color={color} />
       <Row isWrapping flex={1} style={styles.body}>
         <Text
           role={isAlert ? 'alert' : undefined}

@@ -36,5 +36,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  floating: { borderWidth: 0, paddingVertical: spacing.m, boxShadow: shadows.floating },
+  floating: { paddingVertical: spacing.m, boxShadow: shadows.floating },
 }));

@@ -71,7 +71,7 @@ interface LargeHeaderProps {
 /** The header of a tab screen. */
 export function LargeHeader({ title, trailing, children }: LargeHeaderProps) {
   return (
-    <View style={styles.largeHeader}>
+    <View style={[styles.largeHeader, !children && styles.titleOnly]}>
       <Row gap="m" justify="space-between">
         <Text role="heading" variant="display">
           {title}
@@ -86,5 +86,6 @@ export function LargeHeader({ title, trailing, children }: LargeHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.s, paddingVertical: spacing.xs },
   trailing: { minWidth: sizes.touchTarget },
+  titleOnly: { paddingBottom: spacing.s },
   largeHeader: { gap: spacing.s, paddingHorizontal: spacing.page, paddingTop: spacing.page },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { opacity, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
-import { Icon, type IconComponent } from '../content/Icon';
+import { Icon, InlineIcon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 
@@ -33,7 +33,7 @@ export function ListRow(props: ListRowProps) {
   const { hasChevron = onPress !== undefined, isDisabled, accessibilityLabel } = props;
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color} />}
+      {icon && <InlineIcon icon={icon} color={color} />}
       {leading}
       <View style={styles.body}>
         <View style={styles.labels}>

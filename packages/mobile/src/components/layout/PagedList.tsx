@@ -37,6 +37,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   const sheetHeight = useContext(SheetHeightContext);
   const SheetScrollView = useBottomSheetScrollableCreator();
   const items = useMemo(() => getPagedItems(query.currentData), [query.currentData]);
+  const isCentered = items.length === 0 && sheetHeight === null;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refreshItems = async (): Promise<void> => {
@@ -68,7 +69,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
       // Otherwise an item inserted at the top appears outside the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, isCentered && styles.centered, { paddingBottom }]}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         <QueryContent query={query} skeleton={skeleton}>
@@ -93,6 +94,7 @@ function ItemGap() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.page, paddingTop: 14 },
+  centered: { flexGrow: 1 },
   header: { gap: spacing.m, paddingBottom: spacing.m },
   footer: { gap: spacing.m, paddingTop: spacing.m },
   itemGap: { height: spacing.m },

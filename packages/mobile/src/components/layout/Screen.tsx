@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import { OfflineBar } from '../states/OfflineBar';
 import type { QueryResult } from '../states/queryResult';
 import { Footer } from './Footer';
 import { ScrollContent } from './ScrollContent';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScreenProps {
   /** A Header or LargeHeader. */
@@ -25,6 +27,7 @@ export function Screen({ header, footer, query, isScrollable = true, children }:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasFooter = Boolean(footer);
 
   return (
@@ -35,6 +38,9 @@ export function Screen({ header, footer, query, isScrollable = true, children }:
         <ScrollView
           ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
+          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.m)}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          style={[styles.scrollView, isScrolled && styles.scrolled]}
           contentContainerStyle={styles.scrollContent}
         >
           <ScrollContent scrollViewRef={scrollViewRef} hasFooter={hasFooter}>
@@ -52,6 +58,8 @@ export function Screen({ header, footer, query, isScrollable = true, children }:
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   offlineBar: { marginHorizontal: spacing.page, marginTop: spacing.s },
+  scrollView: { borderTopWidth: 1, borderColor: colors.background },
+  scrolled: { borderColor: colors.border },
   scrollContent: { flexGrow: 1, paddingTop: spacing.m },
   content: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FIXED_CONTENT_FONT_SCALE, MaxFontScaleContext } from '../../hooks';
 import { usePlatform, type Coordinates } from '../../platform';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { Footer } from '../layout/Footer';
@@ -13,11 +14,13 @@ import { ScrollContent } from '../layout/ScrollContent';
 import { Row } from '../layout/Stack';
 import { OfflineBar } from '../states/OfflineBar';
 import type { QueryResult } from '../states/queryResult';
-import { COLLAPSED_SHEET_HEIGHT, Sheet } from './Sheet';
+import { Sheet } from './Sheet';
 import { useSheetLayout } from './useSheetLayout';
 
 // Moves the framed points up, so that the floating action does not cover the lowest one.
 const FLOATING_ACTION_OFFSET = 40;
+// Moves a single point down, so that the street signs above it are centered.
+const SINGLE_POINT_OFFSET = 56;
 
 interface MapSheetScreenProps {
   /** Describes the map's content to screen readers. */
@@ -56,33 +59,34 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-  const { defaultPosition, ...layout } = useSheetLayout(mapRatio);
+  const hasFooter = Boolean(footer);
+  const { defaultPosition, ...layout } = useSheetLayout(mapRatio, hasFooter);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetPosition = useSharedValue(defaultPosition);
   // The floating action follows the sheet down; the expanding sheet covers it.
   const floatingActionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetPosition.get() - defaultPosition, 0) }],
   }));
-  const hasFooter = Boolean(footer);
-  const frameOffset = props.floatingAction ? FLOATING_ACTION_OFFSET : 0;
+  const frameOffset = props.floatingAction ? FLOATING_ACTION_OFFSET : spacing.s;
+  const pointOffset = props.framedPoints.length === 1 ? SINGLE_POINT_OFFSET : 0;
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={isFocused} style={styles.screen}>
-      <View style={styles.container} onLayout={layout.measureContainer}>
+      <View style={styles.container} {...layout.containerProps}>
         <MapView
           accessibilityLabel={props.mapLabel}
           framedPoints={props.framedPoints}
           showsUserLocation={props.showsUserLocation}
           colorScheme={scheme}
           padding={{
-            top: Math.max(layout.controlsHeight - frameOffset, 0),
-            bottom: (isCollapsed ? COLLAPSED_SHEET_HEIGHT : layout.defaultHeight) + frameOffset,
+            top: Math.max(layout.controlsHeight - frameOffset, 0) + pointOffset,
+            bottom: (isCollapsed ? layout.collapsedHeight : layout.defaultHeight) + frameOffset,
           }}
         >
           {props.overlays}
         </MapView>
         <View
-          onLayout={layout.measureControls}
+          {...layout.controlsProps}
           style={[styles.controls, { paddingTop: insets.top + spacing.m }]}
         >
           {controls === undefined ? (
@@ -98,9 +102,12 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
         <Animated.View
           style={[styles.floatingAction, { bottom: layout.defaultHeight }, floatingActionStyle]}
         >
-          {props.floatingAction}
+          <MaxFontScaleContext value={FIXED_CONTENT_FONT_SCALE}>
+            {props.floatingAction}
+          </MaxFontScaleContext>
         </Animated.View>
         <Sheet
+          collapsedHeight={layout.collapsedHeight}
           defaultHeight={layout.defaultHeight}
           expandedHeight={layout.expandedHeight}
           isExpanded={props.isSheetExpanded}
@@ -117,9 +124,14 @@ export function MapSheetScreen(props: MapSheetScreenProps) {
           ) : (
             children
           )}
+          <View style={{ height: layout.footerHeight }} />
         </Sheet>
+        {hasFooter && (
+          <View {...layout.footerProps} style={styles.footer}>
+            <Footer>{footer}</Footer>
+          </View>
+        )}
       </View>
-      {hasFooter && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -135,6 +147,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.s,
     pointerEvents: 'box-none',
   },
+  footer: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   buttonRow: { pointerEvents: 'box-none' },
   floatingAction: { position: 'absolute', right: spacing.l, marginBottom: 14 },
   sheetHeader: { minHeight: spacing.xs, paddingHorizontal: spacing.page },

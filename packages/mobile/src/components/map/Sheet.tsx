@@ -10,13 +10,12 @@ import { createThemedStyles, radius, shadows, spacing } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { SheetHeightContext } from './SheetHeightContext';
 
-export const COLLAPSED_SHEET_HEIGHT = 72;
-
 const COLLAPSED_INDEX = 0;
 const DEFAULT_INDEX = 1;
 const EXPANDED_INDEX = 2;
 
 interface SheetProps {
+  collapsedHeight: number;
   defaultHeight: number;
   expandedHeight: number;
   isExpanded?: boolean;
@@ -28,13 +27,13 @@ interface SheetProps {
 
 /** A persistent bottom sheet with three snap points. It expands while the keyboard is visible. */
 export function Sheet(props: SheetProps) {
-  const { defaultHeight, expandedHeight, animatedPosition, onCollapsedChange, children } = props;
+  const { collapsedHeight, defaultHeight, expandedHeight, onCollapsedChange, children } = props;
   const isFocused = useIsFocused();
   // Keyboard events also reach the screens below the focused one, which must keep their position.
   const isKeyboardVisible = useIsKeyboardVisible() && isFocused;
   const snapPoints = useMemo(
-    () => [COLLAPSED_SHEET_HEIGHT, defaultHeight, expandedHeight],
-    [defaultHeight, expandedHeight],
+    () => [collapsedHeight, defaultHeight, expandedHeight],
+    [collapsedHeight, defaultHeight, expandedHeight],
   );
 
   return (
@@ -44,7 +43,7 @@ export function Sheet(props: SheetProps) {
       enableDynamicSizing={false}
       enableOverDrag={false}
       animateOnMount={false}
-      animatedPosition={animatedPosition}
+      animatedPosition={props.animatedPosition}
       onChange={index => onCollapsedChange(index === COLLAPSED_INDEX)}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}

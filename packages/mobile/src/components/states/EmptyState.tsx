@@ -23,8 +23,9 @@ export interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
   const isInSheet = useContext(SheetHeightContext) !== null;
-  const windowHeight = useWindowDimensions().height;
-  const isCompact = isInSheet && windowHeight < MIN_WINDOW_HEIGHT_FOR_SHEET_ILLUSTRATION;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const minWindowHeight = MIN_WINDOW_HEIGHT_FOR_SHEET_ILLUSTRATION * fontScale;
+  const isCompact = isInSheet && windowHeight < minWindowHeight;
   return (
     <Stack gap={isCompact ? 'm' : 'page'} style={!isCompact && styles.container}>
       <Stack gap="s" align="center">

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useIsOnline } from '../../hooks';
+import { FIXED_CONTENT_FONT_SCALE, MaxFontScaleContext, useIsOnline } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { isConnectionError, isNotFoundError } from '../../services/api';
 import { Notice } from '../feedback/Notice';
@@ -34,13 +34,15 @@ export function OfflineBar({ query, style }: OfflineBarProps) {
       : { message: t('offline.noData') };
 
   return (
-    <Notice
-      {...details}
-      isAlert
-      tone="warning"
-      icon={isOffline ? WifiOff : CircleAlert}
-      title={isOffline ? t('offline.title') : t('errors.refresh')}
-      style={style}
-    />
+    <MaxFontScaleContext value={FIXED_CONTENT_FONT_SCALE}>
+      <Notice
+        {...details}
+        isAlert
+        tone="warning"
+        icon={isOffline ? WifiOff : CircleAlert}
+        title={isOffline ? t('offline.title') : t('errors.refresh')}
+        style={style}
+      />
+    </MaxFontScaleContext>
   );
 }

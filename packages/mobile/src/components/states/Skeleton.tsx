@@ -84,3 +84,32 @@ export function RowSkeletons({ count = 3 }: { count?: number }) {
     </Skeleton>
   );
 }
+
+/** The shape of a map above a headline and a card. */
+export function DetailSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={220} borderRadius={radius.sheet} />
+      <SkeletonBlock width="70%" height={28} />
+      <SkeletonBlock width="50%" />
+      <Card>
+        <AvatarRowBlocks />
+      </Card>
+      <SkeletonBlock height={44} borderRadius={radius.m} />
+    </Skeleton>
+  );
+}
+
+/** The shape of labeled fields. */
+export function FormSkeleton() {
+  return (
+    <Skeleton>
+      {[120, 68, 96].map(height => (
+        <Stack key={height} gap="m" style={{ paddingBottom: spacing.m }}>
+          <SkeletonBlock width="35%" />
+          <SkeletonBlock height={height} borderRadius={radius.card} />
+        </Stack>
+      ))}
+    </Skeleton>
+  );
+}

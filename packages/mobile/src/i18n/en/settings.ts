@@ -10,7 +10,7 @@ export const settings = {
     label: 'Price per gallon',
     hint: 'From $1 to $15.',
     required: 'Enter a price, like 4.80.',
-    notice: 'Rides you’ve already agreed to keep their price.',
+    notice: 'Booked rides keep their price.',
     saved: 'Gas price saved',
   },
   notifications: {
@@ -27,7 +27,7 @@ export const settings = {
       settled: 'Marked settled',
     },
     email: 'Email me what I miss',
-    emailHint: 'If a notification doesn’t reach your phone',
+    emailHint: 'If a notification doesn’t arrive',
   },
   safety: 'Safety',
   account: 'Account',

@@ -6,8 +6,8 @@ export const auth: Translation<typeof source> = {
   headline: 'Tus vecinos van por tu rumbo.',
   benefits: {
     consent: 'Los dos eligen con quién viajar',
-    intersection: 'Se ven en la esquina, no en tu casa',
-    costSplit: 'Dividen la gasolina, sin comisiones',
+    intersection: 'Se ven en una esquina cercana',
+    costSplit: 'Dividen la gasolina, nada más',
   },
   signIn: 'Iniciar sesión',
   signOut: 'Cerrar sesión',

@@ -71,7 +71,7 @@ export const rides: Translation<typeof source> = {
     cancelledByNeighbor: '{{name}} no va a poder',
   },
   arrival: {
-    eta: 'Llega como en {{minutes}} min',
+    eta: 'A unos {{minutes}} min',
     onTheWay: '{{name}} ya salió',
     lastSeen: 'Última señal hace {{minutes}} min',
     arrived: '{{name}} ya llegó',
@@ -137,7 +137,7 @@ export const rides: Translation<typeof source> = {
       'Tu ubicación se comparte solo con {{names}} y se borra al terminar el viaje.',
     notificationChannel: 'Ubicación compartida',
     pausedTitle: 'Ubicación no compartida',
-    pausedBody: 'Abre Esquina para empezar a compartirla en este viaje.',
+    pausedBody: 'Abre Esquina para compartirla en este viaje.',
     notificationTitle: 'Estás compartiendo tu ubicación',
     notificationBody: 'Quienes van contigo ven por dónde vas hasta que termines el viaje.',
   },

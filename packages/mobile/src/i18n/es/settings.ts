@@ -31,7 +31,7 @@ export const settings: Translation<typeof source> = {
       settled: 'Marcado como pagado',
     },
     email: 'Avisarme por correo',
-    emailHint: 'Si una notificación no llega a tu teléfono',
+    emailHint: 'Si no te llega una notificación',
   },
   safety: 'Seguridad',
   account: 'Cuenta',

@@ -2,6 +2,7 @@
 
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { CarSymbol, PointSymbol, StreetSigns } from '../../components';
@@ -9,6 +10,7 @@ import { useTheme } from '../../theme';
 
 const INTERSECTION_LABEL = 'York Blvd & Figueroa St';
 const BLOCK_SIZE = 32;
+const MIN_HEIGHT = 150;
 const FADE_HEIGHT = 56;
 const SYMBOL_FRAME_SIZE = 200;
 
@@ -31,10 +33,11 @@ function buildGridPath(width: number, height: number, x: number, y: number, inte
 
 export function WelcomeIllustration() {
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const minHeight = useSafeAreaInsets().top + MIN_HEIGHT;
   return (
     <View
       aria-hidden
-      style={styles.container}
+      style={[styles.container, { minHeight }]}
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
       {size && <StreetGrid width={size.width} height={size.height} />}
@@ -46,7 +49,8 @@ function StreetGrid({ width, height }: { width: number; height: number }) {
   const { colors } = useTheme();
   const gradientId = useId();
   const x = snapToGrid(width * 0.7);
-  const y = Math.max(snapToGrid(height * 0.48), 3 * BLOCK_SIZE);
+  // The street signs are three blocks high and stay below the status bar.
+  const y = Math.max(snapToGrid(height * 0.48), useSafeAreaInsets().top + 3 * BLOCK_SIZE);
   const carX = snapToGrid(width * 0.3);
   const routeStartY = y + snapToGrid((height - y) * 0.72);
   const walkStartY = y + snapToGrid((height - y) * 0.48);
@@ -101,7 +105,7 @@ function StreetGrid({ width, height }: { width: number; height: number }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 150, overflow: 'hidden' },
+  container: { flexGrow: 1, overflow: 'hidden' },
   grid: { position: 'absolute' },
   // Centers its child on the frame's `left` and `top`.
   symbolFrame: {

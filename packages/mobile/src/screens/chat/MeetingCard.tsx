@@ -3,9 +3,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Milestone from 'lucide-react-native/icons/milestone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, ListRow } from '../../components';
+import { FIXED_CONTENT_FONT_SCALE, MaxFontScaleContext } from '../../hooks';
 import { getServiceDate, useFormatters } from '../../i18n';
 import type { RootNavigation } from '../../navigation/types';
 import type { Chat, RequestStatus, RideState } from '../../services/api';
@@ -22,14 +23,10 @@ const STATUS_TONES: Record<RequestStatus | RideState, Tone> = {
   ended: 'neutral',
 };
 
-/** Above this font scale, the badge moves below the text instead of narrowing it. */
-const MAX_INLINE_BADGE_FONT_SCALE = 1.3;
-
 export function MeetingCard({ chat }: { chat: Chat }) {
   const { t } = useTranslation('chat');
   const { formatIntersection, formatRelativeDate, formatTimestampTime } = useFormatters();
   const navigation = useNavigation<RootNavigation>();
-  const { fontScale } = useWindowDimensions();
   const { meetLabel, meetAt, rideId, rideState } = chat.meeting;
   const status = rideState ?? chat.requestStatus;
   const badge = (
@@ -44,13 +41,15 @@ export function MeetingCard({ chat }: { chat: Chat }) {
 
   return (
     <Card onPress={openDetails} style={styles.card}>
-      <ListRow
-        icon={Milestone}
-        title={formatIntersection(meetLabel)}
-        titleVariant="smallStrong"
-        subtitle={`${formatRelativeDate(getServiceDate(meetAt))} · ${formatTimestampTime(meetAt)}`}
-        {...(fontScale > MAX_INLINE_BADGE_FONT_SCALE ? { value: badge } : { trailing: badge })}
-      />
+      <MaxFontScaleContext value={FIXED_CONTENT_FONT_SCALE}>
+        <ListRow
+          icon={Milestone}
+          title={formatIntersection(meetLabel)}
+          titleVariant="smallStrong"
+          subtitle={`${formatRelativeDate(getServiceDate(meetAt))} · ${formatTimestampTime(meetAt)}`}
+          trailing={badge}
+        />
+      </MaxFontScaleContext>
     </Card>
   );
 }
@@ -59,7 +58,6 @@ const styles = StyleSheet.create({
   card: {
     marginHorizontal: spacing.page,
     marginTop: spacing.s,
-    marginBottom: spacing.xs,
     paddingVertical: 0,
   },
 });

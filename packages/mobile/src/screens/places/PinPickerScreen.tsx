@@ -16,6 +16,7 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { FIXED_CONTENT_FONT_SCALE, MaxFontScaleContext } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform';
@@ -80,15 +81,17 @@ export function PinPickerScreen({ route: { params } }: RootScreenProps<'PinPicke
         style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.m) }]}
       >
         <Stack gap="xs">
-          <Text role="heading" variant="header" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="header" maxFontSizeMultiplier={FIXED_CONTENT_FONT_SCALE}>
             {t(`titles.${params.purpose}`)}
           </Text>
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={FIXED_CONTENT_FONT_SCALE}>
             {t(`pin.hints.${hint}`)}
           </Text>
         </Stack>
         <View style={styles.summary}>
-          <PinSummary state={state} />
+          <MaxFontScaleContext value={FIXED_CONTENT_FONT_SCALE}>
+            <PinSummary state={state} />
+          </MaxFontScaleContext>
         </View>
         {state.status === 'error' ? (
           <Button

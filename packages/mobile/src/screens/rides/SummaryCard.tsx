@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { GradientCard, Row, RowSkeletons, SkeletonBlock, Stack, Text } from '../../components';
+import { useIsLargeText } from '../../hooks';
 import { radius } from '../../theme';
 
 interface SummaryCardProps {
@@ -12,10 +13,11 @@ interface SummaryCardProps {
 
 /** A screen's main amount of money. */
 export function SummaryCard({ label, amount, message, badge }: SummaryCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <GradientCard>
       <Stack>
-        <Row isWrapping gap="xs" justify="space-between">
+        <Row isWrapping={isLargeText} gap="s" justify="space-between">
           <Text variant="caption" color="onFillMuted">
             {label}
           </Text>

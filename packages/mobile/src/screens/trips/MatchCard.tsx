@@ -1,7 +1,9 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, Card, RouteSummary, Row, Stack, Text } from '../../components';
+import { useIsLargeText } from '../../hooks';
 import { getServiceDate, parseDate, useFormatters } from '../../i18n';
 import type { Match, PublicUser } from '../../services/api';
 import { TripDays } from './TripDays';
@@ -17,29 +19,32 @@ export function MatchCard({ match, onPress }: MatchCardProps) {
   const { t } = useTranslation('trips');
   const { formatMoney, formatTimeWindow } = useFormatters();
   const history = useHistoryLabel(neighbor);
+  const isLargeText = useIsLargeText();
+  const share = (
+    <>
+      <Text variant="header">{formatMoney(match.maxShare)}</Text>
+      <Text variant="caption" color="textMuted">
+        {t(`match.shareCaptions.${trip.role}`)}
+      </Text>
+    </>
+  );
 
   return (
     <Card onPress={onPress}>
       <Row gap="m" align="flex-start">
         <Avatar user={neighbor} />
-        <Stack flex={1}>
-          <Row gap="s" justify="space-between">
-            <Text variant="bodyStrong">{neighbor.firstName}</Text>
-            <Stack>
-              <Text variant="header">{formatMoney(match.maxShare)}</Text>
-            </Stack>
-          </Row>
-          <Row gap="s" align="flex-start" justify="space-between">
-            <Text variant="caption" color="textMuted">
-              {`${t(`match.roles.${trip.role}`)} · ${history}`}
-            </Text>
-            <Stack>
-              <Text variant="caption" color="textMuted">
-                {t(`match.shareCaptions.${trip.role}`)}
-              </Text>
-            </Stack>
-          </Row>
+        <Stack flex={1} style={styles.neighbor}>
+          <Text variant="bodyStrong">{neighbor.firstName}</Text>
+          <Text variant="caption" color="textMuted">
+            {`${t(`match.roles.${trip.role}`)} · ${history}`}
+          </Text>
+          {isLargeText && (
+            <Row isWrapping gap="s" align="baseline">
+              {share}
+            </Row>
+          )}
         </Stack>
+        {!isLargeText && <Stack align="flex-end">{share}</Stack>}
       </Row>
       <RouteSummary
         origin={{ title: trip.originArea }}
@@ -74,3 +79,6 @@ function useHistoryLabel({
   const isCurrentYear = joinedYear === parseDate(getServiceDate()).year();
   return t('joined', { period: isCurrentYear ? formatMonth(joinedMonth) : joinedYear });
 }
+
+// Aligns the name and the caption with the two lines of the share.
+const styles = StyleSheet.create({ neighbor: { gap: 2, paddingTop: 2 } });

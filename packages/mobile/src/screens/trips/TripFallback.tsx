@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header, NotFoundState, QueryContent, Screen, type QueryResult } from '../../components';
+import {
+  FormSkeleton,
+  Header,
+  NotFoundState,
+  QueryContent,
+  Screen,
+  type QueryResult,
+} from '../../components';
 import type { TripPage } from '../../services/api';
 
 interface TripFallbackProps {
@@ -13,7 +20,7 @@ export function TripFallback({ title, query }: TripFallbackProps) {
   const { t } = useTranslation('trips');
   return (
     <Screen query={query} header={<Header title={title} />}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<FormSkeleton />}>
         {() => (
           <NotFoundState title={t('myTrip.notFoundTitle')} message={t('myTrip.notFoundMessage')} />
         )}

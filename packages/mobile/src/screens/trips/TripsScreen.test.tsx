@@ -97,7 +97,7 @@ describe('with matches', () => {
     await renderTrips();
 
     expect(screen.getByRole('button', { name: /Marisol/ })).toHaveTextContent(
-      /\$3\.34.*Driving.*Highland Park.*7:00–7:30 AM.*Santa Monica.*2 seats free/,
+      /Driving.*\$3\.34at most.*Highland Park.*7:00–7:30 AM.*Santa Monica.*2 seats free/,
     );
   });
 

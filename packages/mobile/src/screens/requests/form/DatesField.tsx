@@ -12,7 +12,8 @@ import { toggleDate } from '../toggleDate';
 import type { MeetDateOption } from './schedule';
 
 const DEFAULT_COLUMN_COUNT = 5;
-const MIN_TILE_WIDTH = 46;
+// Fits the longest label of an unavailable date.
+const MIN_TILE_WIDTH = 49;
 
 /** A week of six or seven dates takes one row if its tiles stay wide enough, otherwise two. */
 function calculateGrid(dateCount: number, rowWidth: number): { gap: number; tileWidth: number } {

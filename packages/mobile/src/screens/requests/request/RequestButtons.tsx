@@ -26,7 +26,7 @@ export function RequestButtons({ request, actions }: RequestButtonsProps) {
   return (
     <>
       <ErrorNotice message={actions.errorMessage} onRetry={actions.retryAction} />
-      <Row isWrapping gap="s">
+      <Row isWrapping gap="s" style={isIncoming && styles.incoming}>
         {!isIncoming && (
           <Row style={styles.primary}>
             <Badge tone="warning" icon={Hourglass} label={t('statuses.pending')} />
@@ -81,6 +81,8 @@ export function CounterRequestLink({ request }: { request: RideRequest }) {
 }
 
 const styles = StyleSheet.create({
+  // Accept wraps to above Decline, where every other screen has its primary action.
+  incoming: { flexWrap: 'wrap-reverse' },
   secondary: { flexGrow: 1 },
   primary: { flexGrow: 2 },
   // The link's touch target already provides the spacing.

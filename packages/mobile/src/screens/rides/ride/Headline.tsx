@@ -1,5 +1,5 @@
 import { Row, Stack, Text } from '../../../components';
-import { useAnnouncement } from '../../../hooks';
+import { useAnnouncement, useIsLargeText } from '../../../hooks';
 import type { Occurrence } from '../occurrences';
 import { RideStatusBadge } from '../RideStatusBadge';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
@@ -13,10 +13,11 @@ interface HeadlineProps {
 /** The top of the sheet. Screen readers hear each change of `title`. */
 export function Headline({ title, subtitle, rides }: HeadlineProps) {
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
     <Stack>
-      <Row gap="s" justify="space-between">
+      <Row isWrapping={isLargeText} gap="s" justify="space-between">
         <Text role="heading" variant={isNarrow ? 'header' : 'title'}>
           {title}
         </Text>

@@ -66,7 +66,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: 14 },
   plate: {
     paddingHorizontal: spacing.s,
-    paddingVertical: 2,
+    paddingVertical: 1,
+    marginVertical: 2,
     borderRadius: radius.s,
     backgroundColor: colors.control,
   },

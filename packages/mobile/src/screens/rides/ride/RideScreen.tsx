@@ -2,10 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { CardSkeletons, Header, QueryContent, Screen, SkeletonBlock } from '../../../components';
+import { DetailSkeleton, Header, QueryContent, Screen } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
 import { isNotFoundError } from '../../../services/api';
-import { radius } from '../../../theme';
 import { getOccurrence } from '../occurrences';
 import { RideNotFound } from '../RideNotFound';
 import { useRide } from '../useRide';
@@ -21,20 +20,9 @@ export function RideScreen({ route }: RootScreenProps<'Ride'>) {
   }
   return (
     <Screen header={<Header title={t('ride.title')} />}>
-      <QueryContent query={query} skeleton={<RideSkeleton />} notFound={<RideNotFound />}>
+      <QueryContent query={query} skeleton={<DetailSkeleton />} notFound={<RideNotFound />}>
         {() => null}
       </QueryContent>
     </Screen>
-  );
-}
-
-function RideSkeleton() {
-  return (
-    <>
-      <SkeletonBlock height={220} borderRadius={radius.sheet} />
-      <SkeletonBlock width="70%" height={28} />
-      <SkeletonBlock width="50%" />
-      <CardSkeletons count={1} />
-    </>
   );
 }

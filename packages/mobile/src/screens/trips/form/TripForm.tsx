@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Header, Notice, Screen, Text } from '../../../components';
+import { Button, ErrorNotice, Header, Notice, Screen } from '../../../components';
 import type { MatchSuggestion, Trip } from '../../../services/api';
 import { DayFields } from './DayFields';
 import { EstimateNotice } from './EstimateNotice';
@@ -33,11 +33,7 @@ export function TripForm({ trip, suggestion }: TripFormProps) {
         <>
           <ErrorNotice message={formError} onRetry={submitForm} />
           {/* The field with the error can be outside the viewport. */}
-          {hasFieldError && (
-            <Text variant="caption" color="danger" align="center">
-              {t('form.errors.summary')}
-            </Text>
-          )}
+          {hasFieldError && <ErrorNotice message={t('form.errors.summary')} />}
           <Button
             requiresNetwork
             label={t(trip ? 'form.save' : 'postTrip')}
