@@ -28,7 +28,7 @@ SHUTDOWN_TIMEOUT_SECONDS = 15
 DEFAULT_WORKER_CONCURRENCY = 4
 
 UVICORN_OPTIONS = [
-    # Under load, uvloop accepts a burst of new connections so slowly that clients time out.
+    # With uvloop, the slowest requests of `benchmark concurrency` waited longer.
     "--loop=asyncio",
     f"--ws-max-size={MAX_BUFFERED_FRAME_BYTES}",
     # Compression keeps a zlib context for each socket.
