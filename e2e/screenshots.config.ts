@@ -1,6 +1,13 @@
-// `npm run screenshots`: the end-to-end stacks, with the screenshot script in place of the tests.
+// The end-to-end stacks, with the screenshot scripts in place of the tests.
 import { defineConfig } from '@playwright/test';
 
 import config from './playwright.config';
 
-export default defineConfig({ ...config, testMatch: 'screens/screenshots.ts', reporter: 'dot' });
+export default defineConfig({
+  ...config,
+  reporter: 'dot',
+  projects: [
+    { name: 'catalog', testMatch: 'screens/screenshots.ts' },
+    { name: 'readme', testMatch: 'screens/readmeImage.ts' },
+  ],
+});

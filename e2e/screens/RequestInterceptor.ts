@@ -1,5 +1,5 @@
 // Applies a ResponseStub to a page's API requests, and tracks the requests that are in flight.
-import type { Page, Request, Route } from '@playwright/test';
+import type { Page, Request, Route, WebSocketRoute } from '@playwright/test';
 
 import type { ResponseStub } from './types';
 
@@ -13,6 +13,7 @@ export class RequestInterceptor {
     page.on('requestfinished', request => this.activeRequests.delete(request));
     page.on('requestfailed', request => this.activeRequests.delete(request));
     await page.route(`${API_PREFIX}/**`, route => this.handleRoute(route));
+    await page.routeWebSocket(`${API_PREFIX}/ws`, socket => this.handleSocket(socket));
   }
 
   /** Stubbed requests do not count. */
@@ -23,6 +24,15 @@ export class RequestInterceptor {
   reset(stub?: ResponseStub): void {
     this.stub = stub;
     this.activeRequests.clear();
+  }
+
+  private handleSocket(socket: WebSocketRoute): void {
+    const server = socket.connectToServer();
+    socket.onMessage(frame => {
+      const isStubbed = this.stub?.request.test(`SEND ${JSON.parse(String(frame)).type}`);
+      if (isStubbed) void socket.close();
+      else server.send(frame);
+    });
   }
 
   private async handleRoute(route: Route): Promise<void> {

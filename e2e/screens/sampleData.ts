@@ -13,16 +13,8 @@ import { queryDatabase, type Stack } from '../support/stack';
 /** A Tuesday in Los Angeles. */
 const SEED_TIME = '2027-01-12T07:02';
 export const HOME = { homeLabel: '1st St & Soto St', homeLat: 34.044, homeLng: -118.21 };
-const LOGINS = [
-  'jordan',
-  'marisol',
-  'lupe',
-  'beatriz',
-  'noah',
-  'wei',
-  'no-profile',
-  'no-trips',
-] as const;
+/** Seeded neighbors, then Alex, who has no profile, and Sam, who has no trips. */
+const LOGINS = ['jordan', 'marisol', 'lupe', 'beatriz', 'noah', 'wei', 'alex', 'sam'] as const;
 
 export type Login = (typeof LOGINS)[number];
 export type SampleData = Awaited<ReturnType<typeof loadSampleData>>;
@@ -100,7 +92,7 @@ export async function loadSampleData(api: ApiClient, stack: Stack) {
   const records = await findRecords(clients);
   const { unmatched, paused } = records.trips;
 
-  await clients['no-trips'].put('/me', { firstName: 'Sam', locale: 'en', ...HOME });
+  await clients.sam.put('/me', { firstName: 'Sam', locale: 'en', ...HOME });
   await clients.beatriz.put(`/trips/${unmatched.id}`, {
     ...unmatched,
     windowStart: '08:30',

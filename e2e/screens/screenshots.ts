@@ -4,8 +4,9 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../support/stack';
+import { capturePage } from './capturePage';
 import { CATALOG, DISTINCT_ENTRIES } from './catalog';
-import { DEFAULT_DISPLAY, expect, test } from './fixtures';
+import { DEFAULT_DISPLAY, test } from './fixtures';
 import { TEXTS } from './texts';
 import type { Display } from './types';
 
@@ -23,11 +24,6 @@ const DISPLAYS: Record<string, Display> = {
   },
   'large-text': { ...BASE_DISPLAY, fontScale: 2 },
 };
-
-async function capturePage(page: Page, filePath?: string): Promise<Buffer> {
-  await expect(page.locator('[data-map-status=rendering]:visible')).toHaveCount(0);
-  return page.screenshot({ path: filePath });
-}
 
 /** Scrolls every visible scroll view to its end, and returns whether any of them moved. */
 function scrollToEnd(page: Page): Promise<boolean> {

@@ -15,8 +15,8 @@ export interface Display {
   deviceScaleFactor?: number;
 }
 
-/** Replaces the response to each API request whose method and path, as `GET /trips`, match. */
 export interface ResponseStub {
+  /** Matches a request as `GET /trips`, or a frame as `SEND message.send`, which closes the socket. */
   request: RegExp;
   /** `pending` never responds, and `unreachable` fails the connection. */
   result: 'pending' | 'unreachable' | 404 | 500;

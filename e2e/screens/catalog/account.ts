@@ -10,7 +10,7 @@ import {
 type State = ScreenState<undefined>;
 
 const welcome: State = { login: null, expectedText: 'auth.headline' };
-const setup: State = { login: 'no-profile', expectedText: 'profile.setup.title' };
+const setup: State = { login: 'alex', expectedText: 'profile.setup.title' };
 const settings: State = { expectedText: 'settings.notifications.types.match' };
 const profile: State = { login: 'marisol', expectedText: 'profile.edit.title' };
 const editedProfile: State = {
@@ -88,12 +88,17 @@ export const ACCOUNT_SCREENS = {
   },
   BlockedUsers: {
     default: blockedUsers,
-    empty: { login: 'no-trips', expectedText: 'safety.blocked.emptyTitle' },
+    empty: { login: 'sam', expectedText: 'safety.blocked.emptyTitle' },
     ...buildQueryStates(blockedUsers, /^GET \/blocks/),
   },
   Report: {
     default: report,
     invalid: buildPressedState(report, 'safety.report.send', 'safety.report.reasonRequired'),
+    unnamed: {
+      login: 'marisol',
+      getParams: ({ requests }) => ({ requestId: requests.formerMember.id }),
+      expectedText: 'safety.report.unnamedNeighbor',
+    },
     sent: buildPressedState(filledReport, 'safety.report.send', 'safety.report.sentTitle'),
     offline: buildOfflineState(report),
     ...buildMutationStates(filledReport, /^POST \/reports/, 'safety.report.send'),

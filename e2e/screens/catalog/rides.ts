@@ -53,8 +53,8 @@ export const RIDE_SCREENS = {
     driver: { ...upcoming, login: 'marisol' },
     longName: { login: 'lupe', expectedText: 'rides.list.nextRide' },
     past,
-    empty: { login: 'no-trips', expectedText: 'rides.list.emptyUpcomingTitle' },
-    pastEmpty: { ...past, login: 'no-trips', expectedText: 'rides.list.emptyPastTitle' },
+    empty: { login: 'sam', expectedText: 'rides.list.emptyUpcomingTitle' },
+    pastEmpty: { ...past, login: 'sam', expectedText: 'rides.list.emptyPastTitle' },
     ...buildQueryStates(upcoming, /^GET \/(rides|balances)/),
   },
   Ride: {
@@ -64,6 +64,11 @@ export const RIDE_SCREENS = {
     cancelled: buildRiderState('cancelled', 'rides.ride.nothingOwed'),
     unconfirmed: buildRiderState('unconfirmed', 'rides.confirmation.yes'),
     longName: { ...buildRiderState('longName', 'rides.cancel.action'), login: 'lupe' },
+    permissionRationale: {
+      ...scheduled,
+      permission: 'undetermined',
+      expectedText: 'rides.location.riderRationale',
+    },
     driverScheduled,
     driverLive,
     permissionDenied: {
@@ -96,7 +101,7 @@ export const RIDE_SCREENS = {
       login: 'lupe',
       getParams: ({ balances }) => ({ balanceId: balances.longName.id }),
     },
-    empty: { ...balance, login: 'no-trips', expectedText: 'rides.balance.emptyTitle' },
+    empty: { ...balance, login: 'sam', expectedText: 'rides.balance.emptyTitle' },
     ...buildQueryStates(balance, /^GET \/balances/),
     ...buildMutationStates(balance, /settle$/, 'rides.balance.settleAll_other'),
   },

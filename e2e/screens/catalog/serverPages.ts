@@ -51,7 +51,7 @@ async function openLatestMail(driver: ScreenDriver, email: string): Promise<void
   await driver.openServerPage(`/dev/mail/${mail?.id}`);
 }
 
-/** Of all notifications, a set-off is mailed soonest. No other account matches these two trips. */
+/** Of all notifications, a set-off is mailed soonest. The trips match no seeded neighbor. */
 async function openNotificationMail(driver: ScreenDriver): Promise<void> {
   const createAccount = async (firstName: string) => {
     const email = createEmail();
@@ -65,6 +65,7 @@ async function openNotificationMail(driver: ScreenDriver): Promise<void> {
     request: { rideDates: [driver.data.rides.scheduled.rideDate] },
   });
   await owner.api.post(`/rides/${ride.id}/start`);
+  await driver.api.post('/dev/clock', { advanceSeconds: 5 });
   await openLatestMail(driver, rider.email);
 }
 

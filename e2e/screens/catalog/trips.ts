@@ -37,9 +37,9 @@ export const TRIP_SCREENS = {
     matches,
     longName: { login: 'lupe', expectedText: 'trips.match.shareCaptions.driver' },
     myTrips: { getParams: () => ({ list: 'myTrips' }), expectedText: 'trips.statuses.open' },
-    empty: { login: 'no-trips', expectedText: 'trips.noTrips.matchesTitle' },
+    empty: { login: 'sam', expectedText: 'trips.noTrips.matchesTitle' },
     myTripsEmpty: {
-      login: 'no-trips',
+      login: 'sam',
       getParams: () => ({ list: 'myTrips' }),
       expectedText: 'trips.noTrips.myTripsTitle',
     },
@@ -67,6 +67,7 @@ export const TRIP_SCREENS = {
   TripForm: {
     default: newTrip,
     edit: editedTrip,
+    timePicker: buildPressedState(newTrip, 'trips.form.earliest', 'common.actions.done'),
     invalid: buildPressedState(newTrip, 'trips.postTrip', 'trips.form.errors.destination'),
     notFound: deletedTrip,
     ...buildQueryStates(editedTrip, /^GET \/trips$/),
