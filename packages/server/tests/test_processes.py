@@ -57,6 +57,23 @@ def test_unmigrated_database_is_refused(monkeypatch):
     assert line.endswith("Run `esquina migrate`.")
 
 
+def test_database_without_the_gazetteer_is_refused(monkeypatch):
+    with create_temporary_database() as database_url:
+        monkeypatch.setenv("DATABASE_URL", database_url)
+        CliRunner().invoke(cli, ["migrate"])
+        [line] = read_refusal("serve")
+
+    assert line.endswith("Run `esquina gazetteer load`.")
+
+
+def test_malformed_operator_email_is_refused(monkeypatch):
+    monkeypatch.setenv("OPERATOR_EMAIL", "operator.example.org")
+
+    [line] = read_refusal("serve")
+
+    assert line.startswith("OPERATOR_EMAIL is invalid: ")
+
+
 def test_unreachable_database_is_reported_in_one_line(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{find_free_port()}/esquina")
 

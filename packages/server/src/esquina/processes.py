@@ -9,11 +9,13 @@ from typing import Annotated
 import structlog
 import typer
 from celery.signals import setup_logging
+from sqlalchemy.orm import Session
 
 from esquina.core.database import connect_database
 from esquina.core.logs import configure_logging
 from esquina.core.settings import Settings, validate_environment
 from esquina.core.smtp_mailer import SmtpSettings
+from esquina.geocoding.loading.bundled import is_gazetteer_loaded
 from esquina.migrations.runner import is_schema_current
 from esquina.production import create_production_worker
 
@@ -55,7 +57,7 @@ def serve_api(
     validate_environment(Settings, SmtpSettings)
     settings = Settings()
     _validate_photo_directory(settings)
-    _validate_schema()
+    _validate_database()
     _start_logging("api")
     options = [
         "--factory",
@@ -78,7 +80,7 @@ def run_worker(
 ) -> None:
     """Run the background tasks: matching, notifications, mail and expiry."""
     validate_environment(Settings, SmtpSettings)
-    _validate_schema()
+    _validate_database()
     # Workers share no state, so they need none of Celery's messages between workers.
     options = ["--without-gossip", "--without-mingle", "--without-heartbeat"]
     _run_celery("worker", f"--concurrency={concurrency}", *options)
@@ -104,10 +106,12 @@ def _start_logging(process_name: str) -> None:
     logger.info("process_starting", process=process_name, version=version("esquina"))
 
 
-def _validate_schema() -> None:
-    with connect_database() as engine:
+def _validate_database() -> None:
+    with connect_database() as engine, Session(engine) as session:
         if not is_schema_current(engine):
             raise SystemExit("The database schema is not this release's. Run `esquina migrate`.")
+        if not is_gazetteer_loaded(session):
+            raise SystemExit("The gazetteer is empty. Run `esquina gazetteer load`.")
 
 
 def _validate_photo_directory(settings: Settings) -> None:

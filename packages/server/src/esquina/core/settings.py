@@ -3,7 +3,7 @@
 from pathlib import Path
 
 from authlib.common.security import is_secure_transport
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import EmailStr, Field, SecretStr, ValidationError, field_validator
 from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -28,7 +28,7 @@ class Settings(DatabaseSettings):
     public_url: str
     secret_key: SecretStr
     photo_directory: Path
-    operator_email: str
+    operator_email: EmailStr
     oauth_redirect_uris: list[str] = Field(default=["org.esquina.auth:/callback"])
     trusted_proxies: str = "127.0.0.1,::1"
 
