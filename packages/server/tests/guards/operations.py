@@ -22,6 +22,12 @@ SEARCH_TEXT = "Figueroa"
 
 PUBLIC_OPERATION_IDS = ["createSession", "getPhoto", "openSocket"]
 
+# Absent from openapi.json, so the guards cannot call them. None may return a user's data.
+UNDOCUMENTED_PATHS = [
+    *("/health", "/ready", "/openapi.json", "/static"),
+    *("/oauth/authorize", "/oauth/send-code", "/oauth/verify-code"),
+    *("/privacy", "/terms", "/contact", "/delete-account"),
+]
 # Open to every signed-in user, on that user's own data.
 ACCOUNT_OPERATION_IDS = [
     *("getMe", "updateProfile", "updateAccount", "uploadPhoto", "deletePhoto"),

@@ -1,6 +1,7 @@
 """Calls every route and sends every socket event as someone who has no right to it."""
 
 import pytest
+from fastapi.routing import iter_route_contexts
 from sqlalchemy import text
 
 from tests.guards.operations import (
@@ -10,6 +11,7 @@ from tests.guards.operations import (
     OPERATIONS,
     PUBLIC_OPERATION_IDS,
     SIGN_OUT_OPERATION_IDS,
+    UNDOCUMENTED_PATHS,
     call_operation,
 )
 from tests.support.messages import build_message_body
@@ -58,6 +60,12 @@ def test_every_operation_is_classified(client):
     operation_ids = [operation["operationId"] for path in paths for operation in path.values()]
 
     assert sorted(PUBLIC_OPERATION_IDS + PROTECTED_OPERATION_IDS) == sorted(operation_ids)
+
+
+def test_every_route_outside_the_openapi_document_is_classified(client):
+    paths = {route.path for route in iter_route_contexts(client.app.routes)}
+
+    assert paths - client.app.openapi()["paths"].keys() == set(UNDOCUMENTED_PATHS)
 
 
 def test_every_client_frame_is_classified():

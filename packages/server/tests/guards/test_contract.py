@@ -42,7 +42,7 @@ SETTINGS = settings(
 
 @st.composite
 def generate_case(draw, operation_id, scenario):
-    """Random IDs never get past a 404, so most generated values give way to the scenario's."""
+    """Random IDs never get past a 404, so the scenario's values replace most generated ones."""
     operation = SCHEMA.find_operation_by_id(operation_id)
     has_input = operation.body or operation.query or operation.path_parameters
     mode = draw(st.sampled_from(GenerationMode)) if has_input else GenerationMode.POSITIVE

@@ -33,6 +33,7 @@ from tests.support.sign_in import SignInFlow
         ("uploadPhoto", PHOTO_RATE_LIMIT, 30),
         ("blockUser", BLOCK_RATE_LIMIT, 100),
         ("createReport", REPORT_RATE_LIMIT, 20),
+        ("createRequestReport", REPORT_RATE_LIMIT, 20),
     ],
 )
 def test_first_call_past_a_rate_limit_returns_a_localized_429(

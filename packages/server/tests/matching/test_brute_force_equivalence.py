@@ -1,14 +1,16 @@
-"""Compares `find_matches` with a matcher that checks every pair of trips on every date."""
+"""Compares both forms of the match rule with one that checks every pair of trips on every date."""
 
 import random
 from datetime import date, datetime, time, timedelta
+from itertools import permutations
 from math import acos, cos, radians, sin
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
 from esquina.core.geometry import EARTH_RADIUS_MILES, Point
 from esquina.matching.candidates import build_criteria
+from esquina.matching.pairs import build_trip_pair
 from esquina.matching.service import find_matches
 from esquina.rides.models import TripOccurrence
 from esquina.trips.models import Role, Trip, TripStatus
@@ -139,3 +141,22 @@ def test_find_matches_equals_the_brute_force_matcher(runtime, create_user, seed)
 
     assert len(expected_pairs) > TRIP_COUNT
     assert sorted(actual_pairs) == sorted(expected_pairs)
+
+
+def test_build_trip_pair_equals_the_brute_force_matcher(clock):
+    generator = random.Random(0)
+    centers = (34.12, -118.2), (34.03, -118.47)
+    trips = [generate_trip(generator, [uuid4()], *centers) for _ in range(TRIP_COUNT)]
+    trip_pairs = list(permutations((trip for trip in trips if trip.status is TripStatus.OPEN), 2))
+    expected_pairs = {
+        (driver, rider) for driver, rider in trip_pairs if is_match(driver, rider, set())
+    }
+
+    actual_pairs = {
+        (pair.driver_trip, pair.rider_trip)
+        for trip, other_trip in trip_pairs
+        if (pair := build_trip_pair(trip, other_trip)) and pair.list_shared_dates()
+    }
+
+    assert len(expected_pairs) > TRIP_COUNT / 2
+    assert actual_pairs == expected_pairs
