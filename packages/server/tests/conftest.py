@@ -28,7 +28,7 @@ from tests.support.clock import Clock, parse_local_time
 from tests.support.doubles import RecordingMailer, RecordingPushGateway
 from tests.support.sockets import connect_socket, run_socket_server
 
-# Deleting from these cascades to every other table that tests write, and spares the gazetteer.
+# Deleting from these cascades to every other table that tests write, but not to the gazetteer.
 ROOT_TABLES = ["reports", "ride_requests", "sign_in_codes", "users"]
 
 

@@ -22,8 +22,9 @@ def read_rows(file_name: str) -> list[dict[str, str]]:
         return list(csv.DictReader(file))
 
 
-CORNERS = {
-    row["label"]: Point(float(row["lat"]), float(row["lng"])) for row in read_rows("corners.csv")
+INTERSECTIONS = {
+    row["label"]: Point(float(row["lat"]), float(row["lng"]))
+    for row in read_rows("intersections.csv")
 }
 
 
@@ -34,7 +35,7 @@ class Commute:
 
 
 def build_place_fields(prefix: str, label: str) -> dict[str, object]:
-    point = CORNERS[label]
+    point = INTERSECTIONS[label]
     return {f"{prefix}_label": label, f"{prefix}_lat": point.lat, f"{prefix}_lng": point.lng}
 
 

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from dev.seed.neighbors import CORNERS, Commute, post_trip
+from dev.seed.neighbors import INTERSECTIONS, Commute, post_trip
 from dev.seed.simulator import Simulator
 from esquina.core.clock import SERVICE_TIME_ZONE
 from esquina.ride_requests.service import cancel_request, decline_request
@@ -125,7 +125,7 @@ def seed_live_ride(simulator: Simulator, commutes: Commutes) -> None:
     [ride] = simulator.accept_request(request)
     simulator.move_to(simulator.seeded_at)
     start_ride(session, driver.user, ride.id)
-    location = DriverLocationUpdate(lat=CORNERS[origin].lat, lng=CORNERS[origin].lng)
+    location = DriverLocationUpdate(lat=INTERSECTIONS[origin].lat, lng=INTERSECTIONS[origin].lng)
     update_ride_location(session, driver.user, ride.id, location)
 
 

@@ -22,7 +22,7 @@ from esquina.rides.service import end_ride, start_ride
 from esquina.users.models import User
 
 _REPLY_DELAY = timedelta(minutes=4)
-_DRIVE_TO_CORNER_DURATION = timedelta(minutes=6)
+_APPROACH_DURATION = timedelta(minutes=6)
 _ISO_FRIDAY = 5
 
 
@@ -48,7 +48,7 @@ class Simulator:
         sender: Commute,
         recipient: Commute,
         ride_dates: Sequence[date],
-        corner: str,
+        meet_label: str,
         meet_time: str,
         note: str = "",
     ) -> RideRequest:
@@ -60,7 +60,7 @@ class Simulator:
                 "ride_dates": ride_dates,
                 "meet_time": meet_time,
                 "note": note,
-                **build_place_fields("meet", corner),
+                **build_place_fields("meet", meet_label),
             }
         )
         return create_request(self.session, sender.user, body)
@@ -74,7 +74,7 @@ class Simulator:
     def complete_rides(self, rides: Sequence[Ride]) -> None:
         for ride in rides:
             driver = self.session.get_one(User, ride.driver_id)
-            self.move_to(ride.meet_at - _DRIVE_TO_CORNER_DURATION)
+            self.move_to(ride.meet_at - _APPROACH_DURATION)
             start_ride(self.session, driver, ride.id)
             self.move_to(ride.arrive_at)
             end_ride(self.session, driver, ride.id, RideActionScope.OCCURRENCE)

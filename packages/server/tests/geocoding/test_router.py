@@ -1,4 +1,4 @@
-"""Pin naming, corner suggestions, and who may call the geocoding routes."""
+"""Pin naming, intersection suggestions, and who may call the geocoding routes."""
 
 import pytest
 
@@ -18,13 +18,13 @@ def list_intersections(user, point):
     return read_json(user.get("/intersections", params=point))["items"]
 
 
-def test_reverse_geocode_names_nearest_corner_and_area(rider):
+def test_reverse_geocode_names_nearest_intersection_and_area(rider):
     result = read_json(rider.get("/geocode/reverse", params=NEAR_YORK_AND_AVENUE_50))
 
     assert (result["label"], result["area"]) == ("York Blvd & Avenue 50", "Highland Park")
 
 
-def test_reverse_geocode_names_area_when_no_corner_is_near(rider):
+def test_reverse_geocode_names_area_when_no_intersection_is_near(rider):
     result = read_json(rider.get("/geocode/reverse", params=ANGELES_FOREST))
 
     assert (result["label"], result["nearestIntersection"]) == ("Angeles National Forest", None)
@@ -47,7 +47,7 @@ def test_intersections_are_listed_by_walking_time(rider):
     assert walking_minutes == sorted(walking_minutes)
 
 
-def test_corner_where_both_streets_change_prefix_is_listed_once(rider):
+def test_intersection_where_both_streets_change_prefix_is_listed_once(rider):
     items = list_intersections(rider, {"lat": 34.0522, "lng": -118.2437})
 
     street_pairs = [set(item["label"].split(" & ")) for item in items]

@@ -3,11 +3,11 @@ from sqlalchemy import func, select, text, update
 
 from esquina.rides.models import DriverLocation, Ride, RideState
 from esquina.rides.tasks import delete_orphaned_locations
-from tests.support.api_user import CORNER, read_error, read_json
+from tests.support.api_user import MEET_FIELDS, read_error, read_json
 
-AT_CORNER = {"lat": CORNER["meetLat"], "lng": CORNER["meetLng"]}
-ONE_MILE_AWAY = {**AT_CORNER, "lat": CORNER["meetLat"] + 0.0145}
-TWO_MILES_AWAY = {**AT_CORNER, "lat": CORNER["meetLat"] + 0.029}
+MEET_POINT = {"lat": MEET_FIELDS["meetLat"], "lng": MEET_FIELDS["meetLng"]}
+ONE_MILE_AWAY = {**MEET_POINT, "lat": MEET_FIELDS["meetLat"] + 0.0145}
+TWO_MILES_AWAY = {**MEET_POINT, "lat": MEET_FIELDS["meetLat"] + 0.029}
 
 
 @pytest.fixture
@@ -53,7 +53,7 @@ def test_progress_counts_from_the_first_point(driver, rider, live_ride):
 
 
 def test_eta_does_not_return_after_the_driver_has_arrived(driver, rider, live_ride):
-    send_point(driver, live_ride, AT_CORNER)
+    send_point(driver, live_ride, MEET_POINT)
     send_point(driver, live_ride, TWO_MILES_AWAY)
 
     location = get_location(rider, live_ride)
@@ -70,11 +70,11 @@ def test_one_point_reaches_every_rider_of_the_occurrence(driver, ride, second_ri
 
 
 def test_rider_cannot_upload_a_point(rider, live_ride):
-    assert read_error(send_point(rider, live_ride, AT_CORNER)) == (403, "driver_only")
+    assert read_error(send_point(rider, live_ride, MEET_POINT)) == (403, "driver_only")
 
 
 def test_point_before_set_off_is_refused(driver, ride):
-    assert read_error(send_point(driver, ride, AT_CORNER)) == (409, "ride_not_live")
+    assert read_error(send_point(driver, ride, MEET_POINT)) == (409, "ride_not_live")
 
 
 @pytest.mark.parametrize("action", ["end", "cancel"])

@@ -8,7 +8,7 @@ MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY = (f"2027-01-{day}" for day in rang
 
 HIGHLAND_PARK = {"originLabel": "5420 York Blvd", "originLat": 34.119, "originLng": -118.197}
 SANTA_MONICA = {"destLabel": "2425 Olympic Blvd", "destLat": 34.029, "destLng": -118.471}
-CORNER = {"meetLabel": "York Blvd & Avenue 50", "meetLat": 34.1213, "meetLng": -118.2065}
+MEET_FIELDS = {"meetLabel": "York Blvd & Avenue 50", "meetLat": 34.1213, "meetLng": -118.2065}
 
 
 def build_trip_body(role, **overrides):
@@ -31,7 +31,7 @@ def build_request_body(from_trip, to_trip, **overrides):
         "id": str(uuid4()),
         "fromTripId": from_trip["id"],
         "toTripId": to_trip["id"],
-        **CORNER,
+        **MEET_FIELDS,
         "meetTime": "07:10",
         "rideDates": [MONDAY],
         **overrides,

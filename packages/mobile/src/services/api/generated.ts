@@ -396,7 +396,7 @@ export type GetPhotoApiArg = {
   userId: string;
   token: string;
 };
-export type ListBlocksApiResponse = /** status 200 Successful Response */ BlockedUserList;
+export type ListBlocksApiResponse = /** status 200 Successful Response */ BlockedUserPage;
 export type ListBlocksApiArg = void;
 export type BlockUserApiResponse = unknown;
 export type BlockUserApiArg = {
@@ -711,7 +711,7 @@ export type BlockedUser = {
   firstName: string;
   blockedAt: string;
 };
-export type BlockedUserList = {
+export type BlockedUserPage = {
   items: BlockedUser[];
   nextCursor: string | null;
 };
@@ -758,7 +758,7 @@ export type Intersection = {
   isApproximate: boolean;
 };
 export type ReverseGeocodeResult = {
-  /** The nearest corner if one is near, else the area. Null outside the service area. */
+  /** The nearest intersection if one is near, else the area. Null outside the service area. */
   label: string | null;
   /** Null outside the service area. */
   area: string | null;

@@ -11,11 +11,10 @@ from fastapi import APIRouter, Form, Request, Response
 from fastapi.responses import RedirectResponse
 from pydantic import BaseModel
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from esquina.auth.service import authorize_user, validate_authorization_request
 from esquina.auth.sign_in_codes import consume_sign_in_code, normalize_email, send_sign_in_code
+from esquina.core.database import DATABASE_UNAVAILABLE_ERRORS
 from esquina.core.errors import SERVICE_UNAVAILABLE, ApiError
 from esquina.core.i18n import Locale, parse_locale
 from esquina.core.runtime import CurrentRuntime
@@ -26,7 +25,7 @@ logger = structlog.get_logger()
 
 _EMAIL_TEMPLATE = "sign_in/email.html"
 _CODE_TEMPLATE = "sign_in/code.html"
-_EXPECTED_ERRORS = (ApiError, OAuth2Error, OperationalError, PoolTimeoutError, RedisError)
+_EXPECTED_ERRORS = (ApiError, OAuth2Error, RedisError, *DATABASE_UNAVAILABLE_ERRORS)
 
 
 class SignInForm(BaseModel):

@@ -8,12 +8,14 @@ from typing import Any, ClassVar
 
 from sqlalchemy import DateTime, Engine, Enum, Text, create_engine, make_url
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase
 
 from esquina.core.settings import DatabaseSettings, validate_environment
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 8
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 # The default page cost of 4 is a spinning disk's, and prefers scanning a small table to its index.
 _SESSION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 

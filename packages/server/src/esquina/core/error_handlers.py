@@ -8,11 +8,10 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from esquina.core import errors
+from esquina.core.database import DATABASE_UNAVAILABLE_ERRORS
 from esquina.core.errors import ApiError
 from esquina.core.i18n import parse_locale
 from esquina.core.validation import convert_validation_error
@@ -38,12 +37,12 @@ def add_error_handlers(app: FastAPI) -> None:
         api_error = ApiError(replace(error_type, status=error.status_code))
         return build_error_response(request, api_error, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(RedisError)
     async def handle_outage(request: Request, error: Exception) -> JSONResponse:
         logger.warning("dependency_unavailable", error_class=type(error).__name__)
         return build_error_response(request, ApiError(errors.SERVICE_UNAVAILABLE))
+
+    for error_class in (RedisError, *DATABASE_UNAVAILABLE_ERRORS):
+        app.add_exception_handler(error_class, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

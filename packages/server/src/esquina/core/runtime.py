@@ -60,7 +60,7 @@ class Runtime:
         """Commit when the block succeeds, then send the transaction's events and tasks.
 
         Routes call this in their body. A dependency that yields the session would hold a pooled
-        connection while it waits for a thread, which starves the pool under load.
+        connection while it waits for a thread, which exhausts the pool under load.
         """
         with self._session_factory.begin() as session:
             yield session

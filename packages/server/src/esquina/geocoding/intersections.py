@@ -1,4 +1,4 @@
-"""Corners near a point: suggestions for a meeting, and the name of a map pin."""
+"""Intersections near a point: suggestions for a meeting, and the name of a map pin."""
 
 from math import ceil
 
@@ -6,9 +6,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, aliased
 
 from esquina.core.geometry import Point, calculate_distance_miles
-from esquina.core.statements import (
-    inline_constant,
-)
+from esquina.core.statements import inline_constant
 from esquina.geocoding import schemas
 from esquina.geocoding.areas import get_area_name, list_area_names
 from esquina.geocoding.models import Intersection, Street
@@ -20,7 +18,7 @@ MAX_PIN_LABEL_DISTANCE_MILES = 0.25
 # 3 mph, along streets that are 1.25 times as long as the straight line.
 WALKING_MINUTES_PER_MILE = 25
 
-# A divided road or a change of directional prefix stores one corner as several rows.
+# A divided road or a change of directional prefix stores one intersection as several rows.
 _CANDIDATE_ROW_COUNT = 4 * MAX_SUGGESTION_COUNT
 
 CrossStreet = aliased(Street, name="cross_streets")
@@ -42,7 +40,7 @@ def format_intersection_label(street: Street, cross_street: Street) -> str:
 
 
 def find_nearest_intersections(session: Session, point: Point) -> list[schemas.Intersection]:
-    """Return corners within a walk of `point`, nearest first, on main streets if there are any."""
+    """Return intersections near `point`, nearest first, on main streets if there are any."""
     return _find_intersections(
         session, point, MAX_SUGGESTION_DISTANCE_MILES, main_streets_only=True
     ) or _find_intersections(session, point, MAX_SUGGESTION_DISTANCE_MILES)

@@ -1,4 +1,4 @@
-"""Search, pin naming and corner suggestions. They need a session, but no profile."""
+"""Search, reverse geocoding and nearby intersections. They need a session, but no profile."""
 
 from typing import Annotated
 

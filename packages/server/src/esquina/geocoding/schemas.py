@@ -59,7 +59,7 @@ class IntersectionPage(Page[Intersection]):
 
 class ReverseGeocodeResult(Schema):
     label: str | None
-    """The nearest corner if one is near, else the area. Null outside the service area."""
+    """The nearest intersection if one is near, else the area. Null outside the service area."""
     area: str | None
     """Null outside the service area."""
     nearest_intersection: Intersection | None

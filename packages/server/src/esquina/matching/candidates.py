@@ -93,7 +93,7 @@ def _build_haversine(angle_degrees: ColumnElement[float]) -> ColumnElement[float
 def _build_near_filters(
     end_name: str, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
 ) -> list[ColumnElement[bool]]:
-    """The bounding box is cheap, and spares most rows the trigonometry."""
+    """The bounding box excludes most rows before their distance is computed."""
     return [
         lat.between(bindparam(f"{end_name}_south"), bindparam(f"{end_name}_north")),
         lng.between(bindparam(f"{end_name}_west"), bindparam(f"{end_name}_east")),

@@ -7,7 +7,7 @@ from esquina.auth.dependencies import CurrentCaller
 from esquina.matching import presenters, schemas, service
 from esquina.matching.pairs import get_trip_pair
 from esquina.matching.suggestions import find_match_suggestions
-from esquina.trips.service import get_own_trip, list_own_trips
+from esquina.trips.service import get_own_trip
 
 router = APIRouter(prefix="/matches", tags=["matches"])
 
@@ -33,10 +33,9 @@ def list_match_suggestions(
 ) -> schemas.MatchSuggestionPage:
     """List the suggestions for one of the caller's trips; by default, for all that are open."""
     with caller.begin_transaction() as (session, user):
-        trips = [get_own_trip(session, user, trip_id)] if trip_id else list_own_trips(session, user)
         items = [
             presenters.present_suggestion(suggestion)
-            for trip in trips
+            for trip in service.list_open_trips(session, user, trip_id)
             for suggestion in find_match_suggestions(session, trip)
         ]
         return schemas.MatchSuggestionPage(items=items)

@@ -1,4 +1,4 @@
-"""Works through the `MatchScan` queue, notifying the owners of each new trip pair once."""
+"""Processes the `MatchScan` queue, notifying the owners of each new trip pair once."""
 
 from collections.abc import Sequence
 
@@ -19,7 +19,7 @@ _SCAN_LOCK_KEY = func.hashtext("match_scans")
 
 
 def lock_scan_queue(session: Session) -> None:
-    """Wait for the running scans, and hold off new ones until the transaction ends.
+    """Wait for the running scans, and block new ones until the transaction ends.
 
     A scan inserts rows that refer to many users, so it would deadlock with the deletion of one.
     """

@@ -12,7 +12,7 @@ from esquina.core.clock import get_now
 from esquina.core.pagination import PageQuery, decode_cursor, split_page
 from esquina.matching.candidates import Candidate, MatchCriteria, build_criteria, find_candidates
 from esquina.matching.overlap import list_shared_dates
-from esquina.trips.models import Role, TripStatus
+from esquina.trips.models import Role, Trip, TripStatus
 from esquina.trips.schedule import build_schedule, is_scheduled_on
 from esquina.trips.service import get_own_trip, list_own_trips
 from esquina.users.models import User
@@ -48,15 +48,18 @@ def select_matches(criteria: MatchCriteria, candidates: Iterable[Candidate]) -> 
     ]
 
 
+def list_open_trips(session: Session, user: User, trip_id: UUID | None) -> list[Trip]:
+    """Return the user's open trips, or only `trip_id` if it is given and open."""
+    trips = [get_own_trip(session, user, trip_id)] if trip_id else list_own_trips(session, user)
+    return [trip for trip in trips if trip.status is TripStatus.OPEN]
+
+
 def find_user_matches(
     session: Session, user: User, trip_id: UUID | None, trip_date: date | None
 ) -> list[Match]:
     """Return the matches of the user's open trips, or only of `trip_id`, or only on `trip_date`."""
-    trips = [get_own_trip(session, user, trip_id)] if trip_id else list_own_trips(session, user)
     matches = []
-    for trip in trips:
-        if trip.status is not TripStatus.OPEN:
-            continue
+    for trip in list_open_trips(session, user, trip_id):
         if trip_date is None:
             matches += find_matches(session, build_criteria(trip))
         elif is_scheduled_on(trip.schedule, trip_date):

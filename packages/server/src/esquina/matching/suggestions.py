@@ -10,7 +10,7 @@ from esquina.matching.overlap import find_overlap
 from esquina.matching.schemas import MatchSuggestionKind
 from esquina.matching.service import select_matches
 from esquina.rides.queries import list_committed_rides
-from esquina.trips.models import Role, Trip, TripStatus
+from esquina.trips.models import Role, Trip
 from esquina.trips.schedule import shift_window
 
 _MAX_SHIFT_MINUTES = 30
@@ -27,8 +27,6 @@ class MatchSuggestion(NamedTuple):
 
 def find_match_suggestions(session: Session, trip: Trip) -> list[MatchSuggestion]:
     """Return the smallest useful shift in each direction and, for a driver, riding instead."""
-    if trip.status is not TripStatus.OPEN:
-        return []
     criteria = build_criteria(trip)
     candidates = _find_candidates_of_any_shift(session, criteria)
     current_count = _count_neighbors(criteria, candidates)

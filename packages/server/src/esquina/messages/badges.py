@@ -1,11 +1,6 @@
 """The counts on the app's tabs."""
 
-from sqlalchemy import (
-    Uuid,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from esquina.messages.models import Message

@@ -68,7 +68,7 @@ def send_message(session: Session, sender: User, draft: schemas.MessageCreate) -
 def list_messages(
     session: Session, viewer: User, query: schemas.MessageQuery
 ) -> tuple[Sequence[Message], str | None]:
-    """Return a page, newest first. A blocked neighbor's messages vanish, like a deleted one's."""
+    """Return a page, newest first. A blocked or suspended neighbor's messages are omitted."""
     chat = get_chat(session, viewer, query.request_id)
     statement = (
         select(Message)

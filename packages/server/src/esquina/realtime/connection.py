@@ -1,4 +1,4 @@
-"""The life of one socket: authentication, then frames in both directions until it closes."""
+"""The lifecycle of one socket: authentication, then frames in both directions until it closes."""
 
 import asyncio
 import time

@@ -4,11 +4,10 @@ from contextlib import suppress
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from esquina.auth.dependencies import Caller
 from esquina.auth.sessions import decode_session_token
+from esquina.core.database import DATABASE_UNAVAILABLE_ERRORS
 from esquina.core.errors import INVALID_VALUE, SERVICE_UNAVAILABLE, ApiError
 from esquina.core.i18n import Locale
 from esquina.core.runtime import Runtime
@@ -50,7 +49,7 @@ class FrameHandler:
                 return user.id
         except ApiError:
             raise SocketCloseError(CloseCode.UNAUTHENTICATED) from None
-        except (OperationalError, PoolTimeoutError):
+        except DATABASE_UNAVAILABLE_ERRORS:
             raise SocketCloseError(CloseCode.TRY_AGAIN_LATER) from None
 
     def handle_frame(self, frame_json: str) -> ErrorFrame | None:
@@ -62,7 +61,7 @@ class FrameHandler:
             error = convert_validation_error(details, details["loc"][1:])
         except ApiError as api_error:
             error = api_error
-        except (OperationalError, PoolTimeoutError):
+        except DATABASE_UNAVAILABLE_ERRORS:
             return self._build_error_frame(frame_json, ApiError(SERVICE_UNAVAILABLE))
         else:
             return None

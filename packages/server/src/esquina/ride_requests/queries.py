@@ -10,12 +10,7 @@ from sqlalchemy.orm import Session
 
 from esquina.core.errors import ApiError
 from esquina.core.pagination import decode_cursor, split_page
-from esquina.core.statements import (
-    NOW,
-    IdCollection,
-    IdExpression,
-    inline_constant,
-)
+from esquina.core.statements import NOW, IdCollection, IdExpression, inline_constant
 from esquina.matching.pairs import TripPair, build_trip_pair
 from esquina.ride_requests.errors import REQUEST_NOT_FOUND
 from esquina.ride_requests.models import RequestStatus, RideRequest

@@ -1,4 +1,4 @@
-"""Proposes, for each pair that rides together, the same days and corner in the following week."""
+"""Proposes, for each pair that rides together, the same days and stops in the following week."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -76,7 +76,7 @@ def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggesti
 def _find_last_booked_weeks(session: Session, user: User) -> dict[UUID, set[date]]:
     """Return each trip pair's agreed dates in its last week, by the ID of that week's request.
 
-    A cancelled date counts as agreed, since one day off does not change the routine.
+    A cancelled date counts as agreed, since one cancellation does not change the weekly days.
     """
     parameters = {"user_ids": [user.id], "since": get_now() - REPEAT_LOOKBACK}
     rides_by_pair: dict[object, list[Ride]] = defaultdict(list)

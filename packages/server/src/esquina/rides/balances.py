@@ -41,7 +41,7 @@ def list_balances(session: Session, user: User) -> list[schemas.Balance]:
             id=group_key if group_key in neighbors else balance_rides[0].request_id,
             neighbor=neighbors.get(group_key),
             amount=calculate_net_amount(balance_rides, user.id),
-            rides=[_describe_ride(ride, user) for ride in balance_rides],
+            rides=[_build_balance_ride(ride, user) for ride in balance_rides],
         )
         for group_key, balance_rides in ride_groups.items()
     ]
@@ -67,7 +67,7 @@ def summarize_rides(session: Session, user: User) -> schemas.RideSummary:
     )
 
 
-def _describe_ride(ride: Ride, user: User) -> schemas.BalanceRide:
+def _build_balance_ride(ride: Ride, user: User) -> schemas.BalanceRide:
     return schemas.BalanceRide(
         id=ride.id,
         role=ride.get_role(user.id),

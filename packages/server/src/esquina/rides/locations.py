@@ -42,7 +42,7 @@ def update_driver_location(
         session.add(location)
         if ride.driver_arrived_at is None and distance_miles <= ARRIVAL_RADIUS_MILES:
             ride.driver_arrived_at = now
-        event = schemas.DriverLocationEvent(location=_describe_location(ride, location))
+        event = schemas.DriverLocationEvent(location=_build_location_schema(ride, location))
         publish_event(session, event, *ride.user_ids)
 
 
@@ -65,7 +65,7 @@ def get_driver_location(
     location = session.get(DriverLocation, ride.id)
     if location is None or ride.state is not RideState.LIVE:
         return None
-    return _describe_location(ride, location)
+    return _build_location_schema(ride, location)
 
 
 def delete_orphaned_locations(session: Session) -> None:
@@ -76,7 +76,7 @@ def delete_orphaned_locations(session: Session) -> None:
     )
 
 
-def _describe_location(ride: Ride, location: DriverLocation) -> schemas.DriverLocation:
+def _build_location_schema(ride: Ride, location: DriverLocation) -> schemas.DriverLocation:
     point = Point(location.lat, location.lng)
     distance_miles = calculate_distance_miles(point, ride.meet_point)
     has_arrived = ride.driver_arrived_at is not None

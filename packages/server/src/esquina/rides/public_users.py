@@ -4,22 +4,12 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    Uuid,
-    bindparam,
-    func,
-    select,
-    true,
-    union_all,
-)
+from sqlalchemy import Uuid, bindparam, func, select, true, union_all
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.schemas import Schema
-from esquina.core.statements import (
-    build_any_id_filter,
-    inline_constant,
-)
+from esquina.core.statements import build_any_id_filter, inline_constant
 from esquina.rides.models import Ride, RideState
 from esquina.users.models import CarColor, User
 from esquina.users.photo_urls import build_photo_url

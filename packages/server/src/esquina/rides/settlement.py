@@ -28,7 +28,7 @@ def settle_rides(session: Session, user: User, ride_ids: Collection[UUID]) -> Se
     unsettled_rides = [ride for ride in rides if ride.settled_at is None]
     for ride in unsettled_rides:
         ride.settled_at, ride.settled_by_role = now, ride.get_role(user.id)
-    _announce_change(session, NotificationKind.RIDE_SETTLED, unsettled_rides, user)
+    _publish_change(session, NotificationKind.RIDE_SETTLED, unsettled_rides, user)
     return rides
 
 
@@ -39,11 +39,11 @@ def unsettle_rides(session: Session, user: User, ride_ids: Collection[UUID]) -> 
         raise ApiError(errors.SETTLED_BY_NEIGHBOR)
     for ride in settled_rides:
         ride.settled_at, ride.settled_by_role = None, None
-    _announce_change(session, NotificationKind.SETTLEMENT_UNDONE, settled_rides, user)
+    _publish_change(session, NotificationKind.SETTLEMENT_UNDONE, settled_rides, user)
     return rides
 
 
-def _announce_change(
+def _publish_change(
     session: Session, kind: NotificationKind, rides: Sequence[Ride], user: User
 ) -> None:
     for neighbor_id, shared_rides in group_rides_by_neighbor(rides, user.id).items():

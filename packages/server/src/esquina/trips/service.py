@@ -16,12 +16,7 @@ from esquina.trips import errors
 from esquina.trips.cost import estimate_road_miles
 from esquina.trips.models import MatchScan, Role, Trip, TripStatus
 from esquina.trips.route_grid import calculate_route_key
-from esquina.trips.schedule import (
-    build_schedule,
-    has_schedule_ended,
-    list_day_indexes,
-    shift_days,
-)
+from esquina.trips.schedule import build_schedule, has_schedule_ended, list_day_indexes, shift_days
 from esquina.trips.schemas import ReturnTripCreate, TripCreate, TripUpdate, TripWindow
 from esquina.trips.validation import parse_schedule, validate_trip, validate_window
 from esquina.users.locks import lock_users

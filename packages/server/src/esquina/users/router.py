@@ -13,7 +13,7 @@ from esquina.use_cases import block_user as block_user_use_case
 from esquina.use_cases.delete_account import delete_account
 from esquina.users import blocks, photos, service
 from esquina.users.presenters import present_account
-from esquina.users.schemas import Account, AccountUpdate, BlockedUserList, ProfileUpdate
+from esquina.users.schemas import Account, AccountUpdate, BlockedUserPage, ProfileUpdate
 
 PHOTO_RATE_LIMIT = RateLimitItemPerHour(30, namespace="photos")
 BLOCK_RATE_LIMIT = RateLimitItemPerDay(100, namespace="blocks")
@@ -78,9 +78,9 @@ def get_photo(user_id: UserId, token: str, runtime: CurrentRuntime) -> Response:
 
 
 @router.get("/blocks")
-def list_blocks(caller: CurrentCaller) -> BlockedUserList:
+def list_blocks(caller: CurrentCaller) -> BlockedUserPage:
     with caller.begin_transaction() as (session, user):
-        return BlockedUserList(items=blocks.list_blocked_users(session, user))
+        return BlockedUserPage(items=blocks.list_blocked_users(session, user))
 
 
 @router.put("/blocks/{userId}", status_code=204)

@@ -74,5 +74,5 @@ class BlockedUser(Schema):
     blocked_at: datetime
 
 
-class BlockedUserList(Page[BlockedUser]):
+class BlockedUserPage(Page[BlockedUser]):
     pass

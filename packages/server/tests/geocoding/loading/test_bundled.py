@@ -1,4 +1,4 @@
-"""The bundled data files, and the corners computed from their polylines."""
+"""The bundled data files, and the intersections computed from their polylines."""
 
 from sqlalchemy import func, select
 
@@ -15,23 +15,23 @@ def list_crossings(vertices):
     return next(build_street_edges([parse_street_row(row) for row in rows])).nodes
 
 
-def test_crossing_streets_form_corner():
+def test_crossing_streets_form_intersection():
     assert list_crossings("34.0100 -118.4700;34.0300 -118.4700") == [Point(34.02, -118.47)]
 
 
-def test_street_that_ends_100_meters_short_forms_corner():
+def test_street_that_ends_100_meters_short_forms_intersection():
     assert list_crossings("34.0100 -118.4700;34.0191 -118.4700") == [Point(34.02, -118.47)]
 
 
-def test_street_that_ends_200_meters_short_forms_no_corner():
+def test_street_that_ends_200_meters_short_forms_no_intersection():
     assert list_crossings("34.0100 -118.4700;34.0182 -118.4700") == []
 
 
-def test_close_parallel_streets_form_no_corner():
+def test_close_parallel_streets_form_no_intersection():
     assert list_crossings("34.0205 -118.4750;34.0205 -118.4650") == []
 
 
-def test_street_that_continues_under_another_name_forms_no_corner():
+def test_street_that_continues_under_another_name_forms_no_intersection():
     assert list_crossings("34.0200 -118.4600;34.0200 -118.4400") == []
 
 

@@ -1,4 +1,4 @@
-"""The ways in which people type a corner, an address or a place."""
+"""The ways in which people type an intersection, an address or a place."""
 
 import pytest
 
@@ -31,7 +31,7 @@ import pytest
         "sunset ave and alvarado",
     ],
 )
-def test_search_finds_corner_however_it_is_typed(get_first_result, query):
+def test_search_finds_intersection_however_it_is_typed(get_first_result, query):
     result = get_first_result(query)
 
     assert (result["label"], result["area"]) == ("Sunset Blvd & Alvarado St", "Echo Park")
@@ -60,7 +60,7 @@ def test_search_finds_corner_however_it_is_typed(get_first_result, query):
         ("Avenue S and 47th Street East", "Avenue S & 47th St E"),
     ],
 )
-def test_search_resolves_street_names_of_corner(get_first_result, query, expected_label):
+def test_search_resolves_street_names_of_intersection(get_first_result, query, expected_label):
     result = get_first_result(query)
 
     assert (result["label"], result["precision"]) == (expected_label, "intersection")

@@ -59,7 +59,7 @@ def test_comma_in_landmark_name_does_not_select_another_landmark(get_first_resul
 
 
 @pytest.mark.parametrize("name", ["San Gabriel Valley", "Pico-Robertson"])
-def test_area_outranks_corner_of_its_words(get_first_result, name):
+def test_area_outranks_intersection_of_its_words(get_first_result, name):
     assert get_first_result(name)["label"] == name
 
 
@@ -67,7 +67,7 @@ def test_zip_code_that_spans_mountains_is_in_its_city(get_first_result):
     assert get_first_result("93550")["area"] == "Palmdale"
 
 
-def test_street_followed_by_city_is_not_read_as_corner(get_first_result):
+def test_street_followed_by_city_is_not_read_as_intersection(get_first_result):
     result = get_first_result("Ocean Blvd Long Beach")
 
     assert (result["label"], result["area"]) == ("Ocean Blvd", "Long Beach")

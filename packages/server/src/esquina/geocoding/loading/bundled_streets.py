@@ -1,4 +1,4 @@
-"""Reads the bundled street polylines, and computes the corners where they cross."""
+"""Reads the bundled street polylines, and computes their intersections."""
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
@@ -16,7 +16,7 @@ from esquina.geocoding.projection import project_path, project_point, unproject_
 # The polylines are approximate, so one that stops this short of another still meets it.
 _JUNCTION_TOLERANCE_METERS = 120
 # Streets that end at one vertex and turn by less than this are one road under two names.
-_MIN_CORNER_DEGREES = 20
+_MIN_TURN_DEGREES = 20
 _SAMPLE_SPACING_METERS = 400
 
 
@@ -94,7 +94,7 @@ def _find_continuations(extended_lines: Sequence[shapely.LineString]) -> set[tup
         vertices = list(line.coords)
         tips_by_end_vertex[vertices[1]].append((index, vertices[0]))
         tips_by_end_vertex[vertices[-2]].append((index, vertices[-1]))
-    min_tip_distance = 2 * _JUNCTION_TOLERANCE_METERS * cos(radians(_MIN_CORNER_DEGREES / 2))
+    min_tip_distance = 2 * _JUNCTION_TOLERANCE_METERS * cos(radians(_MIN_TURN_DEGREES / 2))
     return {
         (index, other_index)
         for tips in tips_by_end_vertex.values()

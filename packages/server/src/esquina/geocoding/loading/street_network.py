@@ -29,7 +29,7 @@ class AddressRange(NamedTuple):
 
 
 class StreetEdge(NamedTuple):
-    """A stretch of one street. Edges of different streets that share a node form a corner."""
+    """A part of one street. A node that edges of different streets share is an intersection."""
 
     name: str
     is_main_street: bool
@@ -97,7 +97,7 @@ def _build_segment_rows(street_id: int, edge: StreetEdge) -> Iterator[tuple[obje
 
 
 def _list_street_pairs(streets: Iterable[_Street]) -> list[tuple[_Street, _Street]]:
-    """Return the pairs that form a corner. "N Main St" and "S Main St" do not."""
+    """Return the pairs that form an intersection. "N Main St" and "S Main St" do not."""
     return [pair for pair in permutations(streets, 2) if pair[0].short_name != pair[1].short_name]
 
 

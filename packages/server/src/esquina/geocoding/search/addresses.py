@@ -1,18 +1,11 @@
 """Finds a house number by interpolating along the address range that holds it."""
 
 import polyline
-from sqlalchemy import (
-    Integer,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from esquina.core.geometry import Point
-from esquina.core.statements import (
-    inline_constant,
-)
+from esquina.core.statements import inline_constant
 from esquina.geocoding.models import Street, StreetSegment
 from esquina.geocoding.projection import project_path, unproject_point
 from esquina.geocoding.schemas import GeocodePrecision

@@ -23,6 +23,6 @@ class Candidate:
     area_name: str | None = None
     """Set for a place that is its own area. Otherwise `point` decides."""
     lacks_connector: bool = False
-    """A corner that was typed without "and", as "Huntington Park" could be."""
+    """An intersection that was typed without "and", as "Huntington Park" could be."""
     lacks_typed_direction: bool = False
     """The query has a direction, such as "E", and the street's name has none."""

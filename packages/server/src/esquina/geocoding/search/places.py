@@ -6,9 +6,7 @@ from sqlalchemy import bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
-from esquina.core.statements import (
-    inline_constant,
-)
+from esquina.core.statements import inline_constant
 from esquina.geocoding.models import Place, PlaceKind, PlaceName
 from esquina.geocoding.normalization import normalize_place_words
 from esquina.geocoding.schemas import GeocodePrecision

@@ -26,7 +26,7 @@ _COUNTRY = re.compile(r"[\s,]+(?:usa?|united states|estados unidos|ee\.? ?uu)\W*
 # Five digits at the start are a house number being typed, unless they begin with California's 9.
 _ZIP_CODE = re.compile(r"(?!^[0-8])\b(\d{5})(?:-\d{0,4}|\s?\d{4})?\W*$")
 _PARTIAL_ZIP_CODE = re.compile(r"(,.*|\bca)\s9\d{0,3}$")
-_CORNER_PREFIX = re.compile(
+_INTERSECTION_PREFIX = re.compile(
     r"^\W*(?:(?:at|on|en) )?(?:(?:the|la|el) )?"
     r"(?:(?:corner|intersection) of|(?:esquina|esq\.?|cruce)(?: de)?) "
 )
@@ -47,7 +47,7 @@ class CleanQuery(NamedTuple):
 def clean_query(text: str) -> CleanQuery:
     text = fold_text(_FRACTION_CHARACTERS.sub(" ", text))
     text = _HOUSE_NUMBER_EXTRAS.sub(r"\1", _DOTTED_INITIAL.sub(r"\1", text))
-    text = _COUNTRY.sub("", _UNIT.sub(",", _CORNER_PREFIX.sub("", text)))
+    text = _COUNTRY.sub("", _UNIT.sub(",", _INTERSECTION_PREFIX.sub("", text)))
     zip_match = _ZIP_CODE.search(text)
     text = text[: zip_match.start()] if zip_match else _PARTIAL_ZIP_CODE.sub(r"\1", text)
 

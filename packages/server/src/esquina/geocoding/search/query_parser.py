@@ -63,7 +63,7 @@ def split_street_names(subject: Words) -> list[Words]:
 
 
 def guess_street_pairs(subject: Words) -> Iterator[tuple[Words, Words]]:
-    """Yield each way to read words without a connector as a corner: "sunset alvarado"."""
+    """Yield each way to read words without a connector as an intersection: "sunset alvarado"."""
     for index in range(1, min(len(subject), _MAX_STREET_WORD_COUNT + 1)):
         if _has_street_name(subject[:index]) and _has_street_name(subject[index:]):
             yield subject[:index], subject[index:]

@@ -6,9 +6,7 @@ from string import ascii_lowercase
 
 from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, bindparam, func
 
-from esquina.core.statements import (
-    build_any_filter,
-)
+from esquina.core.statements import build_any_filter
 
 _MIN_TYPO_KEY_LENGTH = 4
 _MAX_TYPO_KEY_LENGTH = 30

@@ -14,7 +14,7 @@ from esquina.geocoding.search.spelling import (
 from esquina.geocoding.street_names import parse_street_name
 from esquina.geocoding.vocabulary import STREET_ALIASES, STREET_SUFFIXES
 
-# One slip in a query is forgiven. With more, it names a street that the gazetteer lacks.
+# A query with more mismatches than this names a street that the gazetteer lacks.
 MAX_MISMATCH_COUNT = 1
 
 _SPANISH_ARTICLES = ("la", "el")
@@ -45,7 +45,7 @@ class StreetMatcher:
         return {
             f"{alias}_keys": join_keys([*self._exact_keys, *self._partial_keys, *self._typo_keys]),
             f"{alias}_prefix": self._prefix,
-            # "Sunset Ave" is a slip for Sunset Blvd, but "6th Ave" is never 6th St.
+            # "Sunset Ave" can mean Sunset Blvd, but "6th Ave" is never 6th St.
             f"{alias}_suffix": self._name.suffix if self._name.is_sequential else None,
         }
 

@@ -1,11 +1,9 @@
-"""Finds corners and streets. Each name is resolved to streets first, then the pair is joined."""
+"""Finds intersections and streets. Each name is resolved to streets before the pair is joined."""
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from esquina.core.statements import (
-    inline_constant,
-)
+from esquina.core.statements import inline_constant
 from esquina.geocoding.intersections import (
     INTERSECTIONS_WITH_STREETS,
     CrossStreet,
