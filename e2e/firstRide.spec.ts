@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 
 import { getNextWeekDate } from './support/arrange';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { choosePlace } from './support/places';
-import { getButton } from './support/rides';
 import { signUp, type ProfileInput } from './support/signUp';
 
 const ENGLISH_LABELS = {

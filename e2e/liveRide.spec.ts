@@ -3,15 +3,8 @@ import type { Page } from '@playwright/test';
 import type { Ride } from '../packages/mobile/src/services/api/generated';
 import { bookRide, getLocalDate } from './support/arrange';
 import { test as base, expect, type User } from './support/fixtures';
-import {
-  addRider,
-  getButton,
-  getHeading,
-  getVisibleText,
-  openNextRide,
-  openRidesTab,
-  recordSentData,
-} from './support/rides';
+import { getButton, getHeading, getVisibleText } from './support/locators';
+import { addRider, openNextRide, openRidesTab, recordSentData } from './support/rides';
 import { queryDatabase } from './support/stack';
 import { getNotificationBanner, pressAlertButton } from './support/systemUi';
 
@@ -60,14 +53,16 @@ test('acceptance: the rider sees the driver’s marker move', async ({ booking }
   const page = await openNextRide(booking.rider);
   await startRide(booking.driver);
   await expect(getHeading(page, /^About \d+ min away$/)).toBeVisible();
-  const getDistanceToCorner = async () => {
+  const getDistanceToIntersection = async () => {
     const car = await getCarMarker(page).boundingBox();
-    const corner = await page.getByRole('img', { name: 'York Blvd & Avenue 50' }).boundingBox();
-    return corner!.x - car!.x;
+    const intersection = await page
+      .getByRole('img', { name: 'York Blvd & Avenue 50' })
+      .boundingBox();
+    return intersection!.x - car!.x;
   };
   await expect(page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
-  const initialDistance = await getDistanceToCorner();
-  await expect.poll(getDistanceToCorner).toBeLessThan(initialDistance - 3);
+  const initialDistance = await getDistanceToIntersection();
+  await expect.poll(getDistanceToIntersection).toBeLessThan(initialDistance - 3);
 });
 
 test('acceptance: the driver’s map shows the car and the corner, and no rider', async ({

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import type { RideRequestPage } from '../packages/mobile/src/services/api/generated';
 import { postTrip } from './support/arrange';
 import { expect, test, type User } from './support/fixtures';
+import { getButton, getHeading, getVisibleText } from './support/locators';
 import { openConnectedApp } from './support/notifications';
 import { choosePlace, dragMap } from './support/places';
-import { getButton, getHeading, getVisibleText } from './support/rides';
 
 async function openDestinationSearch(user: User): Promise<Page> {
   const page = await user.openApp();

@@ -1,15 +1,8 @@
 import type { Ride } from '../packages/mobile/src/services/api/generated';
 import { bookRide, getLocalDate, postTrip } from './support/arrange';
 import { expect, test } from './support/fixtures';
-import {
-  addRider,
-  getButton,
-  getHeading,
-  getVisibleText,
-  openNextRide,
-  openRidesTab,
-  TEN_MILE_TRIP,
-} from './support/rides';
+import { getButton, getHeading, getVisibleText } from './support/locators';
+import { addRider, openNextRide, openRidesTab, TEN_MILE_TRIP } from './support/rides';
 import { getNotificationBanner, pressAlertButton } from './support/systemUi';
 
 const CAR = {

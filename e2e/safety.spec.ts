@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { bookRide, postTrip } from './support/arrange';
 import { expect, test, type User } from './support/fixtures';
-import { getButton, getHeading, openNextRide } from './support/rides';
+import { getButton, getHeading } from './support/locators';
+import { openNextRide } from './support/rides';
 import { openSettings } from './support/settings';
 import { queryDatabase } from './support/stack';
 import { pressAlertButton } from './support/systemUi';

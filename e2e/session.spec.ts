@@ -2,16 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { bookRide } from './support/arrange';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getVisibleText } from './support/locators';
 import { openConnectedApp } from './support/notifications';
 import { choosePlace } from './support/places';
-import {
-  completeRide,
-  getButton,
-  getHeading,
-  getVisibleText,
-  openRidesTab,
-  TEN_MILE_TRIP,
-} from './support/rides';
+import { completeRide, openRidesTab, TEN_MILE_TRIP } from './support/rides';
 import { openSettings } from './support/settings';
 import { signUp } from './support/signUp';
 import { pressAlertButton } from './support/systemUi';

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 import { choosePlace } from './support/places';
-import { getButton, getHeading } from './support/rides';
 import { getAccount, openSettings } from './support/settings';
 import { pressAlertButton } from './support/systemUi';
 

@@ -1,14 +1,7 @@
 import { bookRide, getLocalDate } from './support/arrange';
 import { expect, test, type User } from './support/fixtures';
-import {
-  addRider,
-  completeRide,
-  getButton,
-  getVisibleText,
-  openNextRide,
-  openRidesTab,
-  TEN_MILE_TRIP,
-} from './support/rides';
+import { getButton, getVisibleText } from './support/locators';
+import { addRider, completeRide, openNextRide, openRidesTab, TEN_MILE_TRIP } from './support/rides';
 import { getNotificationBanner } from './support/systemUi';
 
 async function completeRides(driver: User, rider: User, dayOffsets: number[]) {

@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 
 import { getNextWeekDate, postTrip } from './support/arrange';
 import { expect, test, type User } from './support/fixtures';
-import { getButton, getHeading, getVisibleText, TEN_MILE_TRIP } from './support/rides';
+import { getButton, getHeading, getVisibleText } from './support/locators';
+import { TEN_MILE_TRIP } from './support/rides';
 import { pressAlertButton } from './support/systemUi';
 
 const [SUNDAY, MONDAY, THURSDAY, NEXT_MONDAY, NEXT_FRIDAY] = [0, 1, 4, 8, 12].map(getNextWeekDate);

@@ -1,31 +1,18 @@
 // Arranges rides in each state, and opens their screens.
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Ride, RideRequest, Trip } from '../../packages/mobile/src/services/api/generated';
 import { postTrip, sendRequest } from './arrange';
 import type { User } from './fixtures';
+import { getButton } from './locators';
+import { acknowledgeNotifications } from './notifications';
 
 /** A destination 10 road miles from the default origin: $2.92 in total at the default prices. */
 export const TEN_MILE_TRIP = { destLabel: '4305 Santa Fe Ave', destLat: 34.003, destLng: -118.197 };
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-/** Ignores the screens below the top of the stack, which stay in the document. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
 /** Starts the app on the Rides tab, without banners for what the test has arranged. */
 export async function openRidesTab(user: User): Promise<Page> {
-  const { items } = await user.api.get<{ items: { id: string }[] }>('/notifications');
-  const ids = items.map(({ id }) => id);
-  if (ids.length > 0) await user.api.post('/notifications/acknowledge', { ids });
+  await acknowledgeNotifications(user.api);
   const page = await user.openApp();
   await page.getByRole('tab', { name: /^Rides/ }).click();
   return page;

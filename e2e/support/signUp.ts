@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from './ApiClient';
+import { getButton } from './locators';
 import { choosePlace } from './places';
-import { getButton } from './rides';
 import { getSignInFrame } from './systemUi';
 
 const LABELS_BY_LANGUAGE = {

@@ -22,10 +22,6 @@ export function getNotificationBanner(page: Page): Locator {
   return page.getByRole('log', { name: /^(New notification|Notificación nueva)$/ });
 }
 
-export async function dismissNotificationBanner(page: Page): Promise<void> {
-  await getNotificationBanner(page).getByRole('button').last().click();
-}
-
 /** Selects and confirms `time` (HH:mm) in the open time picker. */
 export async function pickTime(page: Page, time: string): Promise<void> {
   const [hour, minute] = time.split(':');
