@@ -57,7 +57,7 @@ export function createTestPlatform(): TestPlatform {
       }),
     },
     crashReporter: { captureException: jest.fn() },
-    dialogs: { confirm: mockResolved(true), alert: mockResolved() },
+    dialogs: { confirm: mockResolved(true) },
     locale: { getPreferredLanguage: jest.fn().mockReturnValue('en') },
     location: {
       getPermissionStatus: mockResolved('granted'),

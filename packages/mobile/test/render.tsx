@@ -35,7 +35,7 @@ interface ScreenOptions extends StoreOptions {
 }
 
 /** Monday, January 11, 2027, 7:04 AM in Los Angeles. */
-export const NOW = Date.parse('2027-01-11T15:04:00Z');
+const NOW = Date.parse('2027-01-11T15:04:00Z');
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });

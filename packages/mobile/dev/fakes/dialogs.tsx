@@ -34,9 +34,4 @@ export function presentAlert({
   ));
 }
 
-export const fakeDialogService: DialogService = {
-  confirm: presentAlert,
-  async alert({ title, message, dismissLabel }) {
-    await presentAlert({ title, message, confirmLabel: dismissLabel });
-  },
-};
+export const fakeDialogService: DialogService = { confirm: presentAlert };

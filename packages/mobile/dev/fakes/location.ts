@@ -1,4 +1,4 @@
-// A position that drives to the meeting corner of the user's live ride and stops there.
+// A position that drives to the meeting point of the user's live ride and stops there.
 import {
   LOCATION_UPDATE_INTERVAL_MS,
   type DevicePosition,
@@ -8,7 +8,7 @@ import {
 import type { ListRidesApiResponse, Ride } from '../../src/services/api';
 import { getPermissionStatus, requestPermission } from './permissions';
 
-/** The drive starts about a mile northwest of the corner. */
+/** The drive starts about a mile northwest of the meeting point. */
 const START_OFFSET = { lat: 0.011, lng: -0.013 };
 const HEADING_DEGREES = 135;
 const DRIVE_DURATION_MS = 120_000;

@@ -1,11 +1,11 @@
 // Shows what another app would receive.
 import type { SharingService } from '../../src/platform';
-import { fakeDialogService } from './dialogs';
+import { presentAlert } from './dialogs';
 import { openSystemSettings } from './permissions';
 import { systemText } from './systemText';
 
-function showContent(title: string, message: string): Promise<void> {
-  return fakeDialogService.alert({ title, message, dismissLabel: systemText.done });
+async function showContent(title: string, message: string): Promise<void> {
+  await presentAlert({ title, message, confirmLabel: systemText.done });
 }
 
 export const fakeSharingService: SharingService = {

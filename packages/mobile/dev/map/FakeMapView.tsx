@@ -38,7 +38,6 @@ export function FakeMapView({
   padding,
   colorScheme,
   showsUserLocation,
-  isInteractive = true,
   onCenterChange,
   accessibilityLabel,
   style = StyleSheet.absoluteFill,
@@ -69,7 +68,6 @@ export function FakeMapView({
       zoom: 9,
       minZoom: 6,
       maxZoom: 17,
-      interactive: isInteractive,
       dragRotate: false,
       attributionControl: false,
       fadeDuration: 0,
@@ -86,7 +84,7 @@ export function FakeMapView({
     });
     setMap(instance);
     return () => instance.remove();
-  }, [colorScheme, isInteractive]);
+  }, [colorScheme]);
 
   useEffect(() => {
     map?.getCanvas().setAttribute('aria-label', accessibilityLabel);

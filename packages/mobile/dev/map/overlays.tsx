@@ -82,13 +82,7 @@ export function FakeMarker({
   );
 }
 
-export function FakePolyline({
-  points,
-  color,
-  width,
-  pattern,
-  zIndex,
-}: PolylineProps): ReactElement {
+export function FakePolyline({ points, color, width, zIndex }: PolylineProps): ReactElement {
   const project = useProjection();
   return (
     <svg aria-hidden style={{ zIndex }}>
@@ -102,7 +96,6 @@ export function FakePolyline({
         strokeWidth={width}
         strokeLinecap="round"
         strokeLinejoin="round"
-        strokeDasharray={pattern === 'dotted' ? `0 ${width * 2.5}` : undefined}
       />
     </svg>
   );

@@ -82,8 +82,8 @@ describe('useDiscardConfirmation', () => {
 describe('useClientId', () => {
   it('returns the same UUID on every render', () => {
     const { result, rerender } = renderHook(useClientId);
-    const { clientId } = result.current;
+    const clientId = result.current;
     rerender(undefined);
-    expect(result.current.clientId).toBe(clientId);
+    expect(result.current).toBe(clientId);
   });
 });

@@ -3,8 +3,8 @@ import {
   addMinutes,
   countMinutesBetween,
   getServiceDate,
-  getTimestamp,
   getWeekday,
+  getWeekStart,
 } from './calendar';
 
 describe('calendar', () => {
@@ -12,11 +12,8 @@ describe('calendar', () => {
     expect(getServiceDate('2027-02-02T02:30:00Z')).toBe('2027-02-01');
   });
 
-  it.each([
-    ['2027-03-12', '2027-03-12T15:30:00Z'],
-    ['2027-03-15', '2027-03-15T14:30:00Z'],
-  ])('converts 07:30 on %s with the UTC offset of that date', (date, expected) => {
-    expect(getTimestamp(date, '07:30')).toBe(Date.parse(expected));
+  it.each(['2027-01-10', '2027-01-16'])('starts the week of %s on Sunday', date => {
+    expect(getWeekStart(date)).toBe('2027-01-10');
   });
 
   it('gives Sunday the weekday index 0', () => {

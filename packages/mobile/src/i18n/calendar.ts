@@ -3,7 +3,7 @@
 
 import moment, { type Moment } from 'moment-timezone';
 
-export const SERVICE_TIME_ZONE = 'America/Los_Angeles';
+const SERVICE_TIME_ZONE = 'America/Los_Angeles';
 
 /** Weekday indexes; 0 is Sunday. */
 export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
@@ -36,11 +36,6 @@ export function getServiceTime(timestamp: Timestamp = Date.now()): string {
   return parseTimestamp(timestamp).format(TIME_FORMAT);
 }
 
-/** Returns the epoch milliseconds of a Los Angeles date and wall-clock time. */
-export function getTimestamp(date: string, time: string): number {
-  return moment.tz(`${date} ${time}`, `${DATE_FORMAT} ${TIME_FORMAT}`, SERVICE_TIME_ZONE).valueOf();
-}
-
 /** Returns the weekday index of `date`; 0 is Sunday. */
 export function getWeekday(date: string): number {
   return parseDate(date).day();
@@ -48,6 +43,11 @@ export function getWeekday(date: string): number {
 
 export function addDays(date: string, dayCount: number): string {
   return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+/** Returns the Sunday on or before `date`. */
+export function getWeekStart(date: string): string {
+  return addDays(date, -getWeekday(date));
 }
 
 /** Wraps around midnight. */

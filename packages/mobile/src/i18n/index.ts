@@ -1,4 +1,5 @@
 export * from './calendar';
 export * from './formatters';
 export * from './instance';
+export * from './textLength';
 export * from './types';

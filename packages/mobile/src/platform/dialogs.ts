@@ -8,15 +8,7 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-export interface AlertOptions {
-  title: string;
-  message?: string;
-  dismissLabel: string;
-}
-
 export interface DialogService {
   /** Resolves to true only when the user presses the confirm button. */
   confirm(options: ConfirmOptions): Promise<boolean>;
-  /** Resolves when the dialog closes. */
-  alert(options: AlertOptions): Promise<void>;
 }

@@ -26,8 +26,6 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   /** Draws the device's position without exposing it. Set it only once permission is granted. */
   showsUserLocation?: boolean;
-  /** Whether the user can pan and zoom. Defaults to true. */
-  isInteractive?: boolean;
   /** Called when a pan or zoom by the user ends, with the center of the area inside `padding`. */
   onCenterChange?: (center: Coordinates) => void;
   accessibilityLabel: string;
@@ -54,8 +52,6 @@ export interface PolylineProps {
   points: readonly Coordinates[];
   color: string;
   width: number;
-  /** Defaults to solid. */
-  pattern?: 'solid' | 'dotted';
   zIndex?: number;
 }
 

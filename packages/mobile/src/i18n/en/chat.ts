@@ -51,7 +51,7 @@ export const chat = {
     },
   },
   quickReplies: {
-    atCorner: 'I’m at the corner',
+    atIntersection: 'I’m at the corner',
     inTraffic: 'Stuck in traffic',
     runningLate: 'Running 5 min late',
     thanks: 'Thanks!',

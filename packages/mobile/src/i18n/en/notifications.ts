@@ -12,7 +12,7 @@ export const notifications = {
   reminder: {
     channelName: 'Ride reminders',
     title: 'Your ride with {{names}} is coming up',
-    meeting: '{{corner}} · {{time}}',
-    firstMeeting: 'First corner: {{corner}} · {{time}}',
+    meeting: '{{intersection}} · {{time}}',
+    firstMeeting: 'First corner: {{intersection}} · {{time}}',
   },
 } as const;

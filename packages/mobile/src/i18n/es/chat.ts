@@ -54,7 +54,7 @@ export const chat: Translation<typeof source> = {
     },
   },
   quickReplies: {
-    atCorner: 'Ya estoy en la esquina',
+    atIntersection: 'Ya estoy en la esquina',
     inTraffic: 'Hay mucho tráfico',
     runningLate: 'Llego 5 min tarde',
     thanks: '¡Gracias!',

@@ -15,7 +15,7 @@ export const notifications: Translation<typeof source> = {
   reminder: {
     channelName: 'Recordatorios de viaje',
     title: 'Se acerca tu viaje con {{names}}',
-    meeting: '{{corner}} · {{time}}',
-    firstMeeting: 'Primera esquina: {{corner}} · {{time}}',
+    meeting: '{{intersection}} · {{time}}',
+    firstMeeting: 'Primera esquina: {{intersection}} · {{time}}',
   },
 };

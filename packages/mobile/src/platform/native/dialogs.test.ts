@@ -26,9 +26,3 @@ it('styles the button of a destructive action', () => {
   dialogs.confirm({ ...options, isDestructive: true });
   expect(findButton('Delete').style).toBe('destructive');
 });
-
-it('resolves an alert when its button is pressed', async () => {
-  const result = dialogs.alert({ title: 'Saved', dismissLabel: 'OK' });
-  findButton('OK').onPress();
-  await expect(result).resolves.toBeUndefined();
-});

@@ -20,12 +20,4 @@ export const dialogs: DialogService = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
-
-  alert: ({ title, message, dismissLabel }) =>
-    new Promise(resolve => {
-      Alert.alert(title, message, [{ text: dismissLabel, onPress: () => resolve() }], {
-        cancelable: true,
-        onDismiss: resolve,
-      });
-    }),
 };

@@ -6,7 +6,7 @@ import { TextInput } from 'react-native';
 
 import { FieldError, IconButton, Row, Stack, Text } from '../../components';
 import { useIsOnline } from '../../hooks';
-import { useFormatters } from '../../i18n';
+import { countCharacters, useFormatters } from '../../i18n';
 import { selectDraft, setDraft, useAppDispatch, useAppSelector } from '../../store';
 import { createThemedStyles, radius, sizes, spacing, typography, useTheme } from '../../theme';
 import { useSendMessage } from './useSendMessage';
@@ -24,8 +24,8 @@ export function Composer({ requestId }: { requestId: string }) {
   const sendMessage = useSendMessage(requestId);
   const draft = useAppSelector(state => selectDraft(state, requestId));
   const body = draft.normalize('NFC').trim();
-  // The server counts code points. `maxLength` counts UTF-16 units, and would cut pasted text.
-  const length = [...body].length;
+  // The `maxLength` prop counts UTF-16 units, and would cut pasted text.
+  const length = countCharacters(draft);
   const excessLength = length - MAX_MESSAGE_LENGTH;
 
   function sendDraft(): void {

@@ -1,4 +1,4 @@
-// The corner and time that the chat is about. It opens the ride, or else the request.
+// The meeting point and time that the chat is about. It opens the ride, or else the request.
 
 import { useNavigation } from '@react-navigation/native';
 import Milestone from 'lucide-react-native/icons/milestone';

@@ -1,4 +1,4 @@
-// One-tap messages for someone who is on a corner or behind the wheel.
+// One-tap messages for a waiting rider or a driver, who cannot type.
 
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ export function useQuickReplies(role: Role, rideState: RideState | null): string
   const { t } = useTranslation('chat', { keyPrefix: 'quickReplies' });
   if (rideState === 'scheduled' || rideState === 'live') {
     const driverReplies = role === 'driver' ? [t('inTraffic')] : [];
-    return [t('atCorner'), ...driverReplies, t('runningLate'), t('thanks')];
+    return [t('atIntersection'), ...driverReplies, t('runningLate'), t('thanks')];
   }
   if (rideState === 'ended') return [t(`afterRide.${role}`), t('seeYou')];
   return [t('agree'), t('noProblem'), t('thanks')];

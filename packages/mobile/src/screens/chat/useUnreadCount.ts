@@ -1,7 +1,5 @@
-import { api } from '../../services/api';
+import { selectBadgesQuery } from '../../services/api';
 import { useAppSelector } from '../../store';
-
-const selectBadgesQuery = api.endpoints.getBadges.select();
 
 /** Returns a chat's count of unread messages from the cached badges, without a request. */
 export function useUnreadCount(requestId: string): number {

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField, ListGroup, Row, StepperRow, SwitchRow } from '../../components';
+import { MAX_SEAT_COUNT } from '../trips';
 import { CarColorField } from './CarColorField';
 import type { ProfileValues } from './profileValues';
-
-const MAX_SEAT_COUNT = 6;
 
 /** The optional car details, behind a switch. */
 export function CarFields({ form }: { form: UseFormReturn<ProfileValues> }) {

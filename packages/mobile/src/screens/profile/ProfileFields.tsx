@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, SegmentedControl, Stack } from '../../components';
-import { LANGUAGE_NAMES, LANGUAGES, useLanguage, type Language } from '../../i18n';
+import { countCharacters, LANGUAGE_NAMES, LANGUAGES, useLanguage, type Language } from '../../i18n';
 import { setLanguage, useAppDispatch } from '../../store';
 import { CarFields } from './CarFields';
 import { FieldGroup } from './FieldGroup';
@@ -15,7 +15,7 @@ const MAX_NAME_LENGTH = 30;
 const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 function hasValidLength(firstName: string): boolean {
-  const { length } = [...firstName.trim().normalize()];
+  const length = countCharacters(firstName);
   return length >= MIN_NAME_LENGTH && length <= MAX_NAME_LENGTH;
 }
 

@@ -4,8 +4,7 @@ import type { Language } from '../../i18n';
 import type { PickedPhoto } from '../../platform';
 import type { CarColor, Profile, ProfileUpdate } from '../../services/api';
 import { getHomePlace, type Place } from '../places';
-
-const DEFAULT_SEAT_COUNT = 3;
+import { DEFAULT_SEAT_COUNT } from '../trips';
 
 export interface ProfileValues {
   /** `saved` keeps the photo on the server; null removes it. */

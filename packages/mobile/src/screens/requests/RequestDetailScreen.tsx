@@ -2,12 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { Header, NotFoundState, QueryContent, Screen } from '../../components';
+import { DetailSkeleton, Header, NotFoundState, QueryContent, Screen } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { api, isNotFoundError } from '../../services/api';
+import { api, isNotFoundError, selectListedRequest } from '../../services/api';
 import { useAppSelector } from '../../store';
 import { RequestView } from './request/RequestView';
-import { selectListedRequest } from './requestCache';
 
 export function RequestDetailScreen({ navigation, route }: RootScreenProps<'RequestDetail'>) {
   const { requestId, stop = 'meeting' } = route.params;
@@ -29,7 +28,11 @@ export function RequestDetailScreen({ navigation, route }: RootScreenProps<'Requ
   }
   return (
     <Screen header={<Header title={t('detail.title')} />}>
-      <QueryContent query={query} notFound={<NotFoundState title={t('detail.notFoundTitle')} />}>
+      <QueryContent
+        query={query}
+        skeleton={<DetailSkeleton />}
+        notFound={<NotFoundState title={t('detail.notFoundTitle')} />}
+      >
         {() => null}
       </QueryContent>
     </Screen>

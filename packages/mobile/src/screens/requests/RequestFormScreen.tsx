@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CardSkeletons, MapSheetScreen, QueryContent, type QueryResult } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { api, isNotFoundError } from '../../services/api';
+import { api, isNotFoundError, selectListedRequest } from '../../services/api';
 import { useAppSelector } from '../../store';
 import { useMyTrip } from '../trips';
 import { FORM_MAP_RATIO, RequestForm } from './form/RequestForm';
 import { MatchNotFound } from './MatchNotFound';
-import { selectListedRequest } from './requestCache';
 
 export function RequestFormScreen({ route }: RootScreenProps<'RequestForm'>) {
   const { myTripId, tripId, rideDate, replacesRequestId: offerId } = route.params;

@@ -14,18 +14,17 @@ import {
   UnderlinedTabs,
 } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
-import { api, type RideRequest } from '../../services/api';
+import { api, REQUEST_DIRECTIONS, type RideRequest } from '../../services/api';
 import { spacing } from '../../theme';
 import { ClosedRequestRow } from './request/ClosedRequestRow';
 import { PendingRequestCard } from './request/PendingRequestCard';
-import { DIRECTIONS } from './requestCache';
 
 export function RequestsScreen({ navigation, route }: TabScreenProps<'Requests'>) {
   const { t } = useTranslation(['requests', 'common']);
   const direction = route.params?.direction ?? 'incoming';
   const query = api.useListRequestPagesInfiniteQuery({ direction });
   const badges = api.endpoints.getBadges.useQueryState().data;
-  const tabs = DIRECTIONS.map(value => ({
+  const tabs = REQUEST_DIRECTIONS.map(value => ({
     value,
     label: t(`list.directions.${value}`),
     count: value === 'incoming' ? badges?.pendingRequestCount : undefined,

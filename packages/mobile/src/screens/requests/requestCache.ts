@@ -1,22 +1,7 @@
-// Reads and writes single requests in the cached Incoming and Outgoing lists.
+// Writes a single request to the cached Incoming and Outgoing lists.
 
-import { api, getPagedItems, type RequestDirection, type RideRequest } from '../../services/api';
-import type { AppThunk, RootState } from '../../store';
-
-export const DIRECTIONS: readonly RequestDirection[] = ['incoming', 'outgoing'];
-
-const LIST_SELECTORS = DIRECTIONS.map(direction =>
-  api.endpoints.listRequestPages.select({ direction }),
-);
-
-export function selectListedRequest(
-  state: RootState,
-  requestId: string | undefined,
-): RideRequest | undefined {
-  return LIST_SELECTORS.flatMap(selectList => getPagedItems(selectList(state).data)).find(
-    ({ id }) => id === requestId,
-  );
-}
+import { api, type RideRequest } from '../../services/api';
+import type { AppThunk } from '../../store';
 
 /** The server's order: pending first, then newest first. */
 function compareRequests(left: RideRequest, right: RideRequest): number {

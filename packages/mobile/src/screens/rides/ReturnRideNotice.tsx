@@ -3,11 +3,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { Notice } from '../../components';
 import type { RootNavigation } from '../../navigation/types';
-import { api, type Ride, type Trip } from '../../services/api';
+import { selectTripsQuery, type Ride, type Trip } from '../../services/api';
 import { useAppSelector } from '../../store';
 import { useRideText } from './useRideText';
-
-const selectTrips = api.endpoints.listTrips.select();
 
 /** Prefers the linked trip; a trip back can also have been posted separately. */
 function findReturnTrip(trips: readonly Trip[], outboundTripId: string): Trip | undefined {
@@ -28,7 +26,7 @@ function findReturnTrip(trips: readonly Trip[], outboundTripId: string): Trip | 
 export function ReturnRideNotice({ rides }: { rides: readonly Ride[] }) {
   const { t, formatDay } = useRideText();
   const navigation = useNavigation<RootNavigation>();
-  const trips = useAppSelector(state => selectTrips(state).data?.items);
+  const trips = useAppSelector(state => selectTripsQuery(state).data?.items);
   const oneWayRides = rides.filter(ride => ride.isReturnRideMissing);
   const [ride] = oneWayRides;
   if (!ride?.myTripId) return null;

@@ -1,1 +1,2 @@
+export * from './balances';
 export { ChatButton } from './ride/ChatButton';

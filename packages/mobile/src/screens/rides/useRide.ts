@@ -28,7 +28,7 @@ function findListedRide(state: RootState, rideId: string): ListedRide | undefine
   return undefined;
 }
 
-/** Queries one ride. Until the response arrives, a cached list that is newer stands in for it. */
+/** Queries one ride. Until the response arrives, it returns the item of a newer cached list. */
 export function useRide(rideId: string): QueryResult<RideDetail> {
   const store = useAppStore();
   const query = api.useGetRideQuery({ rideId }, usePollingOptions());

@@ -37,7 +37,7 @@ interface ReportFormProps {
 
 export function ReportForm({ name, onSubmit }: ReportFormProps) {
   const { t } = useTranslation('safety');
-  const { clientId } = useClientId();
+  const clientId = useClientId();
   const form = useForm<ReportValues>({ defaultValues: { reason: null, details: '' } });
   const { control, formState } = form;
   const { formError, showServerError } = useServerError(form);

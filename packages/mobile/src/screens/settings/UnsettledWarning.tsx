@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListGroup, ListRow, Notice, RowSkeletons, Section } from '../../components';
 import { useUserName } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import { api } from '../../services/api';
+import { api, type Balance } from '../../services/api';
+import { getAbsoluteAmount, getBalanceDirection } from '../rides';
+
+const BALANCE_TEXT_KEYS = {
+  payable: 'deletion.debit',
+  receivable: 'deletion.credit',
+  zero: 'deletion.even',
+} as const;
 
 /** Lists the open balances before an account is deleted; renders nothing when there are none. */
 export function UnsettledWarning() {
@@ -13,11 +20,10 @@ export function UnsettledWarning() {
   const getUserName = useUserName();
   const { currentData, isError, refetch } = api.useListBalancesQuery();
 
-  const describeAmount = (signedAmount: string): string => {
-    if (Number(signedAmount) === 0) return t('deletion.even');
-    const amount = formatMoney(signedAmount.replace('-', ''));
-    return t(Number(signedAmount) > 0 ? 'deletion.credit' : 'deletion.debit', { amount });
-  };
+  const describeBalance = (balance: Balance): string =>
+    t(BALANCE_TEXT_KEYS[getBalanceDirection(balance)], {
+      amount: formatMoney(getAbsoluteAmount(balance)),
+    });
 
   if (isError) {
     return (
@@ -43,12 +49,12 @@ export function UnsettledWarning() {
         message={t('deletion.unsettled', { count: rideCount })}
       />
       <ListGroup>
-        {balances.map(({ id, neighbor, amount }) => (
+        {balances.map(balance => (
           <ListRow
-            key={id}
-            leading={<Avatar user={neighbor} size={36} />}
-            title={getUserName(neighbor)}
-            value={describeAmount(amount)}
+            key={balance.id}
+            leading={<Avatar user={balance.neighbor} size={36} />}
+            title={getUserName(balance.neighbor)}
+            value={describeBalance(balance)}
           />
         ))}
       </ListGroup>

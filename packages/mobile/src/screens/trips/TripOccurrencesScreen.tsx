@@ -10,7 +10,7 @@ import {
   Section,
   Text,
 } from '../../components';
-import { addDays, getWeekday, useFormatters } from '../../i18n';
+import { addDays, getWeekStart, useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { api, type TripOccurrence } from '../../services/api';
 import { OccurrenceRow } from './myTrip/OccurrenceRow';
@@ -19,7 +19,7 @@ import { OccurrenceRow } from './myTrip/OccurrenceRow';
 function groupOccurrencesByWeek(occurrences: readonly TripOccurrence[]) {
   const weeks = new Map<string, TripOccurrence[]>();
   for (const occurrence of occurrences) {
-    const weekStart = addDays(occurrence.rideDate, -getWeekday(occurrence.rideDate));
+    const weekStart = getWeekStart(occurrence.rideDate);
     weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), occurrence]);
   }
   return [...weeks];

@@ -2,6 +2,7 @@
 
 export type { CacheTag } from './baseApi';
 export * from './cachePolicy';
+export * from './cacheSelectors';
 export * from './errors';
 export type * from './generated';
 export * from './pagination';

@@ -19,12 +19,10 @@ import {
   type AppStore,
   type RootState,
 } from '../../store';
-import { api, getPagedItems } from '../api';
+import { api, getPagedItems, selectUpcomingRidesQuery } from '../api';
 import { createPositionUploader } from './positionUploader';
 
 const PAUSED_NOTIFICATION_ID = 'location-paused';
-
-const selectUpcomingRides = api.endpoints.listRidePages.select({ scope: 'upcoming' });
 
 // A watch cannot start in the background, and the permission can change in the system settings.
 const isRetryAction = isAnyOf(api.internalActions.onFocus, retryLocationSharing);
@@ -110,7 +108,7 @@ export function startLocationSharing(store: AppStore, { location, notifications 
     ].map(action => dispatch(action));
 
     // After a restart without a connection, only the cached list knows about a live ride.
-    dispatch(restoreLiveRides(getPagedItems(selectUpcomingRides(getState()).data)));
+    dispatch(restoreLiveRides(getPagedItems(selectUpcomingRidesQuery(getState()).data)));
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   });
 }

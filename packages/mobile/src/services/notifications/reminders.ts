@@ -16,7 +16,7 @@ function buildReminder(firstRide: Ride, occurrenceRides: readonly Ride[]): Remin
   const { formatIntersection, formatList, formatTimestampTime } = getFormatters(getLanguage());
   const names = occurrenceRides.map(ride => ride.neighbor?.firstName ?? i18n.t('formerMember'));
   const meeting = {
-    corner: formatIntersection(firstRide.meetLabel),
+    intersection: formatIntersection(firstRide.meetLabel),
     time: formatTimestampTime(firstRide.meetAt),
   };
   return {

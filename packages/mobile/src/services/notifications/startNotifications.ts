@@ -11,7 +11,7 @@ import {
   selectSessionToken,
   type AppStore,
 } from '../../store';
-import { api, getPagedItems } from '../api';
+import { api, getPagedItems, selectUpcomingRidesQuery } from '../api';
 import { NotificationInbox } from './NotificationInbox';
 import { startPermissionPrompt } from './permission';
 import { registerDevice } from './registration';
@@ -19,7 +19,6 @@ import { createReminderScheduler } from './reminders';
 
 const { listRidePages } = api.endpoints;
 const UPCOMING_RIDES_ARG = { scope: 'upcoming' } as const;
-const selectUpcomingRidesQuery = listRidePages.select(UPCOMING_RIDES_ARG);
 
 export interface NotificationTasks {
   /** Displays new notifications and updates the reminders. */

@@ -22,7 +22,6 @@ function MeasuredMap({
   padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   colorScheme,
   showsUserLocation = false,
-  isInteractive = true,
   onCenterChange,
   accessibilityLabel,
   children,
@@ -67,8 +66,6 @@ function MeasuredMap({
       userInterfaceStyle={colorScheme}
       customMapStyle={createMapStyle(themes[colorScheme])}
       showsUserLocation={showsUserLocation}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
@@ -95,7 +92,6 @@ export function MapView({ style = StyleSheet.absoluteFill, ...props }: MapViewPr
     <View
       testID="map"
       style={[{ backgroundColor: themes[props.colorScheme].colors.mapLand }, style]}
-      pointerEvents={props.isInteractive === false ? 'none' : 'auto'}
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
       {/* Android reads userInterfaceStyle only when it creates the map. */}

@@ -14,7 +14,7 @@ export interface CameraPosition extends Coordinates {
 const LOS_ANGELES_CAMERA: CameraPosition = { lat: 34.05, lng: -118.3, zoom: 10 };
 const STREET_ZOOM = 16;
 const WORLD_SIZE_AT_ZOOM_ZERO = 256;
-// A corner's street signs stand above its point and extend to both sides.
+// An intersection's street signs stand above its point and extend to both sides.
 const MARKER_MARGIN = { top: 96, bottom: 40, horizontal: 72 };
 const MAX_MARGIN_FRACTION = 0.6;
 const MIN_VIEWPORT_SIZE = 48;

@@ -17,17 +17,12 @@ import {
   Text,
   useActionMenu,
 } from '../../../components';
-import { useFormatters } from '../../../i18n';
+import { countCharacters, useFormatters } from '../../../i18n';
 import { usePlacePicker } from '../../places';
 import type { RequestFormContext, RequestFormValues } from './requestFormValues';
 import { listMeetTimes } from './schedule';
 
 const MAX_NOTE_LENGTH = 200;
-
-/** Counts code points, as the server does. */
-function countCharacters(note: string): number {
-  return Array.from(note.trim()).length;
-}
 
 interface DetailFieldsProps extends Pick<RequestFormContext, 'match' | 'myTrip'> {
   control: Control<RequestFormValues>;

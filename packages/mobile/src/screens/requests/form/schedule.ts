@@ -1,6 +1,6 @@
 // The dates and meeting times that the request form offers.
 
-import { addDays, addMinutes, countMinutesBetween, getWeekday, parseTime } from '../../../i18n';
+import { addDays, addMinutes, countMinutesBetween, getWeekStart, parseTime } from '../../../i18n';
 import type { DateOption, MatchDetail } from '../../../services/api';
 
 const MEET_TIME_STEP_MINUTES = 5;
@@ -40,7 +40,7 @@ export function groupDatesByWeek(match: MatchDetail, meetTime: string): MeetDate
   const weeks = new Map<string, MeetDateOption[]>();
   for (const option of match.dateOptions) {
     const meetDate = getMeetDate(option.rideDate, match.driverWindowStart, meetTime);
-    const weekStart = addDays(meetDate, -getWeekday(meetDate));
+    const weekStart = getWeekStart(meetDate);
     weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), { ...option, meetDate }]);
   }
   return [...weeks.values()];

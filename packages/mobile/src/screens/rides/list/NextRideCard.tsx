@@ -22,7 +22,7 @@ const MAX_AVATAR_COUNT = 3;
 // The street signs move below a time that would be narrower than this, times the font scale.
 const MIN_TIME_WIDTH = 128;
 
-/** When, where and with whom: what the user needs on the way to the corner. */
+/** The time, meeting point and neighbors of the live or next ride. */
 export function NextRideCard({ rides }: { rides: Occurrence }) {
   const { t, formatCar, formatNames, formatRelativeDay, formatTimestampTime } = useRideText();
   const navigation = useNavigation<RootNavigation>();

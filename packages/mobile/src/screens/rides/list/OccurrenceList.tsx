@@ -7,6 +7,7 @@ import {
   EmptyState,
   ListGroupItem,
   PagedList,
+  replaceQueryItems,
   SectionHeader,
   type EmptyStateProps,
   type PagedQueryResult,
@@ -16,7 +17,6 @@ import type { RootNavigation } from '../../../navigation/types';
 import type { Ride } from '../../../services/api';
 import { spacing } from '../../../theme';
 import type { Occurrence } from '../occurrences';
-import { replaceQueryItems } from '../pagedQuery';
 import { SummarySkeleton } from '../SummaryCard';
 
 interface OccurrenceListProps {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { PagedQueryResult } from '../../../components';
-import { api, getPagedItems, type Ride } from '../../../services/api';
+import { api, getPagedItems, selectUpcomingRidesQuery, type Ride } from '../../../services/api';
 import { useAppSelector } from '../../../store';
 import { groupRidesByOccurrence, isRideActive } from '../occurrences';
 import { SummaryCard } from '../SummaryCard';
@@ -10,12 +10,10 @@ import { OccurrenceList } from './OccurrenceList';
 import { OccurrenceRow } from './OccurrenceRow';
 import { useUnreadCounter } from './useUnreadCounter';
 
-const selectUpcomingRides = api.endpoints.listRidePages.select({ scope: 'upcoming' });
-
 export function PastRides({ query }: { query: PagedQueryResult<Ride> }) {
   const { t, formatDistance, formatMoney, formatMonth } = useRideText();
   const { currentData: summary, refetch: refetchSummary } = api.useGetRideSummaryQuery();
-  const upcomingData = useAppSelector(state => selectUpcomingRides(state).data);
+  const upcomingData = useAppSelector(state => selectUpcomingRidesQuery(state).data);
   const rides = useMemo(() => getPagedItems(query.currentData), [query.currentData]);
   const occurrences = useMemo(() => groupRidesByOccurrence(rides), [rides]);
   // A chat that has an upcoming ride shows its unread count there.

@@ -11,7 +11,7 @@ import { PromptCard } from './PromptCard';
 export function RepeatCard({ suggestion }: { suggestion: RepeatSuggestion }) {
   const { t, formatDateRange, formatTime, formatWeekdays } = useRideText();
   const { showToast, showErrorToast } = useToast();
-  const { clientId } = useClientId();
+  const clientId = useClientId();
   const [createRequest] = api.useCreateRequestMutation();
   const { neighbor, role, terms, meetDayOffset } = suggestion;
 

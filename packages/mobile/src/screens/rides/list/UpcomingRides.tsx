@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { ListGroup, type PagedQueryResult } from '../../../components';
-import { addDays, getServiceDate, getWeekday } from '../../../i18n';
+import { addDays, getServiceDate, getWeekStart } from '../../../i18n';
 import { api, getPagedItems, type Ride } from '../../../services/api';
 import { groupRidesByOccurrence, isRideActive } from '../occurrences';
 import { ReturnRideNotice } from '../ReturnRideNotice';
@@ -13,10 +13,6 @@ import { OccurrenceList } from './OccurrenceList';
 import { OccurrenceRow } from './OccurrenceRow';
 import { RepeatCard } from './RepeatCard';
 import { useUnreadCounter } from './useUnreadCounter';
-
-function getWeekStart(date: string): string {
-  return addDays(date, -getWeekday(date));
-}
 
 export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   const { t, formatDateRange } = useRideText();

@@ -25,10 +25,10 @@ export function ArrivalStatus({ ride }: { ride: Ride }) {
   const location = useAppSelector(state => selectDriverLocation(state, ride.id));
   const arrival = getArrivalState(ride, location, useCurrentTime());
   const name = getUserName(ride.neighbor);
-  const corner = formatIntersection(ride.meetLabel);
+  const intersection = formatIntersection(ride.meetLabel);
 
   function getTexts(): { title: string; subtitle: string } {
-    const subtitle = t('arrival.beThere', { corner, ...getTimeOptions(ride.meetAt) });
+    const subtitle = t('arrival.beThere', { intersection, ...getTimeOptions(ride.meetAt) });
     switch (arrival.kind) {
       case 'eta':
       case 'lastSeen':
@@ -37,11 +37,11 @@ export function ArrivalStatus({ ride }: { ride: Ride }) {
       case 'notShared':
         return { title: t('arrival.onTheWay', { name }), subtitle };
       case 'arrived':
-        return { title: t('arrival.arrived', { name }), subtitle: corner };
+        return { title: t('arrival.arrived', { name }), subtitle: intersection };
       case 'departed':
         return {
           title: t('arrival.departed', { area: ride.destArea }),
-          subtitle: t('route', { origin: corner, destination: ride.destArea }),
+          subtitle: t('route', { origin: intersection, destination: ride.destArea }),
         };
     }
   }

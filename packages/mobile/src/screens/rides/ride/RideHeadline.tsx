@@ -8,7 +8,7 @@ export function RideHeadline({ rides }: { rides: Occurrence }) {
   const { t, ...text } = useRideText();
   const [ride] = rides;
   const name = text.getUserName(ride.neighbor);
-  const corner = text.formatIntersection(ride.meetLabel);
+  const intersection = text.formatIntersection(ride.meetLabel);
   const date = text.formatRelativeDay(ride.meetAt);
   const time = text.formatTimestampTime(ride.meetAt);
   const atTime = text.formatAtTime(ride.meetAt);
@@ -34,18 +34,21 @@ export function RideHeadline({ rides }: { rides: Occurrence }) {
         return (
           groupTexts || {
             title: t('headline.scheduled', { date, atTime }),
-            subtitle: t('headline.meetAtCorner', { name, corner }),
+            subtitle: t('headline.meetAtIntersection', { name, intersection }),
           }
         );
       case 'live':
         return (
           groupTexts || {
             title: t('headline.meetRider', { name, ...clockTimeOptions }),
-            subtitle: corner,
+            subtitle: intersection,
           }
         );
       case 'unconfirmed':
-        return { title: t('confirmation.title'), subtitle: joinParts(name, date, time, corner) };
+        return {
+          title: t('confirmation.title'),
+          subtitle: joinParts(name, date, time, intersection),
+        };
       case 'ended':
         return { title: t('headline.ended'), subtitle: joinParts(date, time, route) };
       case 'cancelled':

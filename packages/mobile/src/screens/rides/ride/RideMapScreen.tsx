@@ -22,14 +22,14 @@ type RideMapScreenProps = { rides: Occurrence } & Pick<
   'query' | 'showsUserLocation' | 'actions' | 'footer' | 'children'
 >;
 
-/** The map of the meeting corners and the driver. Reframing it does not re-render `children`. */
+/** The map of the meeting points and the driver. Reframing it does not re-render `children`. */
 export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
   const { t } = useTranslation('rides');
   const isNarrow = useIsNarrowWindow();
   const [ride] = rides;
   const isLive = ride.state === 'live';
   const meetingPoints = rides.map(getMeetingPoint);
-  const ridesByCorner = new Map(rides.map(item => [item.meetLabel, item]));
+  const ridesByMeetLabel = new Map(rides.map(item => [item.meetLabel, item]));
 
   // The camera stays still, and keeps the user's pan, until the car arrives or leaves the frame.
   const framedLocation = useAppSelector(
@@ -49,7 +49,7 @@ export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
       framedPoints={framedLocation ? [...meetingPoints, framedLocation] : meetingPoints}
       overlays={
         <>
-          {[...ridesByCorner].map(([label, item]) => (
+          {[...ridesByMeetLabel].map(([label, item]) => (
             <IntersectionMarker key={label} label={label} coordinates={getMeetingPoint(item)} />
           ))}
           {isLive && <DriverOverlay ride={ride} />}

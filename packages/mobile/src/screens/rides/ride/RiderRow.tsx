@@ -22,7 +22,8 @@ export function RiderRow({ ride, hasStatus }: { ride: Ride; hasStatus: boolean }
   const time = formatTimestampTime(ride.meetAt);
   const stops = [
     formatIntersection(ride.meetLabel),
-    ride.dropOffLabel && t('ride.dropOffAt', { corner: formatIntersection(ride.dropOffLabel) }),
+    ride.dropOffLabel &&
+      t('ride.dropOffAt', { intersection: formatIntersection(ride.dropOffLabel) }),
   ];
   const status = t(ride.state === 'cancelled' ? 'status.cancelled' : 'status.ended');
 

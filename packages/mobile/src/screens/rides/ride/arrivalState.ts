@@ -29,6 +29,6 @@ export function getArrivalState(
   }
   if (location.etaMinutes !== null) return { kind: 'eta', minutes: location.etaMinutes };
   if (isNearBounds(location, [getMeetingPoint(ride)])) return { kind: 'arrived' };
-  // Before the meeting time, the driver may only have passed the corner to pick up another rider.
+  // Before `meetAt`, the driver may only have passed the meeting point to pick up another rider.
   return { kind: now < Date.parse(ride.meetAt) ? 'onTheWay' : 'departed' };
 }

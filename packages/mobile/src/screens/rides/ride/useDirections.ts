@@ -5,7 +5,7 @@ import { usePlatform } from '../../../platform';
 import type { Ride } from '../../../services/api';
 import { getMeetingPoint } from './geometry';
 
-/** Returns a function that opens a ride's meeting corner in the navigation app. */
+/** Returns a function that opens a ride's meeting point in the navigation app. */
 export function useDirections(): (ride: Ride) => Promise<void> {
   const { t } = useTranslation('rides');
   const { sharing } = usePlatform();

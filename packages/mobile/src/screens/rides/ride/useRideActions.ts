@@ -50,10 +50,10 @@ export function useRideActions(rides: Occurrence, permission: LocationPermission
     await sendRequest(() => sendStart({ rideId: ride.id }).unwrap());
   }
 
-  function confirmEarlyEnd(ridesAhead: Ride[]): Promise<boolean> {
+  function confirmEarlyEnd(futureRides: Ride[]): Promise<boolean> {
     return dialogs.confirm({
       title: t('end.earlyTitle'),
-      message: t('end.earlyMessage', { names: formatNames(ridesAhead) }),
+      message: t('end.earlyMessage', { names: formatNames(futureRides) }),
       confirmLabel: t('end.action'),
       cancelLabel: t('end.keep'),
     });
@@ -61,8 +61,8 @@ export function useRideActions(rides: Occurrence, permission: LocationPermission
 
   async function endRides(selectedRides: Occurrence): Promise<void> {
     // End ride takes the position of Set off, so a second tap must not end a ride just started.
-    const ridesAhead = selectedRides.filter(({ meetAt }) => Date.now() < Date.parse(meetAt));
-    if (ridesAhead.length > 0 && !(await confirmEarlyEnd(ridesAhead))) return;
+    const futureRides = selectedRides.filter(({ meetAt }) => Date.now() < Date.parse(meetAt));
+    if (futureRides.length > 0 && !(await confirmEarlyEnd(futureRides))) return;
     await sendRequest(() => sendEnd(getActionTarget(selectedRides)).unwrap());
   }
 

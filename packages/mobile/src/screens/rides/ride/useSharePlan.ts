@@ -17,10 +17,10 @@ export function useSharePlan(rides: Occurrence): () => Promise<void> {
     const lines = [
       t('plan.meeting', {
         name: text.getUserName(neighbor),
-        corner: text.formatIntersection(ride.meetLabel),
+        intersection: text.formatIntersection(ride.meetLabel),
         atTime: text.formatAtTime(ride.meetAt),
       }),
-      dropOffLabel && t('ride.dropOffAt', { corner: text.formatIntersection(dropOffLabel) }),
+      dropOffLabel && t('ride.dropOffAt', { intersection: text.formatIntersection(dropOffLabel) }),
       car && t('plan.car', { car }),
       licensePlate && t('ride.plate', { plate: licensePlate }),
     ];

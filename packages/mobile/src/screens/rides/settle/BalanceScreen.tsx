@@ -12,11 +12,11 @@ import {
   ListGroupItem,
   Notice,
   PagedList,
+  replaceQueryItems,
   Screen,
   SectionHeader,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
-import { replaceQueryItems } from '../pagedQuery';
 import { SummarySkeleton } from '../SummaryCard';
 import { useRideText } from '../useRideText';
 import { BalanceCard } from './BalanceCard';

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldError, ListGroup, StepperRow, SwitchRow } from '../../../components';
 import { useFormatters } from '../../../i18n';
+import { MAX_SEAT_COUNT } from '../seats';
 import { buildReturnWindow, type TripFormValues } from './tripFormValues';
 import { WindowField } from './WindowField';
-
-const MAX_SEAT_COUNT = 6;
 
 interface OptionFieldsProps {
   control: Control<TripFormValues>;

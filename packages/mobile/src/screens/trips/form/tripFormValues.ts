@@ -10,6 +10,7 @@ import type {
   TripUpdate,
 } from '../../../services/api';
 import { getHomePlace, type Place } from '../../places';
+import { DEFAULT_SEAT_COUNT } from '../seats';
 
 export type TripWindow = Pick<TripSchedule, 'windowStart' | 'windowEnd'>;
 
@@ -28,7 +29,6 @@ export interface TripFormValues {
 
 const DEFAULT_WINDOW: TripWindow = { windowStart: '07:00', windowEnd: '07:30' };
 const DEFAULT_DAYS = [1, 2, 3, 4, 5];
-const DEFAULT_SEAT_COUNT = 3;
 const RETURN_OFFSET_MINUTES = 10 * 60;
 const RETURN_WINDOW_MINUTES = 45;
 

@@ -15,7 +15,7 @@ export function useReturnTripForm(outboundTrip: Trip) {
   const { t } = useTranslation('trips');
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
-  const { clientId } = useClientId();
+  const clientId = useClientId();
   const { showToast } = useToast();
   const [createReturnTrip] = api.useCreateReturnTripMutation();
   const form = useForm({ defaultValues: { window: buildReturnWindow(outboundTrip) } });

@@ -34,8 +34,8 @@ export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion 
   const dispatch = useAppDispatch();
   const profile = useCurrentUser()?.profile;
   const { showToast } = useToast();
-  const { clientId: newTripId } = useClientId();
-  const { clientId: returnTripId } = useClientId();
+  const newTripId = useClientId();
+  const returnTripId = useClientId();
   const [createTrip] = api.useCreateTripMutation();
   const [updateTrip] = api.useUpdateTripMutation();
   const form = useForm<TripFormValues>({

@@ -5,10 +5,10 @@ import {
   Card,
   EmptyState,
   PagedList,
+  replaceQueryItems,
   RouteSummary,
   Row,
   Text,
-  type PagedQueryResult,
   type QueryResult,
 } from '../../../components';
 import { useFormatters } from '../../../i18n';
@@ -22,18 +22,10 @@ import { usePostTripAction } from './usePostTripAction';
 export function MyTripList({ query }: { query: QueryResult<TripPage> }) {
   const { t } = useTranslation('trips');
   const postTripAction = usePostTripAction();
-  // The server returns all of a user's trips on one page.
-  const pagedQuery: PagedQueryResult<Trip> = {
-    ...query,
-    currentData: query.currentData && { pages: [query.currentData], pageParams: [null] },
-    hasNextPage: false,
-    isFetchingNextPage: false,
-    fetchNextPage: query.refetch,
-  };
 
   return (
     <PagedList
-      query={pagedQuery}
+      query={replaceQueryItems(query, query.currentData?.items ?? [])}
       getItemKey={trip => trip.id}
       renderItem={trip => <MyTripCard trip={trip} />}
       empty={

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
 import { addDays, useFormatters } from '../../../i18n';
 import { usePlatform } from '../../../platform';
-import { api, type TripOccurrence } from '../../../services/api';
+import { api, selectTripsQuery, type TripOccurrence } from '../../../services/api';
 import { useAppSelector } from '../../../store';
 import { isReturnOnNextDay } from '../form/tripFormValues';
-
-const selectTrips = api.endpoints.listTrips.select();
 
 /** After a date of `tripId` is cancelled or restored, offers the same for its return trip. */
 export function useReturnOccurrencePrompt(tripId: string, rideDate: string) {
@@ -18,7 +16,7 @@ export function useReturnOccurrencePrompt(tripId: string, rideDate: string) {
   const [fetchOccurrences] = api.useLazyListTripOccurrencesQuery();
   const [sendCancel] = api.useCancelTripOccurrenceMutation();
   const [sendRestore] = api.useRestoreTripOccurrenceMutation();
-  const trips = useAppSelector(state => selectTrips(state).data?.items);
+  const trips = useAppSelector(state => selectTripsQuery(state).data?.items);
   const trip = trips?.find(({ id }) => id === tripId);
   const returnTrip = trips?.find(other => other.outboundTripId === tripId);
 
