@@ -1,4 +1,4 @@
-"""A throwaway database and Redis server for one test or benchmark process."""
+"""A temporary database and Redis server for one test or benchmark process."""
 
 import os
 import socket
@@ -10,6 +10,12 @@ from uuid import uuid4
 
 import psycopg
 from sqlalchemy import make_url
+from sqlalchemy.orm import Session
+
+from esquina.core.database import create_database_engine
+from esquina.core.settings import DatabaseSettings
+from esquina.geocoding.loading.bundled import load_bundled_gazetteer
+from esquina.migrations.runner import upgrade_database
 
 
 def find_free_port() -> int:
@@ -43,6 +49,18 @@ def create_temporary_database() -> Iterator[str]:
     finally:
         with psycopg.connect(admin_url, autocommit=True) as connection:
             connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@contextmanager
+def create_migrated_database() -> Iterator[str]:
+    """Yield the URL of a migrated database that holds only the bundled gazetteer."""
+    with create_temporary_database() as database_url:
+        engine = create_database_engine(DatabaseSettings(database_url=database_url))
+        upgrade_database(engine)
+        with Session(engine) as session, session.begin():
+            load_bundled_gazetteer(session)
+        engine.dispose()
+        yield database_url
 
 
 @contextmanager

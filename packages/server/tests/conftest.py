@@ -10,17 +10,13 @@ import structlog
 import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import select, text
-from sqlalchemy.orm import Session
 
-from dev.servers import create_temporary_database, run_redis_server
+from dev.servers import create_migrated_database, run_redis_server
 from esquina.app import create_app
 from esquina.auth.sessions import create_session_token
-from esquina.core.database import create_database_engine
 from esquina.core.i18n import Locale
 from esquina.core.logs import configure_logging
-from esquina.core.settings import DatabaseSettings, Settings
-from esquina.geocoding.loading.bundled import load_bundled_gazetteer
-from esquina.migrations.runner import upgrade_database
+from esquina.core.settings import Settings
 from esquina.notifications.models import Notification
 from esquina.users.models import User
 from tests.support.api_user import ApiUser, book_rides
@@ -34,12 +30,7 @@ ROOT_TABLES = ["reports", "ride_requests", "sign_in_codes", "users"]
 
 @pytest.fixture(scope="session")
 def database_url():
-    with create_temporary_database() as url:
-        engine = create_database_engine(DatabaseSettings(database_url=url))
-        upgrade_database(engine)
-        with Session(engine) as session, session.begin():
-            load_bundled_gazetteer(session)
-        engine.dispose()
+    with create_migrated_database() as url:
         yield url
 
 
