@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hand from 'lucide-react-native/icons/hand';
 import Users from 'lucide-react-native/icons/users';
 import { Controller } from 'react-hook-form';
@@ -33,7 +34,9 @@ export function TripForm({ trip, suggestion }: TripFormProps) {
         <>
           <ErrorNotice message={formError} onRetry={submitForm} />
           {/* The field with the error can be outside the viewport. */}
-          {hasFieldError && <ErrorNotice message={t('form.errors.summary')} />}
+          {hasFieldError && (
+            <Notice tone="danger" icon={CircleAlert} message={t('form.errors.summary')} />
+          )}
           <Button
             requiresNetwork
             label={t(trip ? 'form.save' : 'postTrip')}
