@@ -1,11 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { CATALOG, DISTINCT_ENTRIES } from './catalog';
+import { DISTINCT_ENTRIES } from './catalog';
 import { DEFAULT_DISPLAY, expect, test } from './fixtures';
 
 for (const colorScheme of ['light', 'dark'] as const) {
   const display = { ...DEFAULT_DISPLAY, colorScheme };
-  for (const entry of colorScheme === 'light' ? CATALOG : DISTINCT_ENTRIES) {
+  for (const entry of DISTINCT_ENTRIES) {
     test(`axe finds nothing serious in ${entry.name} (${colorScheme})`, async ({ openEntry }) => {
       const { page } = await openEntry(entry, display);
 
