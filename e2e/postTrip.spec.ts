@@ -54,7 +54,7 @@ test('acceptance: an origin outside the county blocks the save', async ({ create
 
   await page.getByRole('button', { name: 'Post trip' }).click();
 
-  await expect(page.getByRole('alert')).toContainText('Not available here yet');
+  await expect(page.getByRole('alert').first()).toContainText('Not available here yet');
   expect(await listTrips(user)).toEqual([]);
 });
 
@@ -84,7 +84,7 @@ test('a window that is too short can be corrected and posted', async ({ createUs
   await page.getByRole('button', { name: /^Latest/ }).click();
   await pickTime(page, '07:05');
   await page.getByRole('button', { name: 'Post trip' }).click();
-  await expect(page.getByRole('alert')).toContainText('Leave 15 minutes to 2 hours');
+  await expect(page.getByRole('alert').first()).toContainText('Leave 15 minutes to 2 hours');
 
   await page.getByRole('button', { name: 'Latest: 7:05 AM' }).click();
   await pickTime(page, '07:15');
