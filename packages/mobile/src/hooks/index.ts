@@ -3,6 +3,7 @@ export * from './useAppResume';
 export * from './useClientId';
 export * from './useCurrentUser';
 export * from './useDiscardConfirmation';
+export * from './useDiscardDialog';
 export * from './useFontScale';
 export * from './useIsKeyboardVisible';
 export * from './useIsOnline';

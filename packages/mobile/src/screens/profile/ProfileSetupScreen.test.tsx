@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   buildAccount,
@@ -33,6 +34,29 @@ async function renderSetup(isOnline = true) {
 }
 
 describe('ProfileSetupScreen', () => {
+  it.each([
+    { isConfirmed: true, expectedExitCount: 1 },
+    { isConfirmed: false, expectedExitCount: 0 },
+  ])(
+    'closes the app on Android back only after a confirmed discard (confirmed: $isConfirmed)',
+    async ({ isConfirmed, expectedExitCount }) => {
+      const operatingSystem = jest.replaceProperty(Platform, 'OS', 'android');
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      const exitApp = jest.spyOn(BackHandler, 'exitApp');
+      const { platform } = await renderSetup();
+      platform.dialogs.confirm.mockResolvedValue(isConfirmed);
+      fireEvent.changeText(screen.getByLabelText('First name'), 'José');
+
+      const [, handleBackPress] = addEventListener.mock.lastCall;
+      handleBackPress();
+      await flushRequests();
+      operatingSystem.restore();
+
+      expect(exitApp).toHaveBeenCalledTimes(expectedExitCount);
+      exitApp.mockRestore();
+    },
+  );
+
   it('saves a profile without car fields by default', async () => {
     const { fillRequiredFields, pressButton } = await renderSetup();
     await fillRequiredFields();

@@ -10,6 +10,7 @@ import { signOut, useAppDispatch } from '../../store';
 import { spacing } from '../../theme';
 import { ProfileFields } from './ProfileFields';
 import { ProfileFooter } from './ProfileFooter';
+import { useExitConfirmation } from './useExitConfirmation';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileSetupScreen() {
@@ -19,6 +20,7 @@ export function ProfileSetupScreen() {
   const email = useCurrentUser()?.email ?? '';
   const profileForm = useProfileForm();
   const { isDirty } = profileForm.form.formState;
+  useExitConfirmation(isDirty);
 
   const confirmDiscard = (): Promise<boolean> =>
     dialogs.confirm({
