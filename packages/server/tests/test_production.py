@@ -4,7 +4,6 @@ import json
 import os
 import subprocess
 import sys
-from pathlib import Path
 
 import httpx2
 import pytest
@@ -34,12 +33,7 @@ def log_path(tmp_path_factory):
 @pytest.fixture(scope="module")
 def http_client(settings, smtp_port, log_path):
     port = find_free_port()
-    command = [
-        Path(sys.executable).with_name("esquina"),
-        "serve",
-        f"--port={port}",
-        "--processes=1",
-    ]
+    command = [sys.executable, "-m", "esquina", "serve", f"--port={port}", "--processes=1"]
     environment = {**os.environ, **build_environment(settings, smtp_port), "PHOTO_DIRECTORY": "."}
     with (
         log_path.open("wb") as log_file,
