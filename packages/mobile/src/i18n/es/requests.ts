@@ -145,13 +145,13 @@ export const requests: Translation<typeof source> = {
     title: '¿Cancelar esta solicitud?',
     message: 'Le avisamos a {{name}} que ya no hace falta responder.',
     confirm: 'Cancelar solicitud',
-    dismiss: 'Dejarla',
+    dismiss: 'Mejor no',
     done: 'Ya le avisamos a {{name}}',
   },
   detail: {
     map: 'Mapa de {{intersection}}',
     title: 'Solicitud',
-    expiry: 'Cada día se puede aceptar hasta que empiece el horario de salida de quien maneja.',
+    expiry: 'Cada fecha se puede aceptar hasta que empiece el horario de salida de quien maneja.',
     outcomes: {
       accepted: 'Los dos dijeron que sí.',
       declined: 'Esta solicitud se rechazó. No quedó nada apartado.',

@@ -166,7 +166,7 @@ export const rides: Translation<typeof source> = {
   },
   skipDate: {
     offer: '¿No manejas el {{date}}? Todavía te pueden pedir aventón.',
-    action: 'Saltarlo',
+    action: 'Saltar el día',
     done: 'El {{date}} no manejas, así que nadie te puede pedir aventón.',
   },
   alternatives: {

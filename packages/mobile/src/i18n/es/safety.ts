@@ -20,7 +20,7 @@ export const safety: Translation<typeof source> = {
   },
   blocked: {
     title: 'Vecinos bloqueados',
-    notice: 'No ves sus rutas ni ven las tuyas, y no les avisamos.',
+    notice: 'No ves sus rutas, no ven las tuyas y no te pueden escribir. No les avisamos.',
     since: 'Desde el {{date}}',
     report: 'Reportar',
     emptyTitle: 'No has bloqueado a nadie',

@@ -73,7 +73,7 @@ export const trips: Translation<typeof source> = {
     pendingRequests_other: '{{count}} solicitudes pendientes',
     statusHints: {
       full: 'Ya no quedan lugares. Tus vecinos volverán a ver esta ruta cuando se libere uno.',
-      paused: 'Tus vecinos no ven esta ruta hasta que la reanudes.',
+      paused: 'Tus vecinos no verán esta ruta hasta que la reanudes.',
       archived: 'Esta fecha ya pasó. Edita la ruta para publicarla otra vez.',
     },
     seeMatches: 'Ver quién va por mi rumbo',
@@ -117,7 +117,7 @@ export const trips: Translation<typeof source> = {
     confirmMessage_other: 'Esto cancela {{count}} viajes. Les avisamos a {{names}}.',
     done: 'Listo, ese día no manejas',
     doneWithNotice: 'Listo. Ya avisamos a {{names}}.',
-    restored: 'Ya te pueden pedir ese día otra vez',
+    restored: 'Ya te pueden pedir aventón para ese día',
     returnTrip: {
       skipTitle: '¿Saltar también el regreso?',
       skipMessage: 'Si no, todavía te pueden pedir aventón de regreso.',
@@ -146,7 +146,7 @@ export const trips: Translation<typeof source> = {
     window: 'Mi hora de salida',
     earliest: 'Desde',
     latest: 'Hasta',
-    crossesMidnight: 'La última hora cae después de medianoche, al día siguiente.',
+    crossesMidnight: 'Este horario termina al día siguiente, después de medianoche.',
     days: 'Días',
     recurrence: 'Cada cuándo',
     recurrences: { weekly: 'Cada semana', once: 'Un solo día' },
