@@ -14,7 +14,17 @@ import { queryDatabase, type Stack } from '../support/stack';
 const SEED_TIME = '2027-01-12T07:02';
 export const HOME = { homeLabel: '1st St & Soto St', homeLat: 34.044, homeLng: -118.21 };
 /** Seeded neighbors, then Alex, who has no profile, and Sam, who has no trips. */
-const LOGINS = ['jordan', 'marisol', 'lupe', 'beatriz', 'noah', 'wei', 'alex', 'sam'] as const;
+const LOGINS = [
+  'jordan',
+  'marisol',
+  'daniel',
+  'lupe',
+  'beatriz',
+  'noah',
+  'wei',
+  'alex',
+  'sam',
+] as const;
 
 export type Login = (typeof LOGINS)[number];
 export type SampleData = Awaited<ReturnType<typeof loadSampleData>>;

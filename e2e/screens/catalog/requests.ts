@@ -58,6 +58,17 @@ export const REQUEST_SCREENS = {
   RequestForm: {
     default: form,
     offer: { ...buildMatchState('rider', 'requests.form.consent'), login: 'marisol' },
+    notificationRationale: {
+      ...form,
+      permission: 'undetermined',
+      runSteps: async driver => {
+        // The dialog follows a successful write, so the response is a seeded request.
+        const json = driver.data.requests.outgoing;
+        await driver.page.route('/api/requests', route => route.fulfill({ json }), { times: 1 });
+        await driver.press('requests.form.submit.rider.oneDate');
+      },
+      expectedText: 'notifications.permission.title',
+    },
     notFound: buildNotFoundState(form, MATCH_REQUEST, 'requests.tripDetail.notFoundTitle'),
     ...buildQueryStates(form, MATCH_REQUEST),
     ...buildMutationStates(form, /^POST \/requests/, 'requests.form.submit.rider.oneDate'),

@@ -71,6 +71,7 @@ export const RIDE_SCREENS = {
     },
     driverScheduled,
     driverLive,
+    driverCancelled: { ...buildRiderState('cancelled', 'rides.skipDate.offer'), login: 'daniel' },
     permissionDenied: {
       ...driverLive,
       permission: 'denied',
@@ -82,6 +83,19 @@ export const RIDE_SCREENS = {
       'rides.start.action',
       'rides.start.earlyTitle',
     ),
+    driverPermissionRationale: {
+      ...driverScheduled,
+      permission: 'undetermined',
+      runSteps: async driver => {
+        // The next state dismisses the dialog, which starts the ride after a `stub` would be reset.
+        await driver.page.route('/api/rides/*/start', route => route.abort('internetdisconnected'));
+        await driver.press('rides.start.action');
+        // The confirmation's button has the same name as the screen's.
+        await driver.page.getByRole('alertdialog').waitFor();
+        await driver.press('rides.start.action');
+      },
+      expectedText: 'rides.location.rationaleTitle',
+    },
     notFound: buildNotFoundState(scheduled, /^GET \/rides\//, 'rides.ride.notFoundTitle'),
     ...buildQueryStates(scheduled, RIDE_REQUEST),
   },
