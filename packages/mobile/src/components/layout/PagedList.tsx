@@ -69,7 +69,12 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
       // Otherwise an item inserted at the top appears outside the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isCentered && styles.centered, { paddingBottom }]}
+      // The bottom sheet passes an array to `StyleSheet.compose`, which takes only two styles.
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        isCentered && styles.centered,
+        { paddingBottom },
+      ])}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         <QueryContent query={query} skeleton={skeleton}>
