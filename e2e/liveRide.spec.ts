@@ -36,7 +36,7 @@ async function startRide(driver: User) {
   return page;
 }
 
-/** Returns the positions that `page` sends in the next 30 s of its clock. */
+/** Returns the positions that `page` sends in the next 30 s of the clock that `setClock` set. */
 async function listFurtherPositions(page: Page, sentData: string[]) {
   const entryCount = sentData.length;
   for (let step = 0; step < 3; step++) await page.clock.fastForward(10_000);
@@ -210,6 +210,7 @@ test('End ride for one of two riders keeps sharing with the other', async ({
   const ana = await createUser('Ana');
   const { driverTrip, ride } = await bookRide(driver, await createUser('Jordan'));
   const anaRide = await addRider(driver, driverTrip, ana);
+  await setClock(`${getLocalDate(1)}T07:00`);
   await driver.api.post(`/rides/${ride.id}/start`);
   const sentData = recordSentData(driver.page);
   const page = await openNextRide(driver);
