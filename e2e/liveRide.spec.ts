@@ -204,6 +204,7 @@ test('Set off starts the rides of both riders', async ({
 
 test('End ride for one of two riders keeps sharing with the other', async ({
   createUser,
+  setClock,
   countLocationRows,
 }) => {
   const driver = await createUser('Marisol');
