@@ -13,8 +13,9 @@ DATA_ROOT_DIRECTORY = Path(__file__).parents[1] / ".data"
 
 class DevEnvironment(BaseSettings):
     database_url: str = "postgresql:///esquina_dev"
-    # Small, because development and test servers share PostgreSQL's 100 connections.
-    database_pool_size: int = 4
+    # Large enough that no request waits for a connection: the pool's timeout uses wall time,
+    # so moving the development clock would expire it at once.
+    database_pool_size: int = 20
     api_port: int = 8000
     preview_port: int = 5173
     redis_port: int = 6380
