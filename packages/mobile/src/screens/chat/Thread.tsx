@@ -4,7 +4,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+} from 'react-native';
 
 import { IconButton } from '../../components';
 import { spacing, useTheme } from '../../theme';
@@ -26,6 +32,7 @@ export function Thread({ items, neighborName, isLoadingHistory, onStartReached }
   const { t } = useTranslation(['chat', 'common']);
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
+  const listHeightRef = useRef<number>(undefined);
   const [isReadingHistory, setIsReadingHistory] = useState(false);
   const latestItem = items.at(-1);
   const latestOutboxId = latestItem?.type === 'outbox' ? latestItem.id : undefined;
@@ -34,17 +41,18 @@ export function Thread({ items, neighborName, isLoadingHistory, onStartReached }
     if (latestOutboxId) listRef.current?.scrollToEnd({ animated: true });
   }, [latestOutboxId]);
 
-  function handleScroll({
-    contentOffset,
-    contentSize,
-    layoutMeasurement,
-  }: NativeScrollEvent): void {
-    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsReadingHistory(endDistance > layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
+  // A scroll event can report a resized list before the layout event does. Measuring against the
+  // last layout's height keeps that resize from counting as a scroll away from the end.
+  function handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+    const listHeight = listHeightRef.current;
+    if (listHeight === undefined) return;
+    const endDistance = contentSize.height - contentOffset.y - listHeight;
+    setIsReadingHistory(endDistance > listHeight * AUTOSCROLL_THRESHOLD);
   }
 
   // The keyboard can shrink the list by more than the autoscroll threshold.
-  function handleLayout(): void {
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    listHeightRef.current = nativeEvent.layout.height;
     if (!isReadingHistory) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
