@@ -1,12 +1,16 @@
 // The MapLibre style. It has no `glyphs` URL, so labels are drawn with the page's own fonts.
+import type { FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 import { themes } from '../../src/theme';
-import basemapUrl from './basemap.geojson?url';
+import basemapJson from './basemap.geojson?raw';
 import { areaFeatures, streetFeatures } from './gazetteer';
 
 export const SIDE_STREET_SOURCE = 'sideStreets';
 export const SIDE_STREET_MIN_ZOOM = 12.2;
+
+// Bundled, because MapLibre logs an error when a reload or airplane mode interrupts its request.
+const basemap = JSON.parse(basemapJson) as FeatureCollection;
 
 /** Interpolates between `zoom, value` pairs. */
 function interpolateByZoom(...stops: number[]): ExpressionSpecification {
@@ -39,7 +43,7 @@ export function createMapStyle(colorScheme: 'light' | 'dark'): StyleSpecificatio
     version: 8,
     transition: { duration: 0 },
     sources: {
-      basemap: { type: 'geojson', data: new URL(basemapUrl, location.href).href },
+      basemap: { type: 'geojson', data: basemap },
       gazetteer: {
         type: 'geojson',
         data: { type: 'FeatureCollection', features: [...streetFeatures, ...areaFeatures] },
