@@ -27,7 +27,7 @@ const test = base.extend({
 
 test('the development server shows a match on Trips', async ({ createUser }) => {
   test.setTimeout(COLD_START_TIMEOUT_MS);
-  const rider = await createUser('Jordan');
+  const rider = await createUser('Jordan', { hasBasemap: true });
   await bookRide(await createUser('Marisol'), rider);
 
   const page = await rider.openApp();

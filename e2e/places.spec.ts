@@ -23,7 +23,7 @@ test('a typed corner fills the field after it is confirmed on the map', async ({
 });
 
 test('an approximate address keeps its label when its pin is corrected', async ({ createUser }) => {
-  const page = await openDestinationSearch(await createUser('Jordan'));
+  const page = await openDestinationSearch(await createUser('Jordan', { hasBasemap: true }));
   await page.getByRole('searchbox').fill('200 n. spring st #4, LA 90012');
   await getButton(page, /^200 N Spring St/)
     .first()
@@ -51,7 +51,7 @@ test('a ZIP code asks for a pin', async ({ createUser }) => {
 test('the pin picker names the nearest corner and the area as the map moves', async ({
   createUser,
 }) => {
-  const page = await openDestinationSearch(await createUser('Jordan'));
+  const page = await openDestinationSearch(await createUser('Jordan', { hasBasemap: true }));
   await page.getByRole('searchbox').fill('York and Figueroa');
   await getButton(page, /^York Blvd & Figueroa St/).click();
 
@@ -103,7 +103,8 @@ test('a search that was typed offline runs on reconnect', async ({ createUser })
 test('an address typed for a meeting corner never reaches the other person', async ({
   createUser,
 }) => {
-  const [driver, rider] = [await createUser('Marisol'), await createUser('Jordan')];
+  const driver = await createUser('Marisol');
+  const rider = await createUser('Jordan', { hasBasemap: true });
   await postTrip(driver, 'driver');
   await postTrip(rider, 'rider');
   const page = await openConnectedApp(rider);

@@ -13,7 +13,7 @@ test('a test login completes the authorization code flow', async ({ createDevice
 });
 
 test('a stored session opens the Trips tab', async ({ createUser }) => {
-  const user = await createUser('Jordan');
+  const user = await createUser('Jordan', { hasBasemap: true });
 
   const page = await user.openApp();
 

@@ -72,8 +72,8 @@ async function cancelNextRide(page: Page): Promise<void> {
 // Each ride costs 10 mi × ($4.80 / 28 mpg + $0.10) = $2.71: $1.35 for Jordan, $1.36 for Marisol.
 test('two weeks of rides add up to one correct settlement', async ({ createUser, setClock }) => {
   test.slow();
-  const driver = await createUser('Marisol', { hasBasemap: false, profile: { mpg: 28 } });
-  const rider = await createUser('Jordan', { hasBasemap: false });
+  const driver = await createUser('Marisol', { profile: { mpg: 28 } });
+  const rider = await createUser('Jordan');
   await setClock(`${SUNDAY}T12:00`);
   for (const [user, role] of [
     [driver, 'driver'],

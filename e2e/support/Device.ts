@@ -12,7 +12,7 @@ export interface DeviceOptions extends Pick<
   'colorScheme' | 'deviceScaleFactor' | 'reducedMotion' | 'timezoneId' | 'viewport'
 > {
   language?: Language;
-  /** False draws maps without streets or gestures, which is much faster. */
+  /** True gives maps streets and gestures. Without a GPU, each such map takes seconds to draw. */
   hasBasemap?: boolean;
   /** Both permissions default to `granted`. */
   locationPermission?: PermissionStatus;
@@ -85,7 +85,7 @@ export async function launchDevice(
 ): Promise<Device> {
   const {
     language = 'en',
-    hasBasemap = true,
+    hasBasemap = false,
     locationPermission = 'granted',
     notificationPermission = 'granted',
     sessionToken,

@@ -18,7 +18,7 @@ export async function choosePlace(
   await expect(confirmButton).toBeHidden();
 }
 
-/** Drags the pin picker's map. One pixel is about two meters. */
+/** Drags the pin picker's map, on a device with `hasBasemap`. One pixel is about two meters. */
 export async function dragMap(page: Page, offsetX: number, offsetY: number): Promise<void> {
   const position = { x: 160, y: 160 };
   await page.getByRole('region', { name: /^Mapa?\. / }).hover({ position });

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MapViewProps } from '../../src/platform';
 import { calculateCamera } from '../../src/platform/native/map/camera';
-import { ProjectionContext, type Projection } from './overlays';
+import { FakeUserLocation, ProjectionContext, type Projection } from './overlays';
 
 const TILE_SIZE = 256;
 
 export function BlankMapView({
   framedPoints,
   padding,
+  showsUserLocation,
   accessibilityLabel,
   style = StyleSheet.absoluteFill,
   children,
@@ -32,7 +33,10 @@ export function BlankMapView({
   return (
     <View style={style} onLayout={event => setSize(event.nativeEvent.layout)}>
       <div className="map-overlays" role="region" aria-label={accessibilityLabel}>
-        <ProjectionContext value={project}>{children}</ProjectionContext>
+        <ProjectionContext value={project}>
+          {showsUserLocation && <FakeUserLocation framedPoints={framedPoints} />}
+          {children}
+        </ProjectionContext>
       </div>
     </View>
   );

@@ -7,15 +7,12 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Coordinates, MapViewProps } from '../../src/platform';
 import { calculateCamera } from '../../src/platform/native/map/camera';
 import { createMapStyle, SIDE_STREET_MIN_ZOOM, SIDE_STREET_SOURCE } from './mapStyle';
-import { FakeMarker, ProjectionContext } from './overlays';
+import { FakeUserLocation, ProjectionContext } from './overlays';
 import { generateSideStreets } from './sideStreets';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
 
 setWorkerUrl(workerUrl);
-
-/** The fake user stands about a block from the first framed point. */
-const USER_OFFSET_DEGREES = 0.0008;
 
 function updateSideStreets(map: MapLibreMap): void {
   if (map.getZoom() >= SIDE_STREET_MIN_ZOOM) {
@@ -104,23 +101,13 @@ export function FakeMapView({
     }
   }
 
-  const [firstPoint] = framedPoints;
   return (
     <View style={style} onLayout={handleLayout}>
       <div ref={containerRef} className="map-canvas" />
       <div className="map-overlays">
         {map && (
           <ProjectionContext value={coordinates => map.project(coordinates)}>
-            {showsUserLocation && firstPoint && (
-              <FakeMarker
-                coordinates={{
-                  lat: firstPoint.lat - USER_OFFSET_DEGREES,
-                  lng: firstPoint.lng + USER_OFFSET_DEGREES,
-                }}
-              >
-                <div className="map-user-location" />
-              </FakeMarker>
-            )}
+            {showsUserLocation && <FakeUserLocation framedPoints={framedPoints} />}
             {children}
           </ProjectionContext>
         )}

@@ -9,11 +9,19 @@ import {
   type ReactElement,
 } from 'react';
 
-import type { CircleProps, Coordinates, MarkerProps, PolylineProps } from '../../src/platform';
+import type {
+  CircleProps,
+  Coordinates,
+  MapViewProps,
+  MarkerProps,
+  PolylineProps,
+} from '../../src/platform';
 
 const METERS_PER_DEGREE_LATITUDE = 111_195;
 /** As on a phone, every marker is above every line and circle. */
 const MARKER_BASE_Z_INDEX = 1_000;
+/** The fake user stands about a block from the first framed point. */
+const USER_OFFSET_DEGREES = 0.0008;
 
 /** Converts coordinates to pixels. The map provides a new function when its camera moves. */
 export type Projection = (coordinates: Coordinates) => { x: number; y: number };
@@ -79,6 +87,19 @@ export function FakeMarker({
     >
       {children}
     </div>
+  );
+}
+
+export function FakeUserLocation({
+  framedPoints: [firstPoint],
+}: Pick<MapViewProps, 'framedPoints'>): ReactElement | null {
+  if (!firstPoint) return null;
+  const lat = firstPoint.lat - USER_OFFSET_DEGREES;
+  const lng = firstPoint.lng + USER_OFFSET_DEGREES;
+  return (
+    <FakeMarker coordinates={{ lat, lng }}>
+      <div className="map-user-location" />
+    </FakeMarker>
   );
 }
 
