@@ -9,8 +9,8 @@ from esquina.geocoding.router import SEARCH_RATE_LIMIT
 from esquina.messages.service import MESSAGE_RATE_LIMIT
 from esquina.moderation.router import REPORT_RATE_LIMIT
 from esquina.ride_requests.router import REQUEST_RATE_LIMIT
-from esquina.rides.router import LOCATION_RATE_LIMIT
-from esquina.trips.router import TRIP_SAVE_RATE_LIMIT
+from esquina.rides.router import LOCATION_RATE_LIMIT, SETTLEMENT_RATE_LIMIT
+from esquina.trips.router import OCCURRENCE_RATE_LIMIT, TRIP_SAVE_RATE_LIMIT
 from esquina.users.router import BLOCK_RATE_LIMIT, PHOTO_RATE_LIMIT
 from tests.guards.operations import OPERATIONS, build_body, build_parameters, call_operation
 from tests.support.api_user import MONDAY, read_error
@@ -27,6 +27,12 @@ from tests.support.sign_in import SignInFlow
         ("createReturnTrip", TRIP_SAVE_RATE_LIMIT, 60),
         ("updateTrip", TRIP_SAVE_RATE_LIMIT, 60),
         ("resumeTrip", TRIP_SAVE_RATE_LIMIT, 60),
+        ("cancelTripOccurrence", OCCURRENCE_RATE_LIMIT, 200),
+        ("restoreTripOccurrence", OCCURRENCE_RATE_LIMIT, 200),
+        ("settleRide", SETTLEMENT_RATE_LIMIT, 120),
+        ("unsettleRide", SETTLEMENT_RATE_LIMIT, 120),
+        ("settleBalance", SETTLEMENT_RATE_LIMIT, 120),
+        ("unsettleBalance", SETTLEMENT_RATE_LIMIT, 120),
         ("createRequest", REQUEST_RATE_LIMIT, 40),
         ("sendMessage", MESSAGE_RATE_LIMIT, 60),
         ("updateDriverLocation", LOCATION_RATE_LIMIT, 120),

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
-from limits import RateLimitItemPerMinute
+from limits import RateLimitItemPerHour, RateLimitItemPerMinute
 
 from esquina.auth.dependencies import CurrentCaller
 from esquina.rides import balances, locations, queries, schemas, service, settlement
@@ -10,6 +10,7 @@ from esquina.rides.presenters import present_ride_detail, present_rides
 from esquina.rides.schemas import RideActionScope
 
 LOCATION_RATE_LIMIT = RateLimitItemPerMinute(120, namespace="location_updates")
+SETTLEMENT_RATE_LIMIT = RateLimitItemPerHour(120, namespace="settlements")
 
 router = APIRouter(tags=["rides"])
 
@@ -72,14 +73,14 @@ def confirm_ride_completion(
 
 @router.post("/rides/{rideId}/settle")
 def settle_ride(ride_id: RideId, caller: CurrentCaller) -> schemas.RideDetail:
-    with caller.begin_transaction() as (session, user):
+    with caller.begin_transaction(SETTLEMENT_RATE_LIMIT) as (session, user):
         [ride] = settlement.settle_rides(session, user, [ride_id])
         return present_ride_detail(session, user, ride)
 
 
 @router.post("/rides/{rideId}/unsettle")
 def unsettle_ride(ride_id: RideId, caller: CurrentCaller) -> schemas.RideDetail:
-    with caller.begin_transaction() as (session, user):
+    with caller.begin_transaction(SETTLEMENT_RATE_LIMIT) as (session, user):
         [ride] = settlement.unsettle_rides(session, user, [ride_id])
         return present_ride_detail(session, user, ride)
 
@@ -110,11 +111,11 @@ def list_balances(caller: CurrentCaller) -> schemas.BalancePage:
 @router.post("/balances/settle", status_code=204)
 def settle_balance(body: schemas.Settlement, caller: CurrentCaller) -> None:
     """Settle exactly `rideIds`, with one notification per neighbor."""
-    with caller.begin_transaction() as (session, user):
+    with caller.begin_transaction(SETTLEMENT_RATE_LIMIT) as (session, user):
         settlement.settle_rides(session, user, body.ride_ids)
 
 
 @router.post("/balances/unsettle", status_code=204)
 def unsettle_balance(body: schemas.Settlement, caller: CurrentCaller) -> None:
-    with caller.begin_transaction() as (session, user):
+    with caller.begin_transaction(SETTLEMENT_RATE_LIMIT) as (session, user):
         settlement.unsettle_rides(session, user, body.ride_ids)

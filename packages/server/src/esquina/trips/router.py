@@ -14,6 +14,7 @@ from esquina.use_cases import post_trip as post_use_case
 from esquina.use_cases import update_trip as update_use_case
 
 TRIP_SAVE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="trip_saves")
+OCCURRENCE_RATE_LIMIT = RateLimitItemPerHour(200, namespace="occurrence_changes")
 
 router = APIRouter(prefix="/trips", tags=["trips"])
 
@@ -98,11 +99,11 @@ def list_trip_occurrences(trip_id: TripId, caller: CurrentCaller) -> schemas.Tri
 
 @router.post("/{tripId}/occurrences/{rideDate}/cancel", status_code=204)
 def cancel_trip_occurrence(trip_id: TripId, ride_date: RideDate, caller: CurrentCaller) -> None:
-    with caller.begin_transaction() as (session, user):
+    with caller.begin_transaction(OCCURRENCE_RATE_LIMIT) as (session, user):
         occurrence_use_case.cancel_trip_occurrence(session, user, trip_id, ride_date)
 
 
 @router.post("/{tripId}/occurrences/{rideDate}/restore", status_code=204)
 def restore_trip_occurrence(trip_id: TripId, ride_date: RideDate, caller: CurrentCaller) -> None:
-    with caller.begin_transaction() as (session, user):
+    with caller.begin_transaction(OCCURRENCE_RATE_LIMIT) as (session, user):
         occurrence_use_case.restore_trip_occurrence(session, user, trip_id, ride_date)
