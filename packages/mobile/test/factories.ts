@@ -200,6 +200,7 @@ export const buildDriverLocation = createFactory<Api.DriverLocation>({
   lng: -118.22,
   heading: 135,
   updatedAt: '2027-01-11T15:04:00Z',
+  ageSeconds: 0,
   hasArrived: false,
   etaMinutes: 6,
   progress: 0.25,

@@ -15,9 +15,14 @@ import { receiveFrame } from './realtimeSlice';
 /** `unavailable`: the user drives a live ride, but the device provides no position. */
 export type SharingStatus = 'inactive' | 'active' | 'unavailable';
 
+export interface StoredDriverLocation extends DriverLocation {
+  /** `updatedAt` on this device's clock, which can differ from the server's by minutes. */
+  deviceTimestamp: number;
+}
+
 interface DriverLocationState {
   /** Null when the server has no point for the ride; absent until the server has answered. */
-  locationsByRideId: Record<string, DriverLocation | null>;
+  locationsByRideId: Record<string, StoredDriverLocation | null>;
   /** The live rides that the current user drives. Sharing runs while this is not empty. */
   drivenRideIds: string[];
   sharingStatus: SharingStatus;
@@ -57,11 +62,16 @@ function trackUpcomingRides(state: DriverLocationState, data: PagedData<Ride>): 
   }
 }
 
-function storeLocation(state: DriverLocationState, location: DriverLocation): void {
+function storeLocation(
+  state: DriverLocationState,
+  location: DriverLocation,
+  receivedAt: number,
+): void {
   const previous = state.locationsByRideId[location.rideId];
   // A slow REST response must not replace a newer point from the socket.
   if (previous && Date.parse(previous.updatedAt) >= Date.parse(location.updatedAt)) return;
-  state.locationsByRideId[location.rideId] = location;
+  const deviceTimestamp = receivedAt - location.ageSeconds * 1000;
+  state.locationsByRideId[location.rideId] = { ...location, deviceTimestamp };
 }
 
 /** Starts the position watch of a live ride again, after the permission has changed. */
@@ -81,13 +91,13 @@ export const driverLocationSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(receiveFrame, (state, { payload: frame }) => {
-        if (frame.type === 'driver.location') storeLocation(state, frame.location);
+      .addCase(receiveFrame, (state, { payload: frame, meta }) => {
+        if (frame.type === 'driver.location') storeLocation(state, frame.location, meta.receivedAt);
         if (frame.type === 'ride.state' && isFinalState(frame.state))
           removeRide(state, frame.rideId);
       })
       .addMatcher(getDriverLocation.matchFulfilled, (state, { payload: { location }, meta }) => {
-        if (location) storeLocation(state, location);
+        if (location) storeLocation(state, location, meta.fulfilledTimeStamp);
         else state.locationsByRideId[meta.arg.originalArgs.rideId] ??= null;
       })
       .addMatcher(listRidePages.matchFulfilled, (state, { payload, meta }) => {

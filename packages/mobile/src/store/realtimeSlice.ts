@@ -5,7 +5,10 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { ClientFrame, ServerFrame } from '../services/api';
 
 /** Dispatched for every frame that the server sends. */
-export const receiveFrame = createAction<ServerFrame>('realtime/receiveFrame');
+export const receiveFrame = createAction('realtime/receiveFrame', (frame: ServerFrame) => ({
+  payload: frame,
+  meta: { receivedAt: Date.now() },
+}));
 
 /** Sends a frame. It is dropped, not queued, while `selectIsSocketConnected` is false. */
 export const sendFrame = createAction<ClientFrame>('realtime/sendFrame');

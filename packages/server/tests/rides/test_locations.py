@@ -39,6 +39,14 @@ def test_rider_sees_the_drivers_latest_point(driver, rider, live_ride):
     assert get_location(rider, live_ride).items() >= ONE_MILE_AWAY.items()
 
 
+def test_point_states_its_age(driver, rider, live_ride, clock):
+    send_point(driver, live_ride, TWO_MILES_AWAY)
+
+    clock.advance(seconds=90)
+
+    assert get_location(rider, live_ride)["ageSeconds"] == 90
+
+
 def test_eta_follows_from_the_straight_line_distance(driver, rider, live_ride):
     send_point(driver, live_ride, TWO_MILES_AWAY)
 

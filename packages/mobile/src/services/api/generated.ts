@@ -1180,6 +1180,8 @@ export type DriverLocation = {
   heading: number | null;
   rideId: string;
   updatedAt: string;
+  /** The time since `updated_at`, so that a client does not depend on its own clock's offset. */
+  ageSeconds: number;
   /** Stays true once the driver has reached the meeting point. */
   hasArrived: boolean;
   etaMinutes: number | null;

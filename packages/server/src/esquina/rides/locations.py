@@ -87,6 +87,7 @@ def _build_location_schema(ride: Ride, location: DriverLocation) -> schemas.Driv
         lng=location.lng,
         heading=location.heading,
         updated_at=location.updated_at,
+        age_seconds=int((get_now() - location.updated_at).total_seconds()),
         has_arrived=has_arrived,
         eta_minutes=None if has_arrived else estimate_travel_minutes(distance_miles),
         progress=1 if has_arrived else max(0, 1 - distance_miles / initial_distance_miles),

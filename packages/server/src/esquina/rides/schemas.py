@@ -146,6 +146,8 @@ class DriverLocationUpdate(Schema):
 class DriverLocation(DriverLocationUpdate):
     ride_id: UUID
     updated_at: datetime
+    age_seconds: int
+    """The time since `updated_at`, so that a client does not depend on its own clock's offset."""
     has_arrived: bool
     """Stays true once the driver has reached the meeting point."""
     eta_minutes: int | None

@@ -141,6 +141,17 @@ describe('a live ride', () => {
     expect(screen.getByRole('heading', { name: 'Last seen 1 min ago' })).toBeOnTheScreen();
   });
 
+  it('shows the ETA on a phone whose clock is ahead', async () => {
+    jest.setSystemTime(Date.now() + 5 * 60_000);
+    await renderLiveRide();
+    expect(screen.getByText('About 6 min away')).toBeOnTheScreen();
+  });
+
+  it('shows the age of a point that was already stale when it arrived', async () => {
+    await renderLiveRide(buildDriverLocation({ ageSeconds: 150 }));
+    expect(screen.getByRole('heading', { name: 'Last seen 2 min ago' })).toBeOnTheScreen();
+  });
+
   it('says that the location is not shared when the server has no point', async () => {
     await renderLiveRide(null);
     expect(screen.getByRole('alert')).toHaveTextContent(/^Location not shared/);

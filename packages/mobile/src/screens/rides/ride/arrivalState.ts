@@ -1,6 +1,7 @@
 // What a rider is told about the driver during a live ride.
 
-import type { DriverLocation, Ride } from '../../../services/api';
+import type { Ride } from '../../../services/api';
+import type { StoredDriverLocation } from '../../../store';
 import { getMeetingPoint, isNearBounds } from './geometry';
 
 const MS_PER_MINUTE = 60_000;
@@ -15,7 +16,7 @@ export type ArrivalState =
 /** `location` is undefined until the server has answered, and null when it has no point. */
 export function getArrivalState(
   ride: Ride,
-  location: DriverLocation | null | undefined,
+  location: StoredDriverLocation | null | undefined,
   now: number,
 ): ArrivalState {
   if (location === undefined) return { kind: 'onTheWay' };
@@ -23,7 +24,7 @@ export function getArrivalState(
     const elapsedMs = now - Date.parse(ride.startedAt ?? ride.meetAt);
     return { kind: elapsedMs < FIRST_POINT_TIMEOUT_MS ? 'onTheWay' : 'notShared' };
   }
-  const ageMs = now - Date.parse(location.updatedAt);
+  const ageMs = now - location.deviceTimestamp;
   if (ageMs >= MAX_LOCATION_AGE_MS) {
     return { kind: 'lastSeen', minutes: Math.floor(ageMs / MS_PER_MINUTE) };
   }
