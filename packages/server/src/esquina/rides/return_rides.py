@@ -8,28 +8,35 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.geometry import Point, calculate_distance_miles
-from esquina.rides.models import Ride
+from esquina.rides.models import Ride, RideState
 from esquina.rides.queries import list_rides_since
-from esquina.rides.timing import is_upcoming
 from esquina.trips.models import Trip
 from esquina.trips.service import list_own_trips
 from esquina.users.models import User
 
 # Long enough for a double shift, and too short to reach the next day's return ride.
 RETURN_RIDE_PERIOD = timedelta(hours=20)
+# A rider who has already ridden out needs a ride back until about the end of a shift.
+FLAG_PERIOD = timedelta(hours=12)
 
 
 def find_rides_without_return(session: Session, user: User, rides: Sequence[Ride]) -> set[UUID]:
-    """Return the IDs of the upcoming `rides` that take `user` out, with no ride back."""
-    now = get_now()
-    candidates = [ride for ride in rides if ride.rider_id == user.id and is_upcoming(ride, now)]
+    """Return the IDs of the current `rides` that take `user` out, with no ride back."""
+    since = get_now() - FLAG_PERIOD
+    candidates = [
+        ride
+        for ride in rides
+        if ride.rider_id == user.id
+        and ride.state is not RideState.CANCELLED
+        and ride.meet_at > since
+    ]
     if not candidates:
         return set()
     trips = list_own_trips(session, user)
     outbound_trip_ids = {trip.id for trip in trips if _is_outbound(trip, trips, user)}
     meet_times = [
         ride.meet_at
-        for ride in list_rides_since(session, now, user.id)
+        for ride in list_rides_since(session, since, user.id)
         if outbound_trip_ids.isdisjoint(ride.trip_ids)
     ]
     return {

@@ -31,7 +31,7 @@ export function OccurrenceRow({ rides, unreadCount }: { rides: Occurrence; unrea
         ride.state === 'ended' && ride.role === 'rider' && formatMoney(ride.shareEach),
       )}
       value={
-        ride.isReturnRideMissing ? (
+        ride.isReturnRideMissing && ride.state === 'scheduled' ? (
           <Badge tone="warning" label={t('returnRide.badge')} />
         ) : (
           <RideStatusBadge rides={rides} />

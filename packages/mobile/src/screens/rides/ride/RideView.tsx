@@ -62,7 +62,7 @@ export function RideView({ query, occurrence }: RideViewProps) {
         <QuickReplies requestId={ride.requestId} role={ride.role} />
       )}
       {phase !== 'cancelled' && <RideFacts rides={rides} hasDropOff={occurrence.length === 1} />}
-      <ReturnRideNotice rides={rides} />
+      {phase !== 'live' && <ReturnRideNotice rides={rides} />}
       <SettlementNotices rides={occurrence} />
       {isActive && isRider && <RiderLocationNotice permission={permission} />}
       {isActive && !isRider && <DriverLocationNotice rides={rides} />}
