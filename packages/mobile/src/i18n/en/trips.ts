@@ -90,6 +90,16 @@ export const trips = {
     done: 'Trip paused',
     resume: 'Resume',
     resumed: 'Your trip is open again',
+    returnTrip: {
+      pauseTitle: 'Pause the trip back too?',
+      pauseMessage: 'Neighbors can still see it.',
+      pause: 'Pause it too',
+      paused: 'Both trips paused',
+      resumeTitle: 'Resume the trip back too?',
+      resumeMessage: 'It’s still paused, so neighbors can’t see it.',
+      resume: 'Resume it too',
+      resumed: 'Both trips are open again',
+    },
   },
   delete: {
     action: 'Delete trip',

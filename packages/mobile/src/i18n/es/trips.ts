@@ -93,6 +93,16 @@ export const trips: Translation<typeof source> = {
     done: 'Ruta en pausa',
     resume: 'Reanudar',
     resumed: 'Tu ruta está abierta otra vez',
+    returnTrip: {
+      pauseTitle: '¿Pausar también el regreso?',
+      pauseMessage: 'Tus vecinos todavía lo pueden ver.',
+      pause: 'Pausarlo también',
+      paused: 'Ida y regreso en pausa',
+      resumeTitle: '¿Reanudar también el regreso?',
+      resumeMessage: 'Sigue en pausa y tus vecinos no lo ven.',
+      resume: 'Reanudarlo también',
+      resumed: 'Ida y regreso abiertos otra vez',
+    },
   },
   delete: {
     action: 'Eliminar ruta',

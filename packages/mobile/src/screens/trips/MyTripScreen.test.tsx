@@ -83,6 +83,55 @@ it('resumes a paused trip', async () => {
   expect(screen.getByText('Open')).toBeOnTheScreen();
 });
 
+describe('with a return trip', () => {
+  const buildReturnTrip = (overrides: Partial<Trip> = {}) =>
+    buildTrip({ id: 'trip-return', outboundTripId: 'trip-jordan', ...overrides });
+  const listPostedUrls = () => http.history.post.map(request => request.url);
+
+  beforeEach(() => {
+    http.onPost('/trips/trip-return/pause').reply(200, buildReturnTrip({ status: 'paused' }));
+    http.onPost('/trips/trip-return/resume').reply(200, buildReturnTrip());
+  });
+
+  it('pauses it too when the user agrees', async () => {
+    const { pressButton } = await renderMyTrip({}, [buildReturnTrip()]);
+
+    await pressButton('Pause');
+
+    expect(listPostedUrls()).toEqual(['/trips/trip-jordan/pause', '/trips/trip-return/pause']);
+  });
+
+  it('leaves it open when the user declines', async () => {
+    const { platform, pressButton } = await renderMyTrip({}, [buildReturnTrip()]);
+    platform.dialogs.confirm.mockResolvedValue(false);
+
+    await pressButton('Pause');
+
+    expect(listPostedUrls()).toEqual(['/trips/trip-jordan/pause']);
+  });
+
+  it('names the rides that pausing it cancels', async () => {
+    const { platform, pressButton } = await renderMyTrip({ upcomingRideCount: 2 }, [
+      buildReturnTrip({ upcomingRideCount: 3 }),
+    ]);
+    await pressButton('Pause');
+
+    await pressButton(/^Pause and cancel my rides/);
+
+    expect(platform.dialogs.confirm.mock.calls[0]?.[0].message).toContain('3 upcoming rides');
+  });
+
+  it('resumes it too when the user agrees', async () => {
+    const { pressButton } = await renderMyTrip({ status: 'paused' }, [
+      buildReturnTrip({ status: 'paused' }),
+    ]);
+
+    await pressButton('Resume');
+
+    expect(listPostedUrls()).toEqual(['/trips/trip-jordan/resume', '/trips/trip-return/resume']);
+  });
+});
+
 it('names the rides and requests that a deletion cancels', async () => {
   const { platform, pressButton } = await renderMyTrip({
     upcomingRideCount: 3,

@@ -8,6 +8,7 @@ import { api, type Trip } from '../../../services/api';
 import { useAppDispatch } from '../../../store';
 import { upsertCachedTrip } from '../tripCache';
 import { useCancellationWarning } from './useCancellationWarning';
+import { useReturnPausePrompt } from './useReturnPausePrompt';
 
 /** Pauses and resumes `trip`. Pausing asks first when it affects a ride or a request. */
 export function usePauseTrip(trip: Trip) {
@@ -20,19 +21,27 @@ export function usePauseTrip(trip: Trip) {
   const formatWarning = useCancellationWarning();
   const [sendPause, { isLoading: isPausing }] = api.usePauseTripMutation();
   const [sendResume] = api.useResumeTripMutation();
+  const returnPrompt = useReturnPausePrompt(tripId);
 
-  const applyResponse = async (response: Promise<Trip>, message: string): Promise<void> => {
+  const pauseTrip = async (cancelRides: boolean): Promise<void> => {
     try {
-      dispatch(upsertCachedTrip(await response));
-      showToast(message);
+      dispatch(upsertCachedTrip(await sendPause({ tripId, cancelRides }).unwrap()));
+      showToast(t('pause.done'));
+      await returnPrompt.offerReturnPause(cancelRides);
     } catch (error) {
       showErrorToast(error);
     }
   };
-  const pauseTrip = (cancelRides: boolean): Promise<void> =>
-    applyResponse(sendPause({ tripId, cancelRides }).unwrap(), t('pause.done'));
-  const resumeTrip = (): Promise<void> =>
-    applyResponse(sendResume({ tripId }).unwrap(), t('pause.resumed'));
+
+  const resumeTrip = async (): Promise<void> => {
+    try {
+      dispatch(upsertCachedTrip(await sendResume({ tripId }).unwrap()));
+      showToast(t('pause.resumed'));
+      await returnPrompt.offerReturnResume();
+    } catch (error) {
+      showErrorToast(error);
+    }
+  };
 
   const showRideOptions = (): void =>
     showMenu({
