@@ -28,6 +28,16 @@ describe('RequestDetailScreen', () => {
     expect(screen.getByLabelText('Map of Colorado Ave & 26th St')).toBeOnTheScreen();
   });
 
+  it('loads the chat before it is opened', async () => {
+    http.onGet(REQUEST_URL).reply(200, buildRideRequest());
+
+    await renderDetail();
+
+    expect(http.history.get.map(request => request.url)).toEqual(
+      expect.arrayContaining(['/chats/request-1', '/messages']),
+    );
+  });
+
   it('explains an expired request', async () => {
     http.onGet(REQUEST_URL).reply(200, buildRideRequest({ status: 'expired' }));
 

@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { RideRequest, Role } from '../../../services/api';
+import { useChatPrefetch } from '../../chat';
 import { NeighborFacts, NeighborHeader, NeighborMenuButton } from '../NeighborProfile';
 import { getDropOffPoint, getMeetingPoint } from '../stops';
 import { ClosedRequestButtons } from './ClosedRequestButtons';
@@ -36,6 +37,7 @@ export function RequestView({ request, query, visibleStop, onShowStop }: Request
   const { t } = useTranslation(['requests', 'common']);
   const { formatIntersection } = useFormatters();
   const actions = useRequestActions(request);
+  useChatPrefetch({ neighbor, requestId: request.id });
   const stop =
     (visibleStop === 'dropOff' ? getDropOffPoint(request) : null) ?? getMeetingPoint(request);
   const neighborRole = getNeighborRole(request);
