@@ -8,7 +8,7 @@ export const places = {
   },
   search: {
     label: 'Search for a place',
-    placeholder: { address: 'Address, corner or place', intersection: 'Two streets or a landmark' },
+    placeholder: { address: 'Address or corner', intersection: 'Two streets or a landmark' },
     clear: 'Clear search',
     results: 'Results',
     resultCount_one: '{{count}} result',
