@@ -7,6 +7,10 @@ def update_trip(user, trip, **changes):
     return user.put(f"/trips/{trip['id']}", json={**trip, **changes})
 
 
+def count_monday_seats(driver, trip):
+    return driver.list_items(f"/trips/{trip['id']}/occurrences")[0]["seatsAvailable"]
+
+
 @pytest.mark.parametrize("changes", [{"role": "rider"}, {"originLat": 34.1}, {"destLat": 34.05}])
 def test_role_and_route_are_locked_by_an_upcoming_ride(driver, driver_trip, ride, changes):
     assert read_error(update_trip(driver, driver_trip, **changes)) == (409, "trip_locked")
@@ -25,7 +29,36 @@ def test_seats_cannot_go_below_those_booked(driver, driver_trip, ride, second_ri
 def test_new_seat_count_applies_to_a_booked_date(driver, driver_trip, ride):
     read_json(update_trip(driver, driver_trip, seatsTotal=1))
 
-    assert driver.list_items(f"/trips/{driver_trip['id']}/occurrences")[0]["seatsAvailable"] == 0
+    assert count_monday_seats(driver, driver_trip) == 0
+
+
+@pytest.mark.parametrize(
+    ("window_start", "window_end", "expected_count"), [("07:30", "08:00", 2), ("10:00", "10:30", 0)]
+)
+def test_booked_date_takes_more_riders_only_near_its_agreed_time(
+    driver, driver_trip, ride, window_start, window_end, expected_count
+):
+    read_json(update_trip(driver, driver_trip, windowStart=window_start, windowEnd=window_end))
+
+    assert count_monday_seats(driver, driver_trip) == expected_count
+
+
+def test_date_stays_closed_while_a_ride_has_the_earlier_time(
+    driver, driver_trip, rider, ride, second_ride
+):
+    read_json(update_trip(driver, driver_trip, windowStart="10:00", windowEnd="10:30"))
+
+    rider.change_ride(ride, "cancel")
+
+    assert count_monday_seats(driver, driver_trip) == 0
+
+
+def test_date_opens_once_no_ride_has_the_earlier_time(driver, driver_trip, rider, ride):
+    read_json(update_trip(driver, driver_trip, windowStart="10:00", windowEnd="10:30"))
+
+    rider.change_ride(ride, "cancel")
+
+    assert count_monday_seats(driver, driver_trip) == 3
 
 
 def test_new_schedule_does_not_move_an_agreed_ride(driver, driver_trip, rider, ride):

@@ -1,6 +1,6 @@
 """Seats and shares of one driver's trip on one date. Writers hold the lock on the driver."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -13,11 +13,14 @@ from esquina.core.statements import build_any_id_filter
 from esquina.rides.errors import SEATS_BELOW_BOOKED
 from esquina.rides.events import publish_ride_state
 from esquina.rides.models import Ride, RideState, TripOccurrence
-from esquina.rides.queries import list_occurrence_rides
+from esquina.rides.queries import list_committed_rides, list_occurrence_rides
 from esquina.trips.cost import calculate_cost_split
 from esquina.trips.models import Trip
 from esquina.trips.schedule import convert_to_instant
 from esquina.trips.service import enqueue_match_scan
+
+# A ride that meets further than this from its trip's edited window is a separate drive.
+WINDOW_TOLERANCE = timedelta(minutes=30)
 
 OccurrenceMap = Mapping[tuple[UUID, date], TripOccurrence]
 
@@ -60,6 +63,7 @@ def set_rider_count(ride: Ride, rider_count: int) -> None:
 
 def recount_occurrence(session: Session, ride: Ride) -> None:
     """Update the seats and shares of the occurrence of `ride`, after `ride` has changed."""
+    trip = session.get_one(Trip, ride.driver_trip_id)
     occurrence = session.get_one(TripOccurrence, (ride.driver_trip_id, ride.ride_date))
     rides = list_occurrence_rides(session, occurrence.trip_id, occurrence.ride_date)
     if occurrence.seats_available == 0 and len(rides) < occurrence.seats_booked:
@@ -68,6 +72,7 @@ def recount_occurrence(session: Session, ride: Ride) -> None:
     occurrence.has_departed = any(other.state is not RideState.SCHEDULED for other in rides)
     if occurrence.has_departed:
         return
+    occurrence.seats_total = _count_total_seats(trip, rides)
     for other in rides:
         if other.rider_count != len(rides):
             set_rider_count(other, len(rides))
@@ -77,10 +82,12 @@ def recount_occurrence(session: Session, ride: Ride) -> None:
 def resize_occurrences(session: Session, trip: Trip, seats_total: int) -> None:
     """Apply `seats_total` to the occurrences of `trip` that are still ahead."""
     now = get_now()
+    committed_rides = list_committed_rides(session, [trip.id])
     for occurrence in load_occurrences(session, [trip.id]).values():
         window_end_at = convert_to_instant(occurrence.ride_date, trip.end_minute)
         if occurrence.seats_booked <= seats_total:
-            occurrence.seats_total = seats_total
+            rides = [ride for ride in committed_rides if ride.ride_date == occurrence.ride_date]
+            occurrence.seats_total = max(occurrence.seats_booked, _count_total_seats(trip, rides))
         elif window_end_at > now and not occurrence.has_departed:
             raise ApiError(
                 SEATS_BELOW_BOOKED,
@@ -88,3 +95,16 @@ def resize_occurrences(session: Session, trip: Trip, seats_total: int) -> None:
                 seat_count=occurrence.seats_booked,
                 ride_date=occurrence.ride_date,
             )
+
+
+def _count_total_seats(trip: Trip, rides: Sequence[Ride]) -> int:
+    """An occurrence whose `rides` were agreed under another window takes no further rider."""
+    if all(_is_near_window(ride, trip) for ride in rides):
+        return max(len(rides), trip.seats_total or 0)
+    return len(rides)
+
+
+def _is_near_window(ride: Ride, trip: Trip) -> bool:
+    start_at = convert_to_instant(ride.ride_date, trip.start_minute)
+    end_at = convert_to_instant(ride.ride_date, trip.end_minute)
+    return start_at - WINDOW_TOLERANCE <= ride.meet_at <= end_at + WINDOW_TOLERANCE
