@@ -13,6 +13,24 @@ def test_cancelled_date_cancels_only_its_own_rides(driver, driver_trip, rider, r
     assert [rider.get_ride(ride)["state"] for ride in rides] == ["cancelled", "scheduled"]
 
 
+def test_booked_date_stays_listed_after_its_weekday_is_removed(driver, driver_trip, ride):
+    driver.put(f"/trips/{driver_trip['id']}", json={**driver_trip, "days": [2]})
+
+    occurrence = driver.list_items(f"/trips/{driver_trip['id']}/occurrences")[0]
+
+    assert (occurrence["rideDate"], occurrence["riderNames"]) == (MONDAY, ["Jordan"])
+
+
+def test_booked_date_can_be_cancelled_after_its_weekday_is_removed(
+    driver, driver_trip, rider, ride
+):
+    driver.put(f"/trips/{driver_trip['id']}", json={**driver_trip, "days": [2]})
+
+    change_occurrence(driver, driver_trip, "cancel")
+
+    assert rider.get_ride(ride)["state"] == "cancelled"
+
+
 def test_booked_rider_is_notified(driver, driver_trip, rider, ride, list_notification_kinds):
     change_occurrence(driver, driver_trip, "cancel")
 

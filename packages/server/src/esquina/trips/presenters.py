@@ -17,6 +17,7 @@ from esquina.trips.models import Role, Trip, TripStatus
 from esquina.trips.schedule import (
     Schedule,
     convert_to_wall_time,
+    get_first_open_date,
     has_schedule_ended,
     list_bookable_dates,
     list_day_indexes,
@@ -100,18 +101,25 @@ def present_estimate(route: schemas.RouteInput, driver: User) -> schemas.TripEst
 
 
 def present_occurrences(session: Session, trip: Trip) -> schemas.TripOccurrencePage:
+    if trip.role is Role.RIDER:
+        return schemas.TripOccurrencePage(items=[])
+    now = get_now()
     occurrences = load_occurrences(session, [trip.id])
-    ride_dates = list_bookable_dates(trip.schedule, get_now()) if trip.role is Role.DRIVER else []
     rides = list_committed_rides(session, [trip.id])
+    bookable_dates = list_bookable_dates(trip.schedule, now)
+    # An agreed ride keeps its date after that weekday is removed from the trip.
+    first_date = get_first_open_date(trip.start_minute, now)
+    booked_dates = {ride.ride_date for ride in rides if ride.ride_date >= first_date}
     riders = load_public_users(session, trip.owner_id, (ride.rider_id for ride in rides))
     items = []
-    for ride_date in ride_dates:
+    for ride_date in sorted(booked_dates.union(bookable_dates)):
         occurrence = occurrences.get((trip.id, ride_date))
+        seat_count = count_available_seats(trip, ride_date, occurrences)
         items.append(
             schemas.TripOccurrence(
                 ride_date=ride_date,
                 seats_booked=occurrence.seats_booked if occurrence else 0,
-                seats_available=count_available_seats(trip, ride_date, occurrences),
+                seats_available=seat_count if ride_date in bookable_dates else 0,
                 is_cancelled=occurrence is not None and occurrence.is_cancelled,
                 rider_names=[
                     riders[ride.rider_id].first_name

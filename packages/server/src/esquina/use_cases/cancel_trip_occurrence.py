@@ -15,7 +15,7 @@ from esquina.rides.occurrences import get_or_create_occurrence
 from esquina.rides.queries import list_occurrence_rides
 from esquina.rides.transitions import cancel_rides
 from esquina.trips.models import Role
-from esquina.trips.schedule import list_bookable_dates
+from esquina.trips.schedule import get_first_open_date, list_bookable_dates
 from esquina.trips.service import enqueue_match_scan, get_own_trip
 from esquina.users.locks import lock_users
 from esquina.users.models import User
@@ -44,6 +44,12 @@ def _lock_occurrence(
 ) -> TripOccurrence:
     lock_users(session, driver.id)
     trip = get_own_trip(session, driver, trip_id)
-    if trip.role is Role.RIDER or ride_date not in list_bookable_dates(trip.schedule, get_now()):
+    now = get_now()
+    if trip.role is Role.RIDER or ride_date < get_first_open_date(trip.start_minute, now):
+        raise ApiError(OCCURRENCE_NOT_FOUND)
+    # A stored occurrence can have rides on a weekday that was removed from the trip.
+    if occurrence := session.get(TripOccurrence, (trip.id, ride_date)):
+        return occurrence
+    if ride_date not in list_bookable_dates(trip.schedule, now):
         raise ApiError(OCCURRENCE_NOT_FOUND)
     return get_or_create_occurrence(session, trip, ride_date)
