@@ -15,8 +15,8 @@ import { Text } from '../content/Text';
 
 const DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
-// Clears the tab bar or a footer with one button.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar or a footer with two buttons.
+const BOTTOM_OFFSET = 132;
 
 interface ToastMessage {
   text: string;
