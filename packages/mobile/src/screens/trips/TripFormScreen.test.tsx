@@ -246,6 +246,20 @@ describe('an existing trip', () => {
     expect(getRequestBodies('put', '/trips/trip-jordan')).toMatchObject([schedule]);
   });
 
+  it.each([
+    ['applies an edit to the return trip by default', false, true],
+    ['leaves the return trip unchanged when its switch is off', true, false],
+  ])('%s', async (_name, isSwitchPressed, updateLinkedTrip) => {
+    const returnTrip = buildTrip({ id: 'trip-return', outboundTripId: 'trip-jordan' });
+    http.onGet('/trips').reply(200, buildPage([buildTrip(), returnTrip]));
+    const { user, pressButton } = await renderForm({ tripId: 'trip-jordan' });
+    if (isSwitchPressed) await user.press(screen.getByRole('switch', { name: /trip back/ }));
+
+    await pressButton('Save changes');
+
+    expect(http.history.put[0]?.params).toEqual({ updateLinkedTrip });
+  });
+
   it('locks the role and route of a trip with rides', async () => {
     http.onGet('/trips').reply(200, buildPage([buildTrip({ isRouteLocked: true })]));
 

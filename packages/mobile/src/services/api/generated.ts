@@ -106,6 +106,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/trips/${encodeURIComponent(String(queryArg.tripId))}`,
         method: 'PUT',
         body: queryArg.tripUpdate,
+        params: {
+          updateLinkedTrip: queryArg.updateLinkedTrip,
+        },
       }),
     }),
     deleteTrip: build.mutation<DeleteTripApiResponse, DeleteTripApiArg>({
@@ -449,6 +452,7 @@ export type GetTripApiArg = {
 export type UpdateTripApiResponse = /** status 200 Successful Response */ Trip;
 export type UpdateTripApiArg = {
   tripId: string;
+  updateLinkedTrip?: boolean;
   tripUpdate: TripUpdate;
 };
 export type DeleteTripApiResponse = unknown;

@@ -66,3 +66,10 @@ TRIP_LOCKED = ErrorType(
     en="This trip has rides coming up, so its role and route can’t change.",
     es="Esta ruta tiene viajes apartados, así que no puedes cambiar quién maneja ni el recorrido.",
 )
+LINKED_TRIP_LOCKED = ErrorType(
+    status=409,
+    code="linked_trip_locked",
+    en="The other direction has rides coming up, so its role and route can’t change.",
+    es="La otra dirección tiene viajes apartados, así que no puede cambiar quién maneja ni el "
+    "recorrido.",
+)

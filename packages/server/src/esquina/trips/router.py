@@ -11,6 +11,7 @@ from esquina.use_cases import cancel_trip_occurrence as occurrence_use_case
 from esquina.use_cases import delete_trip as delete_use_case
 from esquina.use_cases import pause_trip as pause_use_case
 from esquina.use_cases import post_trip as post_use_case
+from esquina.use_cases import update_round_trip as round_trip_use_case
 from esquina.use_cases import update_trip as update_use_case
 
 TRIP_SAVE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="trip_saves")
@@ -51,9 +52,18 @@ def get_trip(trip_id: TripId, caller: CurrentCaller) -> schemas.Trip:
 
 
 @router.put("/{tripId}")
-def update_trip(trip_id: TripId, body: schemas.TripUpdate, caller: CurrentCaller) -> schemas.Trip:
+def update_trip(
+    trip_id: TripId,
+    body: schemas.TripUpdate,
+    caller: CurrentCaller,
+    update_linked_trip: Annotated[bool, Query(alias="updateLinkedTrip")] = False,
+) -> schemas.Trip:
+    """With `updateLinkedTrip`, the other direction gets the same changes, except the window."""
     with caller.begin_transaction(TRIP_SAVE_RATE_LIMIT) as (session, user):
-        trip = update_use_case.update_trip(session, user, trip_id, body)
+        if update_linked_trip:
+            trip = round_trip_use_case.update_round_trip(session, user, trip_id, body)
+        else:
+            trip = update_use_case.update_trip(session, user, trip_id, body)
         return presenters.present_trip(session, trip)
 
 
@@ -92,7 +102,7 @@ def resume_trip(trip_id: TripId, caller: CurrentCaller) -> schemas.Trip:
 
 @router.get("/{tripId}/occurrences")
 def list_trip_occurrences(trip_id: TripId, caller: CurrentCaller) -> schemas.TripOccurrencePage:
-    """List the bookable dates of a driver's trip on one page."""
+    """List the bookable and booked dates of a driver's trip on one page."""
     with caller.begin_transaction() as (session, user):
         return presenters.present_occurrences(session, service.get_own_trip(session, user, trip_id))
 

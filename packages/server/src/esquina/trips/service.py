@@ -16,7 +16,13 @@ from esquina.trips import errors
 from esquina.trips.cost import estimate_road_miles
 from esquina.trips.models import MatchScan, Role, Trip, TripStatus
 from esquina.trips.route_grid import calculate_route_key
-from esquina.trips.schedule import build_schedule, has_schedule_ended, list_day_indexes, shift_days
+from esquina.trips.schedule import (
+    build_schedule,
+    calculate_return_day_offset,
+    has_schedule_ended,
+    list_day_indexes,
+    shift_days,
+)
 from esquina.trips.schemas import ReturnTripCreate, TripCreate, TripUpdate, TripWindow
 from esquina.trips.validation import parse_schedule, validate_trip, validate_window
 from esquina.users.locks import lock_users
@@ -69,6 +75,14 @@ def find_return_trip(session: Session, owner: User, outbound: Trip) -> Trip | No
     return next((trip for trip in trips if trip.outbound_trip_id == outbound.id), None)
 
 
+def find_linked_trip(session: Session, owner: User, trip: Trip) -> Trip | None:
+    """Return the return trip of `trip`, or its outbound trip."""
+    for other in list_own_trips(session, owner):
+        if other.outbound_trip_id == trip.id or other.id == trip.outbound_trip_id:
+            return other
+    return None
+
+
 def create_trip(session: Session, owner: User, body: TripCreate) -> Trip:
     """Store the outbound trip of `body`. The caller holds the lock on `owner`."""
     validate_trip(body)
@@ -95,8 +109,7 @@ def build_return_trip_fields(outbound: Trip, window: TripWindow, window_field: s
     days = outbound.single_date or list_day_indexes(outbound.day_mask)
     schedule = build_schedule(window.window_start, window.window_end, days)
     validate_window(schedule, window_field)
-    if schedule.start_minute <= outbound.start_minute:
-        schedule = shift_days(schedule, 1)
+    schedule = shift_days(schedule, calculate_return_day_offset(outbound.schedule, schedule))
     if has_schedule_ended(schedule, get_now()):
         raise ApiError(errors.DATE_IN_PAST, window_field)
     return TripUpdate(

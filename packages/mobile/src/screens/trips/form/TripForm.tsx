@@ -1,13 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hand from 'lucide-react-native/icons/hand';
 import Users from 'lucide-react-native/icons/users';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Header, Notice, Screen } from '../../../components';
 import type { MatchSuggestion, Trip } from '../../../services/api';
 import { DayFields } from './DayFields';
 import { EstimateNotice } from './EstimateNotice';
+import { LinkedTripField } from './LinkedTripField';
 import { OptionFields } from './OptionFields';
 import { RouteFields } from './RouteFields';
 import { useTripForm } from './useTripForm';
@@ -21,11 +22,14 @@ interface TripFormProps {
 
 export function TripForm({ trip, suggestion }: TripFormProps) {
   const { t } = useTranslation('trips');
-  const { form, formError, hasFieldError, isSubmitting, submitForm } = useTripForm(
+  const { form, formError, hasFieldError, isSubmitting, linkedTrip, submitForm } = useTripForm(
     trip,
     suggestion,
   );
   const { control } = form;
+  const updateLinkedTrip = useWatch({ control, name: 'updateLinkedTrip' });
+  const editedTrips = updateLinkedTrip ? [trip, linkedTrip] : [trip];
+  const hasPendingRequests = editedTrips.some(item => item?.pendingRequestCount);
 
   return (
     <Screen
@@ -67,8 +71,9 @@ export function TripForm({ trip, suggestion }: TripFormProps) {
       />
       <DayFields control={control} />
       <OptionFields control={control} canAddReturnTrip={!trip} />
+      {linkedTrip && <LinkedTripField control={control} linkedTrip={linkedTrip} />}
       <EstimateNotice control={control} />
-      {trip && trip.pendingRequestCount > 0 && form.formState.isDirty && (
+      {hasPendingRequests && form.formState.isDirty && (
         <Notice tone="warning" icon={Hand} message={t('form.pendingRequests')} />
       )}
     </Screen>

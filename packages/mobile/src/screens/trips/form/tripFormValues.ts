@@ -25,6 +25,8 @@ export interface TripFormValues {
   seatsTotal: number;
   /** Null without a return trip. */
   returnWindow: TripWindow | null;
+  /** Whether an edit also applies to the other direction of a round trip. */
+  updateLinkedTrip: boolean;
 }
 
 const DEFAULT_WINDOW: TripWindow = { windowStart: '07:00', windowEnd: '07:30' };
@@ -39,6 +41,7 @@ function buildScheduleValues({ windowStart, windowEnd, days, date }: TripSchedul
     days: days ?? DEFAULT_DAYS,
     date: date ?? addDays(getServiceDate(), 1),
     returnWindow: null,
+    updateLinkedTrip: true,
   } as const;
 }
 

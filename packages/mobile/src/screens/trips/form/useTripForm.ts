@@ -10,8 +10,8 @@ import {
   useServerError,
 } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/types';
-import { api, type MatchSuggestion, type Trip } from '../../../services/api';
-import { useAppDispatch } from '../../../store';
+import { api, selectTripsQuery, type MatchSuggestion, type Trip } from '../../../services/api';
+import { useAppDispatch, useAppSelector, type RootState } from '../../../store';
 import { upsertCachedTrip } from '../tripCache';
 import {
   buildExistingTripValues,
@@ -27,12 +27,22 @@ const FORM_FIELDS_BY_API_FIELD = {
   'returnTrip.windowEnd': 'returnWindow',
 } as const;
 
+/** Returns the other direction of a round trip, unless it is archived. */
+function selectLinkedTrip(state: RootState, trip: Trip): Trip | undefined {
+  return selectTripsQuery(state).data?.items.find(
+    other =>
+      other.status !== 'archived' &&
+      (other.outboundTripId === trip.id || other.id === trip.outboundTripId),
+  );
+}
+
 /** The state of the form that edits `trip`, or creates a trip when it is undefined. */
 export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion | undefined) {
   const { t } = useTranslation('trips');
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const profile = useCurrentUser()?.profile;
+  const linkedTrip = useAppSelector(state => trip && selectLinkedTrip(state, trip));
   const { showToast } = useToast();
   const newTripId = useClientId();
   const returnTripId = useClientId();
@@ -59,7 +69,8 @@ export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion 
 
   const submitChanges = async (tripId: string, values: TripFormValues): Promise<void> => {
     const tripUpdate = buildTripUpdate(values);
-    dispatch(upsertCachedTrip(await updateTrip({ tripId, tripUpdate }).unwrap()));
+    const updateLinkedTrip = linkedTrip !== undefined && values.updateLinkedTrip;
+    dispatch(upsertCachedTrip(await updateTrip({ tripId, tripUpdate, updateLinkedTrip }).unwrap()));
     showToast(t('form.updated'));
     allowRemoval();
     if (navigation.isFocused()) navigation.goBack();
@@ -70,5 +81,5 @@ export function useTripForm(trip: Trip | undefined, suggestion: MatchSuggestion 
   );
   const hasFieldError = Object.keys(errors).some(name => name !== 'root');
 
-  return { form, formError, hasFieldError, isSubmitting, submitForm };
+  return { form, formError, hasFieldError, isSubmitting, linkedTrip, submitForm };
 }
