@@ -27,6 +27,12 @@ it("labels the amount as the neighbor's share when the neighbor rides", async ()
   expect(screen.getByText('their share')).toBeOnTheScreen();
 });
 
+it("labels the seats as the user's own when the neighbor rides", async () => {
+  await renderCard({ trip: buildPublicTrip({ role: 'rider' }), seatsFree: 2 });
+
+  expect(screen.getByText('You have 2 seats')).toBeOnTheScreen();
+});
+
 it('shows a single date with its weekday', async () => {
   await renderCard({ trip: buildPublicTrip({ days: null, date: '2027-01-20' }) });
 

@@ -58,7 +58,9 @@ export function MatchCard({ match, onPress }: MatchCardProps) {
         <Badge
           tone="success"
           icon={Armchair}
-          label={t('match.seatsFree', { count: match.seatsFree })}
+          label={t(trip.role === 'driver' ? 'match.seatsFree' : 'match.ownSeatsFree', {
+            count: match.seatsFree,
+          })}
         />
       </Row>
     </Card>
