@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import moment from 'moment-timezone';
 
 import type { MatchPage, Ride, RideRequest } from '../packages/mobile/src/services/api/generated';
@@ -42,6 +44,20 @@ test('the return trip can be added to a posted trip', async ({ createUser }) => 
     { id },
     { outboundTripId: id, windowStart: '17:00' },
   ]);
+});
+
+test('new days apply to both directions of a round trip', async ({ createUser }) => {
+  const user = await createUser('Jordan');
+  const returnTrip = { id: randomUUID(), windowStart: '17:00', windowEnd: '17:30' };
+  await postTrip(user, 'rider', { days: [1, 5], returnTrip });
+  const page = await user.openApp();
+  await openMyTrip(page);
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect.poll(() => listTrips(user)).toMatchObject([{ days: [1] }, { days: [1] }]);
 });
 
 test('a paused trip is hidden from neighbors until it is resumed', async ({ createUser }) => {

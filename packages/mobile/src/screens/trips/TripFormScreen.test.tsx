@@ -249,11 +249,11 @@ describe('an existing trip', () => {
   it.each([
     ['applies an edit to the return trip by default', false, true],
     ['leaves the return trip unchanged when its switch is off', true, false],
-  ])('%s', async (_name, isSwitchPressed, updateLinkedTrip) => {
+  ])('%s', async (_name, isTurnedOff, updateLinkedTrip) => {
     const returnTrip = buildTrip({ id: 'trip-return', outboundTripId: 'trip-jordan' });
     http.onGet('/trips').reply(200, buildPage([buildTrip(), returnTrip]));
-    const { user, pressButton } = await renderForm({ tripId: 'trip-jordan' });
-    if (isSwitchPressed) await user.press(screen.getByRole('switch', { name: /trip back/ }));
+    const { pressButton } = await renderForm({ tripId: 'trip-jordan' });
+    if (isTurnedOff) fireEvent(screen.getByRole('switch'), 'valueChange', false);
 
     await pressButton('Save changes');
 
