@@ -189,6 +189,28 @@ test('sharing stops when the ride ends automatically', async ({
   expect(await listFurtherPositions(page, sentData)).toEqual([]);
 });
 
+test('a ride started hours early stops sharing at its timeout, and can start again', async ({
+  createUser,
+  setClock,
+  countLocationRows,
+}) => {
+  const driver = await createUser('Marisol');
+  driver.allowFailedRequest(/409.*\/location/);
+  const { ride } = await bookRide(driver, await createUser('Jordan'));
+  await setClock(`${getLocalDate(1)}T01:00`);
+  await driver.api.post(`/rides/${ride.id}/start`);
+  const sentData = recordSentData(driver.page);
+  const page = await openNextRide(driver);
+  await expect.poll(countLocationRows).toBe(1);
+
+  await setClock(`${getLocalDate(1)}T07:00`);
+
+  await expect(getButton(page, 'Set off')).toBeVisible();
+  await expect.poll(() => listFurtherPositions(page, sentData)).toEqual([]);
+  await getButton(page, 'Set off').click();
+  await expect.poll(countLocationRows).toBe(1);
+});
+
 test('Set off starts the rides of both riders', async ({
   createUser,
   setClock,

@@ -12,6 +12,9 @@ import {
 } from '../services/api';
 import { receiveFrame } from './realtimeSlice';
 
+// Longer than any response is delayed, and shorter than the server's timeout of a live ride.
+const MAX_RESPONSE_DELAY_MS = 60 * 60_000;
+
 /** `unavailable`: the user drives a live ride, but the device provides no position. */
 export type SharingStatus = 'inactive' | 'active' | 'unavailable';
 
@@ -23,6 +26,8 @@ export interface StoredDriverLocation extends DriverLocation {
 interface DriverLocationState {
   /** Null when the server has no point for the ride; absent until the server has answered. */
   locationsByRideId: Record<string, StoredDriverLocation | null>;
+  /** The `startedAt` of each live ride, in epoch milliseconds. */
+  startTimestampsByRideId: Record<string, number>;
   /** The live rides that the current user drives. Sharing runs while this is not empty. */
   drivenRideIds: string[];
   sharingStatus: SharingStatus;
@@ -30,31 +35,60 @@ interface DriverLocationState {
 
 const initialState: DriverLocationState = {
   locationsByRideId: {},
+  startTimestampsByRideId: {},
   drivenRideIds: [],
   sharingStatus: 'inactive',
 };
 
 function removeRide(state: DriverLocationState, rideId: string): void {
   delete state.locationsByRideId[rideId];
+  delete state.startTimestampsByRideId[rideId];
   state.drivenRideIds = state.drivenRideIds.filter(id => id !== rideId);
 }
 
-function isFinalState(rideState: RideState): boolean {
-  return rideState === 'ended' || rideState === 'cancelled';
-}
-
-/** Ignores a scheduled ride: a response from before its start can arrive after the start's. */
-function trackRides(state: DriverLocationState, rides: readonly Ride[]): void {
-  for (const ride of rides) {
-    const isDriven = ride.state === 'live' && ride.role === 'driver';
-    if (isDriven && !state.drivenRideIds.includes(ride.id)) state.drivenRideIds.push(ride.id);
-    if (isFinalState(ride.state)) removeRide(state, ride.id);
+function addRideIfLive(state: DriverLocationState, ride: Ride): void {
+  if (ride.state !== 'live' || ride.startedAt === null) return;
+  const startTimestamp = Date.parse(ride.startedAt);
+  state.startTimestampsByRideId[ride.id] = startTimestamp;
+  if (ride.role === 'driver' && !state.drivenRideIds.includes(ride.id)) {
+    state.drivenRideIds.push(ride.id);
+  }
+  // The ride can have timed out and restarted while the app was in the background.
+  const location = state.locationsByRideId[ride.id];
+  if (location && Date.parse(location.updatedAt) < startTimestamp) {
+    state.locationsByRideId[ride.id] = null;
   }
 }
 
-function trackUpcomingRides(state: DriverLocationState, data: PagedData<Ride>): void {
+/**
+ * A live ride that times out before `meetAt` becomes scheduled again. Soon after the start, that
+ * state is ignored instead: a response from before the start can arrive after the start's.
+ */
+function removeRideIfStopped(
+  state: DriverLocationState,
+  rideId: string,
+  rideState: RideState,
+  receivedAt: number,
+): void {
+  const elapsedMs = receivedAt - (state.startTimestampsByRideId[rideId] ?? receivedAt);
+  const hasTimedOut = rideState === 'scheduled' && elapsedMs > MAX_RESPONSE_DELAY_MS;
+  if (hasTimedOut || rideState === 'ended' || rideState === 'cancelled') removeRide(state, rideId);
+}
+
+function trackRides(state: DriverLocationState, rides: readonly Ride[], receivedAt: number): void {
+  for (const ride of rides) {
+    addRideIfLive(state, ride);
+    removeRideIfStopped(state, ride.id, ride.state, receivedAt);
+  }
+}
+
+function trackUpcomingRides(
+  state: DriverLocationState,
+  data: PagedData<Ride>,
+  receivedAt: number,
+): void {
   const rides = getPagedItems(data);
-  trackRides(state, rides);
+  trackRides(state, rides, receivedAt);
   if (data.pages.at(-1)?.nextCursor !== null) return;
   // A ride that is absent from the complete list has ended or was cancelled.
   for (const rideId of [...state.drivenRideIds, ...Object.keys(state.locationsByRideId)]) {
@@ -84,7 +118,9 @@ export const driverLocationSlice = createSlice({
   initialState,
   reducers: {
     removeLiveRide: (state, action: PayloadAction<string>) => removeRide(state, action.payload),
-    restoreLiveRides: (state, action: PayloadAction<Ride[]>) => trackRides(state, action.payload),
+    restoreLiveRides: (state, action: PayloadAction<Ride[]>) => {
+      action.payload.forEach(ride => addRideIfLive(state, ride));
+    },
     setSharingStatus: (state, action: PayloadAction<SharingStatus>) => {
       state.sharingStatus = action.payload;
     },
@@ -93,15 +129,18 @@ export const driverLocationSlice = createSlice({
     builder
       .addCase(receiveFrame, (state, { payload: frame, meta }) => {
         if (frame.type === 'driver.location') storeLocation(state, frame.location, meta.receivedAt);
-        if (frame.type === 'ride.state' && isFinalState(frame.state))
-          removeRide(state, frame.rideId);
+        if (frame.type === 'ride.state') {
+          removeRideIfStopped(state, frame.rideId, frame.state, meta.receivedAt);
+        }
       })
       .addMatcher(getDriverLocation.matchFulfilled, (state, { payload: { location }, meta }) => {
         if (location) storeLocation(state, location, meta.fulfilledTimeStamp);
         else state.locationsByRideId[meta.arg.originalArgs.rideId] ??= null;
       })
       .addMatcher(listRidePages.matchFulfilled, (state, { payload, meta }) => {
-        if (meta.arg.originalArgs.scope === 'upcoming') trackUpcomingRides(state, payload);
+        if (meta.arg.originalArgs.scope === 'upcoming') {
+          trackUpcomingRides(state, payload, meta.fulfilledTimeStamp);
+        }
       })
       .addMatcher(
         isAnyOf(
@@ -110,7 +149,8 @@ export const driverLocationSlice = createSlice({
           endRide.matchFulfilled,
           cancelRide.matchFulfilled,
         ),
-        (state, { payload: ride }) => trackRides(state, [ride, ...ride.otherRides]),
+        (state, { payload: ride, meta }) =>
+          trackRides(state, [ride, ...ride.otherRides], meta.fulfilledTimeStamp),
       );
   },
   selectors: {

@@ -24,6 +24,7 @@ import { api, type ClientFrame, type Ride } from '../api';
 import { startLocationSharing } from './locationSharing';
 
 const LOCATION_URL = '/rides/ride-1/location';
+const RIDE_TIMEOUT_MS = 3 * 60 * 60_000;
 const drivenRide = buildDrivenRide('Ana', LIVE_RIDE);
 
 async function startService(rides: Ride[] = [drivenRide], testPlatform = createTestPlatform()) {
@@ -83,6 +84,14 @@ describe('starting', () => {
     const { store } = await createTestStore({ platform, isOnline: false });
     startLocationSharing(store, platform);
     expect(platform.location.startSharing).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts the watch again when a ride restarts after its timeout', async () => {
+    const { platform, loadRides, receiveRideState } = await startService();
+    jest.setSystemTime(Date.now() + RIDE_TIMEOUT_MS);
+    receiveRideState('scheduled');
+    await loadRides([{ ...drivenRide, startedAt: new Date().toISOString() }]);
+    expect(platform.location.startSharing).toHaveBeenCalledTimes(2);
   });
 
   it('starts a refused watch again when the app returns to the foreground', async () => {
@@ -200,6 +209,20 @@ describe('stopping', () => {
     const { platform, loadRides } = await startService();
     await loadRides([buildDrivenRide('Ana')]);
     expect(platform.location.stopSharing).not.toHaveBeenCalled();
+  });
+
+  it('stops on the ride.state event of a timeout before the meeting time', async () => {
+    const { platform, receiveRideState } = await startService();
+    jest.setSystemTime(Date.now() + RIDE_TIMEOUT_MS);
+    receiveRideState('scheduled');
+    expect(platform.location.stopSharing).toHaveBeenCalled();
+  });
+
+  it('stops when the refetched list shows a timeout before the meeting time', async () => {
+    const { platform, loadRides } = await startService();
+    jest.setSystemTime(Date.now() + RIDE_TIMEOUT_MS);
+    await loadRides([buildDrivenRide('Ana')]);
+    expect(platform.location.stopSharing).toHaveBeenCalled();
   });
 
   it('stops when the ride is absent from the refetched list', async () => {

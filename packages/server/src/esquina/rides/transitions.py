@@ -1,4 +1,4 @@
-"""Ends and cancels rides that the caller has locked and found to be active."""
+"""Ends, cancels and resets rides that the caller has locked and found to be active."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
@@ -23,7 +23,7 @@ from esquina.rides.occurrences import recount_occurrence
 def end_rides(session: Session, rides: Sequence[Ride]) -> None:
     for ride in rides:
         ride.state, ride.ended_at = RideState.ENDED, get_now()
-    _finalize_rides(session, rides)
+    _complete_transition(session, rides)
 
 
 def cancel_rides(session: Session, rides: Sequence[Ride], cancelled_by: UUID | None) -> None:
@@ -32,9 +32,19 @@ def cancel_rides(session: Session, rides: Sequence[Ride], cancelled_by: UUID | N
         ride.state, ride.cancelled_at = RideState.CANCELLED, get_now()
         ride.cancelled_by_role = ride.get_role(cancelled_by) if cancelled_by else None
         ride.share_each = Decimal(0)
-    _finalize_rides(session, rides)
+    _complete_transition(session, rides)
     if cancelled_by:
         notify_neighbors(session, NotificationKind.RIDE_CANCELLED, rides, cancelled_by)
+
+
+def reset_rides(session: Session, rides: Sequence[Ride]) -> None:
+    """Return live `rides` to the scheduled state, from which the driver can start them again."""
+    for ride in rides:
+        ride.state = RideState.SCHEDULED
+    _complete_transition(session, rides)
+    # Last, because `_complete_transition` reads `started_at` to expire the set-off notification.
+    for ride in rides:
+        ride.started_at = ride.driver_arrived_at = None
 
 
 def group_rides_by_neighbor(rides: Iterable[Ride], user_id: UUID) -> dict[UUID | None, list[Ride]]:
@@ -68,7 +78,7 @@ def notify_neighbors(
     create_notifications(session, *drafts)
 
 
-def _finalize_rides(session: Session, rides: Sequence[Ride]) -> None:
+def _complete_transition(session: Session, rides: Sequence[Ride]) -> None:
     for ride in rides:
         session.execute(delete(DriverLocation).where(DriverLocation.ride_id == ride.id))
         if ride.started_at or ride.confirmation_requested_at:

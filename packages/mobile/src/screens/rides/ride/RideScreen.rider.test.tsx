@@ -8,12 +8,13 @@ import {
   buildPublicUser,
   buildRideDetail,
   createTestPlatform,
+  flushRequests,
   http,
   LIVE_RIDE,
   renderScreen,
 } from '../../../../test';
 import { Text } from '../../../components/content/Text';
-import type { DriverLocation, RideDetail } from '../../../services/api';
+import { api, type DriverLocation, type RideDetail } from '../../../services/api';
 import { receiveFrame, type AppStore } from '../../../store';
 import { RideScreen } from './RideScreen';
 
@@ -108,6 +109,15 @@ describe('a live ride', () => {
     const { store } = await renderLiveRide();
     receiveLocation(store, { etaMinutes: 9, updatedAt: '2027-01-11T15:03:50Z' });
     expect(screen.getByText('About 6 min away')).toBeOnTheScreen();
+  });
+
+  it('removes a point from before the ride’s latest start', async () => {
+    const { store } = await renderLiveRide();
+    const restartedRide = buildRideDetail({ ...LIVE_RIDE, startedAt: '2027-01-11T19:00:00Z' });
+    http.onGet('/rides/ride-1').reply(200, restartedRide);
+    act(() => void store.dispatch(api.util.invalidateTags(['Rides'])));
+    await flushRequests();
+    expect(screen.queryByLabelText('Marisol’s car')).not.toBeOnTheScreen();
   });
 
   it('polls the location while the socket is down', async () => {
