@@ -2,6 +2,9 @@ import pytest
 
 from tests.support.api_user import MONDAY, TUESDAY, build_request_body, read_error, read_json
 
+LONG_BEACH_MEETING = {"meetLat": 33.775, "meetLng": -118.185}
+LONG_BEACH_DROP_OFF = {"dropOffLabel": "7th St", "dropOffLat": 33.775, "dropOffLng": -118.185}
+
 
 def test_request_waits_for_an_answer_and_books_nothing(rider, ride_request):
     assert ride_request["status"] == "pending"
@@ -82,6 +85,8 @@ def test_dates_are_sorted_and_deduplicated(rider, rider_trip, driver_trip):
         ({"note": "a" * 201}, "text_too_long", "note"),
         ({"meetLat": 33.836, "meetLng": -117.914}, "outside_service_area", "meetLabel"),
         ({"dropOffLabel": "Colorado Ave & 26th St"}, "invalid_value", "dropOffLabel"),
+        (LONG_BEACH_MEETING, "meet_point_off_route", "meetLabel"),
+        (LONG_BEACH_DROP_OFF, "drop_off_point_off_route", "dropOffLabel"),
     ],
 )
 def test_invalid_request_is_refused_under_its_field(
@@ -92,6 +97,34 @@ def test_invalid_request_is_refused_under_its_field(
     error = rider.post("/requests", json=body).json()
 
     assert (error["code"], error["field"]) == (expected_code, expected_field)
+
+
+def test_off_route_refusal_has_the_distance_from_the_senders_own_origin(rider, driver_trip):
+    rider_trip = rider.post_trip("rider", originLat=34.14)
+    body = build_request_body(rider_trip, driver_trip, **LONG_BEACH_MEETING)
+
+    assert "25 miles from your start" in rider.post("/requests", json=body).json()["message"]
+
+
+@pytest.mark.parametrize(
+    ("lat", "lng"),
+    [(34.146, -118.145), (34.035, -118.27), (34.01, -118.496)],
+    ids=["behind_the_origin", "beside_the_route", "past_the_destination"],
+)
+def test_meet_point_near_the_route_is_accepted(rider, rider_trip, driver_trip, lat, lng):
+    body = build_request_body(rider_trip, driver_trip, meetLat=lat, meetLng=lng)
+
+    assert rider.post("/requests", json=body).status_code == 201
+
+
+def test_long_trip_allows_a_meet_point_on_a_highway_around_the_mountains(driver, rider):
+    lancaster = {"originLat": 34.69, "originLng": -118.14}
+    downtown = {"destLat": 34.05, "destLng": -118.25}
+    driver_trip = driver.post_trip("driver", **lancaster, **downtown)
+    rider_trip = rider.post_trip("rider", **lancaster, **downtown)
+    body = build_request_body(rider_trip, driver_trip, meetLat=34.335, meetLng=-118.507)
+
+    assert rider.post("/requests", json=body).status_code == 201
 
 
 def test_request_between_trips_that_do_not_match_is_refused(rider, driver_trip):

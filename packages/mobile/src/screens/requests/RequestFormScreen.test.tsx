@@ -195,6 +195,18 @@ describe('RequestFormScreen', () => {
     expect(screen.getByDisplayValue('Always early')).toBeOnTheScreen();
   });
 
+  it('clears a refusal of the meeting point when another one is chosen', async () => {
+    const { user } = await renderForm();
+    const message = 'This corner is off your route.';
+    http.onPost('/requests').reply(422, buildErrorBody({ field: 'meetLabel', message }));
+    await submitForm();
+    expect(screen.getByText(message)).toBeOnTheScreen();
+
+    await user.press(screen.getByRole('radio', { name: /Meridian St/ }));
+
+    expect(screen.queryByText(message)).not.toBeOnTheScreen();
+  });
+
   it('reuses the request ID on retry', async () => {
     const { user } = await renderForm();
     http.onPost('/requests').networkError();

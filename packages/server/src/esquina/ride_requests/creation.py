@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.errors import ID_CONFLICT, INVALID_VALUE, ApiError
-from esquina.core.geometry import Point
+from esquina.core.geometry import Point, calculate_distance_miles
 from esquina.core.outbox import publish_event
 from esquina.geocoding.service_area import validate_service_area
 from esquina.matching.pairs import TripPair, get_trip_pair
@@ -30,6 +30,10 @@ from esquina.trips.service import get_own_trip
 from esquina.users.locks import lock_users
 from esquina.users.models import User
 
+# A stop within 4 miles of either end adds at most 8. A long trip's roads stray further.
+DETOUR_ALLOWANCE_MILES = 8
+DETOUR_ALLOWANCE_RATIO = 1 / 3
+
 _NOTIFICATION_KINDS = {
     Role.RIDER: NotificationKind.REQUEST_RECEIVED,
     Role.DRIVER: NotificationKind.OFFER_RECEIVED,
@@ -47,7 +51,7 @@ def create_request(session: Session, sender: User, body: RideRequestCreate) -> R
     own_trip = get_own_trip(session, sender, body.from_trip_id)
     pair = get_trip_pair(session, own_trip, body.to_trip_id)
     _clear_pending_request(session, sender, pair, body)
-    _validate_stops(body)
+    _validate_stops(body, own_trip)
     meet_minute = convert_to_minute(body.meet_time, pair.overlap.start_minute)
     if not pair.includes_minute(meet_minute):
         raise ApiError(errors.MEET_TIME_OUTSIDE_WINDOW, "meetTime")
@@ -102,14 +106,35 @@ def _clear_pending_request(
         cancel_requests(session, [request], cancelled_by=None)
 
 
-def _validate_stops(stops: Stops) -> None:
-    validate_service_area(Point(stops.meet_lat, stops.meet_lng), "meetLabel")
+def _validate_stops(stops: Stops, own_trip: Trip) -> None:
+    """Only `own_trip` is measured, so a refusal reveals nothing about the recipient's points."""
+    meet_point = Point(stops.meet_lat, stops.meet_lng)
+    validate_service_area(meet_point, "meetLabel")
+    if _is_off_route(meet_point, own_trip):
+        miles = round(calculate_distance_miles(own_trip.origin, meet_point))
+        raise ApiError(errors.MEET_POINT_OFF_ROUTE, "meetLabel", miles=miles)
+
     label, lat, lng = stops.drop_off_label, stops.drop_off_lat, stops.drop_off_lng
     if label is None and lat is None and lng is None:
         return
     if label is None or lat is None or lng is None:
         raise ApiError(INVALID_VALUE, "dropOffLabel")
-    validate_service_area(Point(lat, lng), "dropOffLabel")
+    drop_off_point = Point(lat, lng)
+    validate_service_area(drop_off_point, "dropOffLabel")
+    if _is_off_route(drop_off_point, own_trip):
+        miles = round(calculate_distance_miles(drop_off_point, own_trip.destination))
+        raise ApiError(errors.DROP_OFF_POINT_OFF_ROUTE, "dropOffLabel", miles=miles)
+
+
+def _is_off_route(point: Point, trip: Trip) -> bool:
+    """Return whether passing through `point` lengthens `trip` by more than its allowance."""
+    direct_miles = calculate_distance_miles(trip.origin, trip.destination)
+    detour_miles = (
+        calculate_distance_miles(trip.origin, point)
+        + calculate_distance_miles(point, trip.destination)
+        - direct_miles
+    )
+    return detour_miles > max(DETOUR_ALLOWANCE_MILES, direct_miles * DETOUR_ALLOWANCE_RATIO)
 
 
 def _validate_dates(pair: TripPair, ride_dates: list[date], meet_minute: int) -> None:

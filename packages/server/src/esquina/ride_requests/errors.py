@@ -78,3 +78,16 @@ MEET_TIME_OUTSIDE_WINDOW = ErrorType(
     en="Choose a time when you’re both ready to leave.",
     es="Elige una hora a la que los dos puedan salir.",
 )
+MEET_POINT_OFF_ROUTE = ErrorType(
+    status=422,
+    code="meet_point_off_route",
+    en="This corner is {miles} miles from your start and off your route. Choose a closer one.",
+    es="Esta esquina está a {miles} millas de tu salida y no queda de paso. Elige una más cerca.",
+)
+DROP_OFF_POINT_OFF_ROUTE = ErrorType(
+    status=422,
+    code="drop_off_point_off_route",
+    en="This drop-off is {miles} miles from your destination and off your route. "
+    "Choose a closer one.",
+    es="Esta bajada está a {miles} millas de tu destino y no queda de paso. Elige una más cerca.",
+)
