@@ -67,6 +67,10 @@ export const TRIP_SCREENS = {
   TripForm: {
     default: newTrip,
     edit: editedTrip,
+    roundTrip: {
+      getParams: ({ trips }) => ({ tripId: trips.rider.id }),
+      expectedText: 'trips.form.linkedTrip.return',
+    },
     timePicker: buildPressedState(newTrip, 'trips.form.earliest', 'common.actions.done'),
     invalid: buildPressedState(newTrip, 'trips.postTrip', 'trips.form.errors.destination'),
     notFound: deletedTrip,

@@ -164,7 +164,7 @@ export const trips = {
     linkedTrip: {
       return: 'Also change the trip back',
       outbound: 'Also change the trip there',
-      hint: 'Role, route, days and seats. It keeps its own time.',
+      hint: 'Everything but its time',
     },
     estimate: 'About {{distance}} · {{cost}} in gas and wear',
     save: 'Save changes',

@@ -167,7 +167,7 @@ export const trips: Translation<typeof source> = {
     linkedTrip: {
       return: 'Cambiar también el regreso',
       outbound: 'Cambiar también la ida',
-      hint: 'Quién maneja, recorrido, días y lugares. Su hora no cambia.',
+      hint: 'Todo menos su horario',
     },
     estimate: 'Unas {{distance}} · {{cost}} de gasolina y desgaste',
     save: 'Guardar cambios',

@@ -57,6 +57,7 @@ export function TripForm({ trip, suggestion }: TripFormProps) {
           message={t('suggestions.applied', { count: suggestion.neighborCount })}
         />
       )}
+      {linkedTrip && <LinkedTripField control={control} linkedTrip={linkedTrip} />}
       <RouteFields control={control} isLocked={trip?.isRouteLocked ?? false} />
       <Controller
         control={control}
@@ -71,7 +72,6 @@ export function TripForm({ trip, suggestion }: TripFormProps) {
       />
       <DayFields control={control} />
       <OptionFields control={control} canAddReturnTrip={!trip} />
-      {linkedTrip && <LinkedTripField control={control} linkedTrip={linkedTrip} />}
       <EstimateNotice control={control} />
       {hasPendingRequests && form.formState.isDirty && (
         <Notice tone="warning" icon={Hand} message={t('form.pendingRequests')} />
