@@ -41,6 +41,7 @@ async function driveNextRide(page: Page): Promise<void> {
   await getButton(page, /^Next ride/).click();
   await getButton(page, 'Set off').click();
   await getButton(page, 'End ride').click();
+  await pressAlertButton(page, 'End ride');
   await getHeading(page, 'Ride ended').waitFor();
   await getButton(page, 'Back').click();
 }

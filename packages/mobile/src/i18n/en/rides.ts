@@ -148,7 +148,10 @@ export const rides = {
     action: 'End ride',
     menuTitle: 'End the ride for whom?',
     earlyTitle: 'End the ride already?',
-    earlyMessage: 'It’s not yet time to meet {{names}}. An ended ride counts toward the gas split.',
+    beforeMeeting:
+      'It’s not yet time to meet {{names}}. An ended ride counts toward the gas split.',
+    beforeArrival:
+      'It seems too soon to be in {{area}}. An ended ride counts toward the gas split.',
     keep: 'Keep going',
   },
   cancel: {

@@ -150,8 +150,10 @@ export const rides: Translation<typeof source> = {
     action: 'Terminar viaje',
     menuTitle: '¿Para quién termina el viaje?',
     earlyTitle: '¿Ya terminó el viaje?',
-    earlyMessage:
+    beforeMeeting:
       'Todavía no es hora de pasar por {{names}}. Un viaje terminado cuenta para dividir la gasolina.',
+    beforeArrival:
+      'Parece muy pronto para haber llegado a {{area}}. Un viaje terminado cuenta para dividir la gasolina.',
     keep: 'Seguir',
   },
   cancel: {

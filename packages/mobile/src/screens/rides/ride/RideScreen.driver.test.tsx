@@ -14,6 +14,7 @@ import {
 import type { RideDetail } from '../../../services/api';
 import { RideScreen } from './RideScreen';
 
+const FINISHED_DRIVE = { startedAt: '2027-01-11T14:25:00Z', meetAt: '2027-01-11T14:30:00Z' };
 const TWO_LIVE_RIDES = {
   ...LIVE_RIDE,
   otherRides: [buildDrivenRide('Luis', { ...LIVE_RIDE, id: 'ride-2' })],
@@ -81,11 +82,20 @@ describe('Set off', () => {
 });
 
 describe('End ride', () => {
-  it('needs no confirmation after the meeting time', async () => {
-    const { platform, pressButton } = await renderRide({
-      ...LIVE_RIDE,
-      meetAt: '2027-01-11T14:30:00Z',
-    });
+  it.each([
+    ['before the meeting time', { startedAt: '2027-01-11T14:00:00Z' }],
+    ['just after a late start', { ...FINISHED_DRIVE, startedAt: '2027-01-11T15:04:00Z' }],
+    ['just after the meeting time', { ...FINISHED_DRIVE, meetAt: '2027-01-11T15:02:00Z' }],
+    ['too early for the distance', { ...FINISHED_DRIVE, distanceMiles: 40 }],
+  ])('sends nothing %s when its confirmation is declined', async (_name, overrides) => {
+    const { platform, pressButton } = await renderRide({ ...LIVE_RIDE, ...overrides });
+    platform.dialogs.confirm.mockResolvedValue(false);
+    await pressButton('End ride');
+    expect(http.history.post).toEqual([]);
+  });
+
+  it('needs no confirmation once the drive can be over', async () => {
+    const { platform, pressButton } = await renderRide({ ...LIVE_RIDE, ...FINISHED_DRIVE });
     await pressButton('End ride');
     expect(platform.dialogs.confirm).not.toHaveBeenCalled();
     expect(http.history.post).toMatchObject([{ url: '/rides/ride-1/end' }]);

@@ -8,6 +8,16 @@ import { useRiderMenu } from '../useRiderMenu';
 import { useRideText } from '../useRideText';
 import type { LocationPermission } from './useLocationPermission';
 
+const MS_PER_MINUTE = 60_000;
+const MIN_DRIVE_MINUTES = 5;
+const MAX_MILES_PER_MINUTE = 1;
+
+function getEarliestEndTimestamp({ meetAt, startedAt, distanceMiles }: Ride): number {
+  const departureTimestamp = Math.max(Date.parse(meetAt), Date.parse(startedAt ?? meetAt));
+  const driveMinutes = Math.max(MIN_DRIVE_MINUTES, distanceMiles / MAX_MILES_PER_MINUTE);
+  return departureTimestamp + driveMinutes * MS_PER_MINUTE;
+}
+
 function getActionTarget(selectedRides: Occurrence): EndRideApiArg {
   return { rideId: selectedRides[0].id, scope: selectedRides.length > 1 ? 'occurrence' : 'ride' };
 }
@@ -50,10 +60,14 @@ export function useRideActions(rides: Occurrence, permission: LocationPermission
     await sendRequest(() => sendStart({ rideId: ride.id }).unwrap());
   }
 
-  function confirmEarlyEnd(futureRides: Ride[]): Promise<boolean> {
+  function confirmEarlyEnd(selectedRides: Occurrence): Promise<boolean> {
+    const futureRides = selectedRides.filter(({ meetAt }) => Date.now() < Date.parse(meetAt));
     return dialogs.confirm({
       title: t('end.earlyTitle'),
-      message: t('end.earlyMessage', { names: formatNames(futureRides) }),
+      message:
+        futureRides.length > 0
+          ? t('end.beforeMeeting', { names: formatNames(futureRides) })
+          : t('end.beforeArrival', { area: ride.destArea }),
       confirmLabel: t('end.action'),
       cancelLabel: t('end.keep'),
     });
@@ -61,8 +75,8 @@ export function useRideActions(rides: Occurrence, permission: LocationPermission
 
   async function endRides(selectedRides: Occurrence): Promise<void> {
     // End ride takes the position of Set off, so a second tap must not end a ride just started.
-    const futureRides = selectedRides.filter(({ meetAt }) => Date.now() < Date.parse(meetAt));
-    if (futureRides.length > 0 && !(await confirmEarlyEnd(futureRides))) return;
+    const isEarly = selectedRides.some(item => Date.now() < getEarliestEndTimestamp(item));
+    if (isEarly && !(await confirmEarlyEnd(selectedRides))) return;
     await sendRequest(() => sendEnd(getActionTarget(selectedRides)).unwrap());
   }
 
