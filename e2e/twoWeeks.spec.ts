@@ -134,7 +134,14 @@ test('two weeks of rides add up to one correct settlement', async ({ createUser,
     await setClock(`${NEXT_MONDAY}T07:30`);
     await driveNextRide(driverPage);
     await setClock(`${NEXT_FRIDAY}T19:00`);
-    for (const amount of ['$6.75', '$8.10', '$9.45', '$10.80', '$12.15']) {
+    for (const [meeting, amount] of [
+      ['Mon.*PM', '$6.75'],
+      ['Tue.*AM', '$8.10'],
+      ['Tue.*PM', '$9.45'],
+      ['Wed.*AM', '$10.80'],
+      ['Wed.*PM', '$12.15'],
+    ] as const) {
+      await getButton(riderPage, new RegExp(`^Did you ride.*${meeting}`)).waitFor();
       await getButton(riderPage, 'Yes, we rode').click();
       await expectBalance(amount);
     }

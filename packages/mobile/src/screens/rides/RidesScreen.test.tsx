@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import {
   buildBadges,
@@ -7,6 +7,7 @@ import {
   buildPage,
   buildPublicUser,
   buildRide,
+  buildRideDetail,
   flushRequests,
   getCurrentRoute,
   getRequestBodies,
@@ -48,6 +49,30 @@ it('does not show a ride that awaits confirmation as the next ride', async () =>
   const { user } = await renderRides([buildRide({ needsConfirmation: true }), nextWeekRide]);
   await user.press(screen.getByRole('button', { name: /^Next ride/ }));
   expect(getCurrentRoute()).toMatchObject({ name: 'Ride', params: { rideId: 'ride-2' } });
+});
+
+describe('with two rides that await confirmation', () => {
+  const secondRide = buildRideDetail({ id: 'ride-2', needsConfirmation: true });
+
+  async function confirmTwice(delayMs: number) {
+    const { user } = await renderRides([buildRide({ needsConfirmation: true }), secondRide]);
+    http.onPost(/confirm$/).reply(200, buildRideDetail({ state: 'ended' }));
+    http.onGet('/rides').reply(200, buildPage([secondRide]));
+    for (let press = 0; press < 2; press++) {
+      await user.press(screen.getByRole('button', { name: 'Yes, we rode' }));
+      await flushRequests();
+      await act(() => jest.advanceTimersByTimeAsync(delayMs));
+    }
+    return http.history.post.map(({ url }) => url);
+  }
+
+  it('confirms only the first on a double tap', async () => {
+    expect(await confirmTwice(500)).toEqual(['/rides/ride-1/confirm']);
+  });
+
+  it('confirms the second after a pause', async () => {
+    expect(await confirmTwice(2000)).toEqual(['/rides/ride-1/confirm', '/rides/ride-2/confirm']);
+  });
 });
 
 it.each([

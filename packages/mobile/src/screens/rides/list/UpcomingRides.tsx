@@ -60,7 +60,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
       header={
         <>
           {nextOccurrence && <NextRideCard rides={nextOccurrence} />}
-          {unconfirmedRide && <ConfirmationCard key={unconfirmedRide.id} ride={unconfirmedRide} />}
+          {unconfirmedRide && <ConfirmationCard ride={unconfirmedRide} />}
           {balances.length > 0 && (
             <ListGroup>
               {balances.map(balance => (
