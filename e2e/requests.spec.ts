@@ -123,6 +123,24 @@ test('a rider replaces an offer with another intersection and time', async () =>
   ]);
 });
 
+test('an open chat continues after a counter-proposal', async () => {
+  const offer = await sendRequest(driver, driverTrip, riderTrip);
+  const page = await openRequests(driver);
+  await page.getByRole('tab', { name: 'Outgoing' }).click();
+  await getButton(page, 'Message Jordan').click();
+  await getButton(page, 'Works for me').click();
+  await expect(page.getByLabel('You: Works for me')).toBeVisible();
+
+  await sendRequest(rider, riderTrip, driverTrip, {
+    meetTime: '07:25',
+    replacesRequestId: offer.id,
+  });
+
+  await expect(page.getByText('Jordan suggested another corner or time')).toBeVisible();
+  await expect(getButton(page, /7:25 AM.*Pending/)).toBeVisible();
+  await expect(page.getByLabel('You: Works for me')).toBeVisible();
+});
+
 test('Trip detail leads to the pending request instead of an offer', async () => {
   await sendRequest(rider, riderTrip, driverTrip, { note: 'I’m always early.' });
   const page = await openConnectedApp(driver);

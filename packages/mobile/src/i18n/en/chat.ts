@@ -34,6 +34,10 @@ export const chat = {
   },
   events: {
     dayCount: '{{dayCount}} days',
+    countered: {
+      me: 'You suggested another corner or time',
+      neighbor: '{{name}} suggested another corner or time',
+    },
     accepted: { me: 'You said yes to {{dates}}', neighbor: '{{name}} said yes to {{dates}}' },
     declined: { me: 'You declined the request', neighbor: '{{name}} can’t this time' },
     requestCancelled: 'The request was cancelled',

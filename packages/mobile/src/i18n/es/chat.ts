@@ -37,6 +37,10 @@ export const chat: Translation<typeof source> = {
   },
   events: {
     dayCount: '{{dayCount}} días',
+    countered: {
+      me: 'Propusiste otra esquina u hora',
+      neighbor: '{{name}} propuso otra esquina u hora',
+    },
     accepted: { me: 'Dijiste que sí: {{dates}}', neighbor: '{{name}} dijo que sí: {{dates}}' },
     declined: { me: 'Dijiste que esta vez no', neighbor: '{{name}} no puede esta vez' },
     requestCancelled: 'Se canceló la solicitud',

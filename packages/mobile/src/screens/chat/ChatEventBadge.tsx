@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Fuel from 'lucide-react-native/icons/fuel';
+import Milestone from 'lucide-react-native/icons/milestone';
 import SteeringWheel from 'lucide-react-native/icons/steering-wheel';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,8 @@ export function ChatEventBadge({ event, name }: { event: ChatEvent; name: string
   const actor = event.actor ?? 'neighbor';
 
   switch (event.kind) {
+    case 'request_countered':
+      return <Badge tone="primary" icon={Milestone} label={t(`countered.${actor}`, { name })} />;
     case 'request_accepted':
       return <Badge tone="success" icon={Check} label={t(`accepted.${actor}`, { name, dates })} />;
     case 'request_declined':

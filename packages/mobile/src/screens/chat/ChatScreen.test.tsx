@@ -52,6 +52,10 @@ describe('thread', () => {
       }),
       text: 'Marisol said yes to 3 days',
     },
+    {
+      event: buildChatEvent({ kind: 'request_countered' }),
+      text: 'Marisol suggested another corner or time',
+    },
     { event: buildChatEvent({ kind: 'ride_started' }), text: 'Marisol set off at 7:01 AM' },
     {
       event: buildChatEvent({ kind: 'ride_cancelled', actor: null }),

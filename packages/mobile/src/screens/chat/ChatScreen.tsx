@@ -25,6 +25,7 @@ import { Thread } from './Thread';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useChat } from './useChat';
 import { useListedNeighbor } from './useListedNeighbor';
+import { useReplacementRedirect } from './useReplacementRedirect';
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   const { requestId } = route.params;
@@ -35,6 +36,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   const chat = isNotFoundError(chatQuery.error) ? undefined : chatQuery.currentData;
   const listedNeighbor = useListedNeighbor(requestId);
   const hasLoadFailed = !messagesQuery.currentData && messagesQuery.error !== undefined;
+  useReplacementRedirect(requestId, chat);
 
   return (
     <Screen

@@ -172,15 +172,18 @@ describe('RequestsScreen', () => {
     expect(getCurrentRoute()?.name).toBe('RequestDetail');
   });
 
-  it('counts unread messages on the chat button', async () => {
+  it.each([
+    ['the chat button', 'pending'],
+    ['a closed row', 'cancelled'],
+  ] as const)('counts unread messages on %s', async (_name, status) => {
     const unreadChats = [{ requestId: 'request-1', unreadCount: 2 }];
     http.onGet('/badges').reply(200, { ...buildBadges(), unreadChats });
-    const { store } = await renderRequests();
+    const { store } = await renderRequests([buildIncomingRequest({ status })]);
 
     await act(() => store.dispatch(api.endpoints.getBadges.initiate()));
     await flushRequests();
 
-    expect(getButton(/Marisol.*2 unread/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/2 unread messages/)).toBeOnTheScreen();
   });
 
   it.each([

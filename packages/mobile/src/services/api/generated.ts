@@ -1303,6 +1303,7 @@ export type ChatMeeting = {
 };
 export type ChatEventKind =
   | 'request_note'
+  | 'request_countered'
   | 'request_accepted'
   | 'request_declined'
   | 'request_cancelled'
@@ -1325,6 +1326,7 @@ export type ChatEvent = {
   amount: string | null;
 };
 export type Chat = {
+  /** Differs from the ID in the path when that request was replaced. */
   requestId: string;
   requestStatus: RequestStatus;
   myRole: Role;

@@ -6,7 +6,7 @@ from datetime import timedelta
 from esquina.core.clock import get_local_date
 from esquina.messages.chats import ChatContext
 from esquina.messages.schemas import ChatActor, ChatEvent, ChatEventKind
-from esquina.ride_requests.models import RequestStatus
+from esquina.ride_requests.models import RequestStatus, RideRequest
 from esquina.rides.models import Ride
 from esquina.trips.models import Role
 
@@ -21,18 +21,30 @@ _KINDS_BY_STATUS = {
 }
 
 
-def list_chat_events(chat: ChatContext) -> list[ChatEvent]:
-    events = list(_generate_request_events(chat))
+def list_chat_events(chat: ChatContext, replaced_request: RideRequest | None) -> list[ChatEvent]:
+    events: list[ChatEvent] = []
+    # A sender's edit of their own request repeats its note, and is no counter-proposal.
+    if replaced_request and replaced_request.from_role is not chat.ride_request.from_role:
+        events.extend(_generate_note_events(chat, replaced_request))
+        events.append(_build_counter_event(chat))
+    events.extend(_generate_note_events(chat, chat.ride_request))
+    events.extend(_generate_closing_events(chat))
     for ride in chat.rides:
         events.extend(_generate_ride_events(chat, ride))
     return _merge_events(sorted(events, key=lambda event: event.occurred_at))
 
 
-def _generate_request_events(chat: ChatContext) -> Iterator[ChatEvent]:
-    ride_request = chat.ride_request
-    sender = _get_actor(chat, ride_request.from_role)
-    recipient = ChatActor.NEIGHBOR if sender is ChatActor.ME else ChatActor.ME
+def _build_counter_event(chat: ChatContext) -> ChatEvent:
+    return ChatEvent(
+        id=f"{ChatEventKind.REQUEST_COUNTERED}:{chat.ride_request.id}",
+        kind=ChatEventKind.REQUEST_COUNTERED,
+        occurred_at=chat.ride_request.created_at,
+        actor=_get_actor(chat, chat.ride_request.from_role),
+    )
 
+
+def _generate_note_events(chat: ChatContext, ride_request: RideRequest) -> Iterator[ChatEvent]:
+    sender = _get_actor(chat, ride_request.from_role)
     if ride_request.note and (sender is ChatActor.ME or chat.neighbor_id):
         yield ChatEvent(
             id=f"{ChatEventKind.REQUEST_NOTE}:{ride_request.id}",
@@ -41,6 +53,12 @@ def _generate_request_events(chat: ChatContext) -> Iterator[ChatEvent]:
             actor=sender,
             note=ride_request.note,
         )
+
+
+def _generate_closing_events(chat: ChatContext) -> Iterator[ChatEvent]:
+    ride_request = chat.ride_request
+    sender = _get_actor(chat, ride_request.from_role)
+    recipient = ChatActor.NEIGHBOR if sender is ChatActor.ME else ChatActor.ME
     if ride_request.closed_at:
         kind = _KINDS_BY_STATUS[ride_request.status]
         is_answer = ride_request.status in (RequestStatus.ACCEPTED, RequestStatus.DECLINED)

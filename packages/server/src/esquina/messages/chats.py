@@ -57,12 +57,19 @@ class ChatContext:
 
 
 def get_chat(session: Session, viewer: User, request_id: UUID) -> ChatContext:
-    return _load_context(session, viewer, get_request(session, viewer, request_id))
+    """For a replaced request, return the chat of its last replacement."""
+    ride_request = get_request(session, viewer, request_id)
+    while ride_request.replaced_by_id:
+        ride_request = get_request(session, viewer, ride_request.replaced_by_id)
+    return _load_context(session, viewer, ride_request)
 
 
 def lock_chat(session: Session, viewer: User, request_id: UUID) -> ChatContext:
     """Like `get_chat`, but serializes with both members' messages, blocks and account deletions."""
-    return _load_context(session, viewer, lock_request(session, viewer, request_id))
+    ride_request = lock_request(session, viewer, request_id)
+    while ride_request.replaced_by_id:
+        ride_request = lock_request(session, viewer, ride_request.replaced_by_id)
+    return _load_context(session, viewer, ride_request)
 
 
 def _load_context(session: Session, viewer: User, ride_request: RideRequest) -> ChatContext:

@@ -4,6 +4,7 @@ from esquina.core.clock import get_now
 from esquina.messages.chat_events import list_chat_events
 from esquina.messages.chats import ChatContext
 from esquina.messages.schemas import Chat, ChatMeeting
+from esquina.ride_requests.queries import find_replaced_request
 from esquina.rides.public_users import load_public_users
 from esquina.trips.schedule import convert_to_instant
 from esquina.users.models import User
@@ -17,7 +18,7 @@ def present_chat(session: Session, viewer: User, chat: ChatContext) -> Chat:
         neighbor=load_public_users(session, viewer.id, [chat.neighbor_id]).get(chat.neighbor_id),
         is_read_only=chat.is_read_only,
         meeting=_present_meeting(chat),
-        events=list_chat_events(chat),
+        events=list_chat_events(chat, find_replaced_request(session, chat.ride_request)),
     )
 
 

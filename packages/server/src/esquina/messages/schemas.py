@@ -53,6 +53,7 @@ class MessageEvent(Schema):
 
 class ChatEventKind(StrEnum):
     REQUEST_NOTE = auto()
+    REQUEST_COUNTERED = auto()
     REQUEST_ACCEPTED = auto()
     REQUEST_DECLINED = auto()
     REQUEST_CANCELLED = auto()
@@ -94,6 +95,7 @@ class ChatMeeting(Schema):
 
 class Chat(Schema):
     request_id: UUID
+    """Differs from the ID in the path when that request was replaced."""
     request_status: RequestStatus
     my_role: Role
     neighbor: PublicUser | None

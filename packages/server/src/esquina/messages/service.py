@@ -24,6 +24,8 @@ from esquina.notifications.service import (
     create_notifications,
     expire_message_notifications,
 )
+from esquina.ride_requests.models import RideRequest
+from esquina.ride_requests.queries import find_replaced_request
 from esquina.users.models import User
 
 MESSAGE_RATE_LIMIT = RateLimitItemPerMinute(60, namespace="messages")
@@ -40,6 +42,7 @@ _LAST_MESSAGE_QUERY = (
 
 def send_message(session: Session, sender: User, draft: schemas.MessageCreate) -> Message:
     chat = lock_chat(session, sender, draft.request_id)
+    draft = draft.model_copy(update={"request_id": chat.ride_request.id})
     if existing := session.get(Message, draft.id):
         if (existing.sender_id, existing.request_id) != (sender.id, draft.request_id):
             raise ApiError(ID_CONFLICT)
@@ -73,7 +76,7 @@ def list_messages(
     statement = (
         select(Message)
         .where(
-            Message.request_id == query.request_id,
+            Message.request_id == chat.ride_request.id,
             Message.sender_id.in_([viewer.id, chat.neighbor_id]),
         )
         .order_by(Message.sequence.desc())
@@ -88,19 +91,29 @@ def list_messages(
 
 def mark_chat_read(session: Session, reader: User, request_id: UUID, sequence: int) -> None:
     """Mark messages up to `sequence` as read, and stop their notifications."""
-    lock_chat(session, reader, request_id)
+    chat = lock_chat(session, reader, request_id)
     message_ids = session.scalars(
         update(Message)
         .where(
             Message.recipient_id == reader.id,
             ~Message.is_read,
-            Message.request_id == request_id,
+            Message.request_id == chat.ride_request.id,
             Message.sequence <= sequence,
         )
         .values(is_read=True)
         .returning(Message.id)
     )
     expire_message_notifications(session, *message_ids)
+
+
+def move_replaced_messages(session: Session, replacement: RideRequest) -> None:
+    """Give a new request the messages of the one that it replaces, with their order and state."""
+    if replaced_request := find_replaced_request(session, replacement):
+        session.execute(
+            update(Message)
+            .where(Message.request_id == replaced_request.id)
+            .values(request_id=replacement.id)
+        )
 
 
 def _append_message(

@@ -50,7 +50,7 @@ def create_request(session: Session, sender: User, body: RideRequestCreate) -> R
 
     own_trip = get_own_trip(session, sender, body.from_trip_id)
     pair = get_trip_pair(session, own_trip, body.to_trip_id)
-    _clear_pending_request(session, sender, pair, body)
+    replaced_request = _clear_pending_request(session, sender, pair, body)
     _validate_stops(body, own_trip)
     meet_minute = convert_to_minute(body.meet_time, pair.overlap.start_minute)
     if not pair.includes_minute(meet_minute):
@@ -75,6 +75,8 @@ def create_request(session: Session, sender: User, body: RideRequestCreate) -> R
     request.set_dates(body.ride_dates, pair.driver_trip.start_minute)
     session.add(request)
     session.flush()
+    if replaced_request:
+        replaced_request.replaced_by_id = request.id
     publish_event(session, RequestEvent(request_id=request.id), *request.user_ids)
     notify_neighbor(session, _NOTIFICATION_KINDS[own_trip.role], request, sender.id)
     return request
@@ -91,8 +93,8 @@ def _has_terms(request: RideRequest, body: RideRequestCreate) -> bool:
 
 def _clear_pending_request(
     session: Session, sender: User, pair: TripPair, body: RideRequestCreate
-) -> None:
-    """A pair has one pending request: close an expired or a replaced one, or else raise."""
+) -> RideRequest | None:
+    """A pair has one pending request: expire it, cancel and return it if replaced, or raise."""
     pair_filter = build_pair_filter([pair.driver_trip.id, pair.rider_trip.id])
     expire_ride_requests(session, pair_filter)
     neighbor_name = pair.get_neighbor_trip(sender.id).owner.first_name
@@ -104,6 +106,8 @@ def _clear_pending_request(
         if not is_own and (request.from_role is Role.RIDER or not is_replaced):
             raise ApiError(errors.REQUEST_ALREADY_RECEIVED, name=neighbor_name)
         cancel_requests(session, [request], cancelled_by=None)
+        return request
+    return None
 
 
 def _validate_stops(stops: Stops, own_trip: Trip) -> None:

@@ -44,6 +44,8 @@ class RideRequest(StopColumns, Model):
     expires_at: Mapped[datetime]
     closed_at: Mapped[datetime | None]
     """When the request left the pending status."""
+    replaced_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("ride_requests.id"))
+    """The request that cancelled this one and took over its chat."""
 
     @property
     def user_ids(self) -> tuple[UUID | None, UUID | None]:

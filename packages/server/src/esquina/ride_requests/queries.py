@@ -42,6 +42,9 @@ def build_pair_filter(trip_ids: IdCollection) -> ColumnElement[bool]:
 _PENDING_PAIR_REQUEST_QUERY = select(RideRequest).where(
     build_pending_filter(), build_pair_filter(bindparam("trip_ids"))
 )
+_REPLACED_REQUEST_QUERY = select(RideRequest).where(
+    RideRequest.replaced_by_id == bindparam("request_id")
+)
 _PENDING_TRIP_IDS_QUERY = select(RideRequest.from_trip_id, RideRequest.to_trip_id).where(
     build_pending_filter(), build_trip_filter(bindparam("trip_ids"))
 )
@@ -77,6 +80,10 @@ def lock_pending_requests(
 def find_pending_request(session: Session, *trip_ids: UUID) -> RideRequest | None:
     """Return the pending request between two trips, in either direction."""
     return session.scalar(_PENDING_PAIR_REQUEST_QUERY, {"trip_ids": trip_ids})
+
+
+def find_replaced_request(session: Session, replacement: RideRequest) -> RideRequest | None:
+    return session.scalar(_REPLACED_REQUEST_QUERY, {"request_id": replacement.id})
 
 
 def count_pending_requests_by_trip(

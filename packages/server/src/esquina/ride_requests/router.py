@@ -5,6 +5,7 @@ from fastapi import APIRouter, Path, Query
 from limits import RateLimitItemPerHour
 
 from esquina.auth.dependencies import CurrentCaller
+from esquina.messages.service import move_replaced_messages
 from esquina.ride_requests import creation, queries, schemas, service
 from esquina.ride_requests.presenters import (
     present_repeat_suggestions,
@@ -34,7 +35,9 @@ def list_requests(
 @router.post("", status_code=201)
 def create_request(body: schemas.RideRequestCreate, caller: CurrentCaller) -> schemas.RideRequest:
     with caller.begin_transaction(REQUEST_RATE_LIMIT) as (session, user):
-        return present_request(session, user, creation.create_request(session, user, body))
+        request = creation.create_request(session, user, body)
+        move_replaced_messages(session, request)
+        return present_request(session, user, request)
 
 
 @router.get("/repeat-suggestions")
