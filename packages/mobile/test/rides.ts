@@ -1,4 +1,6 @@
-// Rides in the states that several test files need.
+// Rides in the states that several test files need, and the passing of their time.
+
+import { act } from '@testing-library/react-native';
 
 import type { RideDetail } from '../src/services/api';
 import { buildPublicUser, buildRideDetail } from './factories';
@@ -15,6 +17,12 @@ export const LIVE_RIDE = {
   state: 'live',
   startedAt: '2027-01-11T15:00:00Z',
 } as const;
+
+/** Sets the time to `timestamp`, then runs one minute of timers. */
+export async function advanceClockTo(timestamp: string) {
+  jest.setSystemTime(Date.parse(timestamp));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+}
 
 /** A ride on which the current user drives `riderName`. */
 export function buildDrivenRide(riderName: string, overrides: Partial<RideDetail> = {}) {

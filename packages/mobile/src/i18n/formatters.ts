@@ -3,9 +3,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PublicUser } from '../services/api/generated';
+import { getServiceDate } from './calendar';
 import { capitalizeText, createDateFormatters } from './dateFormatters';
 import { i18n } from './instance';
 import type { Language } from './types';
+import { useClockValue } from './useClockValue';
 
 export { capitalizeText };
 
@@ -95,6 +97,8 @@ export function useLanguage(): Language {
   return useTranslation().i18n.language === 'es' ? 'es' : 'en';
 }
 
+/** Re-renders the caller when the Los Angeles date changes, since relative dates depend on it. */
 export function useFormatters(): Formatters {
+  useClockValue(getServiceDate);
   return getFormatters(useLanguage());
 }

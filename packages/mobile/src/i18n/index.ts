@@ -3,3 +3,4 @@ export * from './formatters';
 export * from './instance';
 export * from './textLength';
 export * from './types';
+export * from './useClockValue';

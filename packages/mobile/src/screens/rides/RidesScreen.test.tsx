@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import {
+  advanceClockTo,
   buildBadges,
   buildBalance,
   buildDrivenRide,
@@ -12,6 +13,7 @@ import {
   getCurrentRoute,
   getRequestBodies,
   http,
+  IMMINENT_RIDE,
   renderScreen,
 } from '../../../test';
 import { api, type Ride } from '../../services/api';
@@ -49,6 +51,36 @@ it('does not show a ride that awaits confirmation as the next ride', async () =>
   const { user } = await renderRides([buildRide({ needsConfirmation: true }), nextWeekRide]);
   await user.press(screen.getByRole('button', { name: /^Next ride/ }));
   expect(getCurrentRoute()).toMatchObject({ name: 'Ride', params: { rideId: 'ride-2' } });
+});
+
+describe('an hour after the meeting time of a ride that was not started', () => {
+  async function renderOverdueRide() {
+    const result = await renderRides([buildRide(IMMINENT_RIDE), nextWeekRide]);
+    await advanceClockTo('2027-01-11T16:10:00Z');
+    return result;
+  }
+
+  it('shows the following ride as the next ride', async () => {
+    await renderOverdueRide();
+    expect(screen.getByText('Next ride · Tue, Jan 19')).toBeOnTheScreen();
+  });
+
+  it('keeps the ride in the list', async () => {
+    await renderOverdueRide();
+    expect(screen.getAllByRole('button', { name: '7:10 AM · Marisol' })).toHaveLength(2);
+  });
+});
+
+it('keeps a ride as the next ride while its driver is late', async () => {
+  await renderRides([buildRide(IMMINENT_RIDE), nextWeekRide]);
+  await advanceClockTo('2027-01-11T16:05:00Z');
+  expect(screen.getByText('Next ride · Today')).toBeOnTheScreen();
+});
+
+it('updates the next ride’s relative date at midnight in Los Angeles', async () => {
+  await renderRides([buildRide()]);
+  await advanceClockTo('2027-01-12T08:00:00Z');
+  expect(screen.getByText('Next ride · Today')).toBeOnTheScreen();
 });
 
 describe('with two rides that await confirmation', () => {

@@ -8,6 +8,7 @@ export type Occurrence = readonly [Ride, ...Ride[]];
 export type RidePhase = Ride['state'] | 'unconfirmed';
 
 const PHASE_PRIORITY: RidePhase[] = ['live', 'scheduled', 'unconfirmed', 'ended', 'cancelled'];
+const OVERDUE_DELAY_MS = 60 * 60_000;
 
 export function getRidePhase(ride: Ride): RidePhase {
   return ride.needsConfirmation ? 'unconfirmed' : ride.state;
@@ -15,6 +16,22 @@ export function getRidePhase(ride: Ride): RidePhase {
 
 export function isRideActive(ride: Ride): boolean {
   return ['live', 'scheduled'].includes(getRidePhase(ride));
+}
+
+/** Returns whether `ride` has not started long after `meetAt`. Its driver can still start it. */
+export function isRideOverdue(ride: Ride, now: number): boolean {
+  return ride.state === 'scheduled' && now >= Date.parse(ride.meetAt) + OVERDUE_DELAY_MS;
+}
+
+/** Returns the live one of the active `occurrences`, or else the first that is not overdue. */
+export function findNextOccurrence(
+  occurrences: readonly Occurrence[],
+  now: number,
+): Occurrence | undefined {
+  return (
+    occurrences.find(([ride]) => ride.state === 'live') ??
+    occurrences.find(rides => rides.some(ride => !isRideOverdue(ride, now)))
+  );
 }
 
 function sortRides(rides: Occurrence, getSortKey: (ride: Ride) => number): Occurrence {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { ListGroup, type PagedQueryResult } from '../../../components';
-import { addDays, getServiceDate, getWeekStart } from '../../../i18n';
+import { addDays, getServiceDate, getWeekStart, useClockValue } from '../../../i18n';
 import { api, getPagedItems, type Ride } from '../../../services/api';
-import { groupRidesByOccurrence, isRideActive } from '../occurrences';
+import { findNextOccurrence, groupRidesByOccurrence, isRideActive } from '../occurrences';
 import { ReturnRideNotice } from '../ReturnRideNotice';
 import { useRideText } from '../useRideText';
 import { BalanceRow } from './BalanceRow';
@@ -23,7 +23,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   const occurrences = useMemo(() => groupRidesByOccurrence(activeRides), [activeRides]);
   const countUnreadMessages = useUnreadCounter(activeRides);
 
-  const nextOccurrence = occurrences.find(([ride]) => ride.state === 'live') ?? occurrences[0];
+  const nextOccurrence = useClockValue(now => findNextOccurrence(occurrences, now));
   // One question at a time keeps the upcoming rides in view.
   const unconfirmedRide = rides.find(ride => ride.needsConfirmation);
   const balances = balancesQuery.currentData?.items ?? [];

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  advanceClockTo,
   buildDriverLocation,
   buildMatch,
   buildPage,
@@ -10,6 +11,7 @@ import {
   createTestPlatform,
   flushRequests,
   http,
+  IMMINENT_RIDE,
   LIVE_RIDE,
   renderScreen,
 } from '../../../../test';
@@ -61,6 +63,18 @@ describe('a scheduled ride', () => {
   it('uses the singular article for one o’clock in Spanish', async () => {
     await renderRide({ meetAt: '2027-01-12T21:10:00Z' }, { language: 'es' });
     expect(screen.getByText('Mañana a la 1:10 p. m.')).toBeOnTheScreen();
+  });
+
+  it('removes the quick replies an hour after the meeting time', async () => {
+    await renderRide(IMMINENT_RIDE);
+    await advanceClockTo('2027-01-11T16:10:00Z');
+    expect(screen.queryByRole('button', { name: 'I’m at the corner' })).not.toBeOnTheScreen();
+  });
+
+  it('keeps the quick replies of a late ride after midnight', async () => {
+    await renderRide({ meetAt: '2027-01-12T07:50:00Z' });
+    await advanceClockTo('2027-01-12T08:00:00Z');
+    expect(screen.getByRole('button', { name: 'I’m at the corner' })).toBeOnTheScreen();
   });
 
   it('shows the rider’s own position only after the permission is granted', async () => {

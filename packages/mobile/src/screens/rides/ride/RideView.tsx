@@ -4,9 +4,16 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Info from 'lucide-react-native/icons/info';
 
 import { ListGroup, Notice, type QueryResult } from '../../../components';
-import { getServiceDate } from '../../../i18n';
+import { getServiceDate, useClockValue } from '../../../i18n';
+import type { Ride } from '../../../services/api';
 import { QuickReplies } from '../../chat';
-import { getCurrentRides, getRidePhase, isRideActive, type Occurrence } from '../occurrences';
+import {
+  getCurrentRides,
+  getRidePhase,
+  isRideActive,
+  isRideOverdue,
+  type Occurrence,
+} from '../occurrences';
 import { ReturnRideNotice } from '../ReturnRideNotice';
 import { SettlementNotices } from '../settle/SettlementNotices';
 import { useRideText } from '../useRideText';
@@ -28,6 +35,11 @@ interface RideViewProps {
   occurrence: Occurrence;
 }
 
+function isRideImminent(ride: Ride, now: number): boolean {
+  if (getRidePhase(ride) !== 'scheduled') return ride.state === 'live';
+  return getServiceDate(ride.meetAt) <= getServiceDate(now) && !isRideOverdue(ride, now);
+}
+
 export function RideView({ query, occurrence }: RideViewProps) {
   const { t } = useRideText();
   const permission = useLocationPermission();
@@ -36,8 +48,7 @@ export function RideView({ query, occurrence }: RideViewProps) {
   const phase = getRidePhase(ride);
   const isActive = isRideActive(ride);
   const isRider = ride.role === 'rider';
-  const isImminent =
-    phase === 'live' || (phase === 'scheduled' && getServiceDate(ride.meetAt) === getServiceDate());
+  const isImminent = useClockValue(now => isRideImminent(ride, now));
 
   return (
     <RideMapScreen
