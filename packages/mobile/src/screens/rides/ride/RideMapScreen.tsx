@@ -1,12 +1,13 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IntersectionMarker, MapSheetScreen } from '../../../components';
+import { MapSheetScreen } from '../../../components';
 import { selectDriverLocation, useAppSelector } from '../../../store';
 import { getRidePhase, type Occurrence, type RidePhase } from '../occurrences';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { DriverOverlay } from './DriverOverlay';
 import { getMeetingPoint, isNearBounds } from './geometry';
+import { MeetingMarkers } from './MeetingMarkers';
 
 /** The map gets the height that the phase's sheet does not need. */
 const MAP_RATIOS: Record<RidePhase, number> = {
@@ -29,7 +30,6 @@ export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
   const [ride] = rides;
   const isLive = ride.state === 'live';
   const meetingPoints = rides.map(getMeetingPoint);
-  const ridesByMeetLabel = new Map(rides.map(item => [item.meetLabel, item]));
 
   // The camera stays still, and keeps the user's pan, until the car arrives or leaves the frame.
   const framedLocation = useAppSelector(
@@ -49,9 +49,8 @@ export function RideMapScreen({ rides, ...screenProps }: RideMapScreenProps) {
       framedPoints={framedLocation ? [...meetingPoints, framedLocation] : meetingPoints}
       overlays={
         <>
-          {[...ridesByMeetLabel].map(([label, item]) => (
-            <IntersectionMarker key={label} label={label} coordinates={getMeetingPoint(item)} />
-          ))}
+          {/* On a narrow phone's short map, the car would cover the street signs. */}
+          <MeetingMarkers rides={rides} hasSigns={!(isNarrow && framedLocation)} />
           {isLive && <DriverOverlay ride={ride} />}
         </>
       }

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import {
   buildDrivenRide,
+  buildDriverLocation,
   buildErrorBody,
   buildPage,
+  buildRide,
   createTestPlatform,
   flushRequests,
   http,
@@ -17,8 +19,17 @@ import { RideScreen } from './RideScreen';
 const FINISHED_DRIVE = { startedAt: '2027-01-11T14:25:00Z', meetAt: '2027-01-11T14:30:00Z' };
 const TWO_LIVE_RIDES = {
   ...LIVE_RIDE,
-  otherRides: [buildDrivenRide('Luis', { ...LIVE_RIDE, id: 'ride-2' })],
+  otherRides: [
+    buildDrivenRide('Luis', {
+      ...LIVE_RIDE,
+      id: 'ride-2',
+      meetLabel: 'Figueroa St & Avenue 54',
+      meetLat: 34.108,
+    }),
+  ],
 };
+const FIRST_MEETING_POINT = { lat: buildRide().meetLat, lng: buildRide().meetLng };
+const STREET_NAME_PATTERN = /^(\w+ (Blvd|St)|Avenue \d+)$/;
 
 async function renderRide(overrides: Partial<RideDetail>, platform = createTestPlatform()) {
   http.onGet('/rides/ride-1').reply(200, buildDrivenRide('Ana', overrides));
@@ -136,6 +147,20 @@ describe('with two riders', () => {
     await pressButton(riders);
     expect(http.history.post).toMatchObject([{ url, params: { scope } }]);
   });
+
+  it.each([
+    ['before the first', { hasArrived: false }, ['York Blvd', 'Avenue 50']],
+    ['at the first', { hasArrived: true, ...FIRST_MEETING_POINT }, ['York Blvd', 'Avenue 50']],
+    ['past the first', { hasArrived: true }, ['Figueroa St', 'Avenue 54']],
+  ])(
+    'shows one corner’s street signs when the car is %s',
+    async (_name, location, expectedNames) => {
+      http.onGet('/rides/ride-1/location').reply(200, { location: buildDriverLocation(location) });
+      await renderRide(TWO_LIVE_RIDES);
+      const signs = screen.getAllByText(STREET_NAME_PATTERN, { includeHiddenElements: true });
+      expect(signs.map(sign => sign.props.children)).toEqual(expectedNames);
+    },
+  );
 
   it('continues with the other rider after the opened ride is cancelled', async () => {
     await renderRide({ ...TWO_LIVE_RIDES, state: 'cancelled', cancelledByRole: 'rider' });

@@ -18,12 +18,18 @@ import {
 import { Text } from '../../../components/content/Text';
 import { api, type DriverLocation, type RideDetail } from '../../../services/api';
 import { receiveFrame, type AppStore } from '../../../store';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { RideScreen } from './RideScreen';
 
 // Every text on the screen is a Text, so its calls show which parts have rendered.
 jest.mock('../../../components/content/Text', () => ({
   Text: jest.fn(jest.requireActual('../../../components/content/Text').Text),
 }));
+jest.mock('../useIsNarrowWindow');
+
+beforeEach(() => {
+  jest.mocked(useIsNarrowWindow).mockReturnValue(false);
+});
 
 function renderRide(
   overrides: Partial<RideDetail>,
@@ -108,6 +114,13 @@ describe('a live ride', () => {
       'Live',
       'Be at York Blvd & Avenue 50 by 7:10 AM',
     ]);
+  });
+
+  it('shows a plain marker in place of the street signs on a narrow phone', async () => {
+    jest.mocked(useIsNarrowWindow).mockReturnValue(true);
+    await renderLiveRide();
+    expect(screen.getByLabelText('York Blvd & Avenue 50')).toBeOnTheScreen();
+    expect(screen.queryByText('York Blvd', { includeHiddenElements: true })).toBeNull();
   });
 
   it('reframes the map when the car leaves the frame', async () => {
