@@ -4,6 +4,8 @@ export const rides = {
   atTime_other: 'at {{time}}',
   route: '{{origin}} to {{destination}}',
   toArea: 'To {{area}}',
+  // In a sentence. A heading or a row uses `common:formerMember`.
+  formerMember: 'a former member',
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',
   status: {

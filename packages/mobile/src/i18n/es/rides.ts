@@ -6,6 +6,7 @@ export const rides: Translation<typeof source> = {
   atTime_other: 'a las {{time}}',
   route: 'De {{origin}} a {{destination}}',
   toArea: 'A {{area}}',
+  formerMember: 'un exmiembro',
   unread_one: '{{count}} mensaje sin leer',
   unread_other: '{{count}} mensajes sin leer',
   status: {

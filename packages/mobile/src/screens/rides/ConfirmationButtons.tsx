@@ -20,7 +20,7 @@ function useHasRideChanged(rideId: string): boolean {
 
 /** The answers to "Did you ride?" for a ride that was never started. */
 export function ConfirmationButtons({ ride, isCompact }: { ride: Ride; isCompact?: boolean }) {
-  const { t, formatDay, getUserName } = useRideText();
+  const { t, formatDay, getNameInSentence } = useRideText();
   const { dialogs } = usePlatform();
   const { showToast, showErrorToast } = useToast();
   const [confirmRideCompletion] = api.useConfirmRideCompletionMutation();
@@ -36,7 +36,7 @@ export function ConfirmationButtons({ ride, isCompact }: { ride: Ride; isCompact
 
   async function denyRide(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
-      title: t('confirmation.denyTitle', { name: getUserName(ride.neighbor) }),
+      title: t('confirmation.denyTitle', { name: getNameInSentence(ride.neighbor) }),
       message: t('confirmation.denyMessage', { date: formatDay(ride.meetAt) }),
       confirmLabel: t('confirmation.deny'),
       cancelLabel: t('common:actions.goBack'),

@@ -117,6 +117,15 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each([
+  ['-3.80', 'You owe a former member $3.80'],
+  ['3.80', 'A former member owes you $3.80'],
+])('describes a balance of %s with a former member', async (amount, expectedText) => {
+  http.onGet('/balances').reply(200, buildPage([buildBalance({ amount, neighbor: null })]));
+  await renderRides([]);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it('shows a chat’s unread count on its first ride only', async () => {
   const unreadChats = [{ requestId: 'request-1', unreadCount: 2, tab: 'rides' as const }];
   http.onGet('/badges').reply(200, buildBadges({ unreadChats }));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUserName } from '../../hooks';
 import { getServiceDate, parseTimestamp, useFormatters, type Timestamp } from '../../i18n';
-import type { Ride } from '../../services/api';
+import type { PublicUser, Ride } from '../../services/api';
 
 /** Joins the non-empty `parts` of a one-line summary. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
@@ -15,6 +15,10 @@ export function useRideText() {
   const formatters = useFormatters();
   const getUserName = useUserName();
 
+  /** "Ana" or "a former member". Pass a sentence that can start with it to `capitalizeText`. */
+  const getNameInSentence = (user: PublicUser | null): string =>
+    user?.firstName ?? t('formerMember');
+
   /** `count` is the hour, because Spanish says "a la 1:10" but "a las 7:10". */
   const getTimeOptions = (timestamp: Timestamp): { time: string; count: number } => ({
     time: formatters.formatTimestampTime(timestamp),
@@ -25,6 +29,7 @@ export function useRideText() {
     ...formatters,
     t,
     getUserName,
+    getNameInSentence,
     getTimeOptions,
     /** "at 7:10 AM" */
     formatAtTime: (timestamp: Timestamp): string => t('atTime', getTimeOptions(timestamp)),
@@ -36,5 +41,8 @@ export function useRideText() {
     /** "Ana and Jordan" */
     formatNames: (rides: readonly Ride[]): string =>
       formatters.formatList(rides.map(ride => getUserName(ride.neighbor))),
+    /** "Ana and a former member" */
+    formatNamesInSentence: (rides: readonly Ride[]): string =>
+      formatters.formatList(rides.map(ride => getNameInSentence(ride.neighbor))),
   };
 }

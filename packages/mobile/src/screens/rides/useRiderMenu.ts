@@ -13,7 +13,7 @@ export function useRiderMenu(): (
   rides: Occurrence,
   applyAction: RideAction,
 ) => Promise<void> {
-  const { t, formatNames, getUserName } = useRideText();
+  const { t, formatNames, getNameInSentence } = useRideText();
   const showMenu = useActionMenu();
 
   return async (title, rides, applyAction) => {
@@ -29,7 +29,7 @@ export function useRiderMenu(): (
           onPress: () => applyAction(rides),
         },
         ...rides.map(ride => ({
-          label: t('riderMenu.onlyOne', { name: getUserName(ride.neighbor) }),
+          label: t('riderMenu.onlyOne', { name: getNameInSentence(ride.neighbor) }),
           icon: UserRound,
           requiresNetwork: true,
           onPress: () => applyAction([ride]),

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../i18n';
 import type { Occurrence } from './occurrences';
 import { useRideText } from './useRideText';
 
@@ -9,7 +10,7 @@ interface ShareText {
 }
 
 export function useShareText(rides: Occurrence): ShareText {
-  const { t, formatMoney, formatNames } = useRideText();
+  const { t, formatMoney, formatNamesInSentence } = useRideText();
   const [{ role, state, shareEach, costSplit }] = rides;
   const limit =
     shareEach === costSplit.maxShare
@@ -17,7 +18,9 @@ export function useShareText(rides: Occurrence): ShareText {
       : t('ride.maxShare', { amount: formatMoney(costSplit.maxShare) });
   return {
     driverLabel:
-      rides.length > 1 ? t('ride.eachShare') : t('ride.riderShare', { name: formatNames(rides) }),
+      rides.length > 1
+        ? t('ride.eachShare')
+        : capitalizeText(t('ride.riderShare', { name: formatNamesInSentence(rides) })),
     limit: role === 'rider' && state === 'scheduled' ? limit : undefined,
   };
 }

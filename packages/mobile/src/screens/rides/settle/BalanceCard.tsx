@@ -1,4 +1,5 @@
 import { useAnnouncement } from '../../../hooks';
+import { capitalizeText } from '../../../i18n';
 import type { Balance } from '../../../services/api';
 import { getAbsoluteAmount, getBalanceDirection } from '../balances';
 import { SettlementBadge } from '../RideStatusBadge';
@@ -6,8 +7,8 @@ import { SummaryCard } from '../SummaryCard';
 import { useRideText } from '../useRideText';
 
 export function BalanceCard({ balance, isSettled }: { balance: Balance; isSettled: boolean }) {
-  const { t, formatMoney, getUserName } = useRideText();
-  const name = getUserName(balance.neighbor);
+  const { t, formatMoney, getNameInSentence } = useRideText();
+  const name = getNameInSentence(balance.neighbor);
   const direction = isSettled ? 'zero' : getBalanceDirection(balance);
   const settledMessage = t('balance.settled', { count: balance.rides.length });
   useAnnouncement(isSettled ? settledMessage : undefined);
@@ -21,7 +22,7 @@ export function BalanceCard({ balance, isSettled }: { balance: Balance; isSettle
 
   return (
     <SummaryCard
-      label={t(`balance.heading.${direction}`, { name })}
+      label={capitalizeText(t(`balance.heading.${direction}`, { name }))}
       amount={formatMoney(getAbsoluteAmount(balance))}
       message={isSettled ? settledMessage : getPaymentMessage()}
       badge={<SettlementBadge isSettled={isSettled} />}

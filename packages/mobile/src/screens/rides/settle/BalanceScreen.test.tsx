@@ -8,6 +8,7 @@ import {
   http,
   renderScreen,
 } from '../../../../test';
+import type { Language } from '../../../i18n';
 import type { Balance } from '../../../services/api';
 import { BalanceScreen } from './BalanceScreen';
 
@@ -20,16 +21,31 @@ const netBalance = buildBalance({
   ],
 });
 
-function renderBalance(balances: Balance[]) {
+function renderBalance(balances: Balance[], language?: Language) {
   http.onGet('/balances').reply(200, buildPage(balances));
   http.onPost(/^\/balances/).reply(204);
-  return renderScreen(BalanceScreen, { params: { balanceId: 'user-marisol' } });
+  return renderScreen(BalanceScreen, { params: { balanceId: 'user-marisol' }, language });
 }
 
 it('deducts the rides that the debtor drove', async () => {
   await renderBalance([netBalance]);
   expect(screen.getByRole('button', { name: 'You drove' })).toHaveTextContent(/-\$1\.46$/);
 });
+
+it.each([
+  ['en', '-1.46', 'You owe a former member'],
+  ['en', '1.46', 'A former member owes you'],
+  ['en', '-1.46', 'A former member drove'],
+  ['es', '-1.46', 'Le debes a un exmiembro'],
+  ['es', '1.46', 'Un exmiembro te debe'],
+  ['es', '-1.46', 'Manejó un exmiembro'],
+] as const)(
+  'gives a former member an article in %s: %s, %s',
+  async (language, amount, expectedText) => {
+    await renderBalance([buildBalance({ amount, neighbor: null })], language);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('settles exactly the displayed rides', async () => {
   const { user } = await renderBalance([netBalance]);

@@ -31,6 +31,16 @@ it('shows who settled and when, without Undo for the other person', async () => 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
+it('says that a former member settled', async () => {
+  await renderSettle(buildRideDetail({ ...SETTLED_RIDE, neighbor: null }));
+  expect(screen.getByText(/^A former member marked this settled/)).toBeOnTheScreen();
+});
+
+it('says whose share it is when the rider is a former member', async () => {
+  await renderSettle(buildDrivenRide('Ana', { state: 'ended', neighbor: null }));
+  expect(screen.getByText(/^A former member’s share/)).toBeOnTheScreen();
+});
+
 it('lets the user who settled undo it', async () => {
   const { user } = await renderSettle(
     buildRideDetail({ ...SETTLED_RIDE, settledBy: 'user-jordan' }),

@@ -2,13 +2,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { Notice, useToast } from '../../../components';
 import { useCurrentUser } from '../../../hooks';
+import { capitalizeText } from '../../../i18n';
 import { api } from '../../../services/api';
 import type { Occurrence } from '../occurrences';
 import { useRideText } from '../useRideText';
 
 /** Says who marked each of `rides` settled and when, with Undo for that user. */
 export function SettlementNotices({ rides }: { rides: Occurrence }) {
-  const { t, formatAtTime, formatDay, getUserName } = useRideText();
+  const { t, formatAtTime, formatDay, getNameInSentence } = useRideText();
   const { showErrorToast } = useToast();
   const userId = useCurrentUser()?.id;
   const [unsettleRide] = api.useUnsettleRideMutation();
@@ -28,11 +29,13 @@ export function SettlementNotices({ rides }: { rides: Occurrence }) {
         isAlert
         tone="success"
         icon={CircleCheck}
-        message={t(isOwnSettlement ? ownMessageKey : 'settle.byNeighbor', {
-          name: getUserName(neighbor),
-          date: formatDay(settledAt),
-          atTime: formatAtTime(settledAt),
-        })}
+        message={capitalizeText(
+          t(isOwnSettlement ? ownMessageKey : 'settle.byNeighbor', {
+            name: getNameInSentence(neighbor),
+            date: formatDay(settledAt),
+            atTime: formatAtTime(settledAt),
+          }),
+        )}
         action={isOwnSettlement ? undoAction : undefined}
       />
     );

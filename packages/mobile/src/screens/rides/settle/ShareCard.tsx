@@ -1,4 +1,5 @@
 import { Badge } from '../../../components';
+import { capitalizeText } from '../../../i18n';
 import { getCurrentRides, type Occurrence } from '../occurrences';
 import { RideStatusBadge } from '../RideStatusBadge';
 import { SummaryCard } from '../SummaryCard';
@@ -6,7 +7,7 @@ import { joinParts, useRideText } from '../useRideText';
 import { useShareText } from '../useShareText';
 
 export function ShareCard({ rides }: { rides: Occurrence }) {
-  const { t, formatDay, formatMoney, formatNames } = useRideText();
+  const { t, formatDay, formatMoney, formatNamesInSentence } = useRideText();
   const { driverLabel, limit } = useShareText(rides);
   const currentRides = getCurrentRides(rides);
   const [ride] = currentRides;
@@ -14,10 +15,12 @@ export function ShareCard({ rides }: { rides: Occurrence }) {
 
   function getPaymentMessage(): string {
     const unsettledRides = rides.filter(({ settled }) => !settled);
-    const names = formatNames(unsettledRides);
+    const names = formatNamesInSentence(unsettledRides);
     if (unsettledRides.length === 0) return t('settle.done');
     if (unsettledRides.every(({ neighbor }) => !neighbor)) return t('settle.formerMember');
-    if (isDriver) return t('settle.collect', { names, count: unsettledRides.length });
+    if (isDriver) {
+      return capitalizeText(t('settle.collect', { names, count: unsettledRides.length }));
+    }
     return t('settle.pay', { name: names });
   }
 
