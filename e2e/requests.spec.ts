@@ -88,6 +88,7 @@ test('a rider asks for three days and the driver accepts two', async ({ setClock
 
   await expect(getButton(driverPage, 'Set off')).toBeVisible();
   expect(await listRideDates(rider)).toEqual([getNextWeekDate(1), getNextWeekDate(4)]);
+  await expect(getButton(riderPage, /Marisol.*Not accepted: Tue.*2 of 3 days/s)).toBeVisible();
 });
 
 test('a driver offers a seat and the rider accepts', async () => {

@@ -97,6 +97,10 @@ export const REQUEST_SCREENS = {
     incoming,
     outgoing: buildRequestState('outgoing', 'requests.detail.expiry'),
     accepted: buildRequestState('accepted', 'requests.detail.outcomes.accepted'),
+    partlyAccepted: {
+      getParams: ({ rides }) => ({ requestId: rides.settled.requestId }),
+      expectedText: 'requests.detail.acceptedDates',
+    },
     expired: buildRequestState('expired', 'requests.detail.outcomes.expired'),
     notFound: buildNotFoundState(incoming, /^GET \/requests\//, 'requests.detail.notFoundTitle'),
     ...buildQueryStates(incoming, /^GET \/requests/),

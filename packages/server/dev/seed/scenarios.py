@@ -24,10 +24,10 @@ def seed_morning_carpool(simulator: Simulator, commutes: Commutes) -> None:
     """Jordan and Marisol have a settled week, an unsettled balance and upcoming rides."""
     jordan, marisol = commutes["jordan"], commutes["marisol"]
     simulator.move_to_day(-11, "19:10")
-    dates = simulator.list_dates(-10, -9, -8, -7, -6)
+    dates = simulator.list_dates(-10, -9, -8, -7, -6, -5)
     note = "Hi! I work two blocks from you. I’ll have a green backpack."
     request = simulator.send_request(jordan, marisol, dates, _YORK, "07:10", note)
-    rides = simulator.accept_request(request)
+    rides = simulator.accept_request(request, dates[:-1])
     simulator.send_message(request, marisol, "Great, look for a silver CR-V.")
     simulator.complete_rides(rides)
     settle_rides(simulator.session, jordan.user, [ride.id for ride in rides])

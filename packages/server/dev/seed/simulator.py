@@ -65,10 +65,12 @@ class Simulator:
         )
         return create_request(self.session, sender.user, body)
 
-    def accept_request(self, request: RideRequest) -> Sequence[Ride]:
+    def accept_request(
+        self, request: RideRequest, ride_dates: list[date] | None = None
+    ) -> Sequence[Ride]:
         self._traveller.shift(_REPLY_DELAY)
         recipient = self.session.get_one(User, request.to_user_id)
-        accept_request(self.session, recipient, request.id, None)
+        accept_request(self.session, recipient, request.id, ride_dates)
         return find_rides(self.session, Ride.request_id == request.id)
 
     def complete_rides(self, rides: Sequence[Ride]) -> None:

@@ -36,6 +36,7 @@ def test_set_off_and_cancellation_are_mailed_within_seconds(notify_rider, count_
         Kind.REQUEST_RECEIVED,
         Kind.OFFER_RECEIVED,
         Kind.REQUEST_ACCEPTED,
+        Kind.REQUEST_PARTLY_ACCEPTED,
         Kind.REQUEST_DECLINED,
         Kind.REQUEST_EXPIRED,
         Kind.MESSAGE_RECEIVED,

@@ -1,7 +1,7 @@
 """Each action's notification carries the IDs that the app needs to open its subject."""
 
 from esquina.matching.tasks import notify_new_matches
-from tests.support.api_user import complete_ride
+from tests.support.api_user import MONDAY, TUESDAY, complete_ride
 from tests.support.messages import send_message
 
 
@@ -30,6 +30,14 @@ def test_decline_opens_the_request(driver, rider, ride_request):
 
 def test_acceptance_opens_the_first_ride(rider, ride):
     assert get_latest_fields(rider, "subject", "rideId") == ("ride", ride["id"])
+
+
+def test_partial_acceptance_opens_the_request(driver, driver_trip, rider, rider_trip):
+    request = rider.send_request(rider_trip, driver_trip, rideDates=[MONDAY, TUESDAY])
+
+    driver.accept_request(request, rideDates=[MONDAY])
+
+    assert get_latest_fields(rider, "subject", "requestId") == ("request", request["id"])
 
 
 def test_set_off_opens_the_ride(driver, rider, ride):

@@ -9,6 +9,7 @@ EXPECTED_TYPES = {
     "request_received": "request",
     "offer_received": "request",
     "request_accepted": "response",
+    "request_partly_accepted": "response",
     "request_declined": "response",
     "request_cancelled": "response",
     "request_expired": "response",

@@ -32,6 +32,19 @@ def test_recipient_can_accept_some_of_the_dates(driver, rider, three_day_request
     assert list_ride_dates(rider) == [TUESDAY]
 
 
+def test_partial_acceptance_notifies_the_sender_of_the_other_dates(
+    driver, rider, three_day_request
+):
+    driver.accept_request(three_day_request, rideDates=[MONDAY, THURSDAY])
+
+    [notification] = rider.list_items("/notifications")
+
+    assert (notification["title"], notification["body"]) == (
+        "Marisol said yes to only some days",
+        "2 days are booked, starting Mon, Jan 11, and the others are not. Check which.",
+    )
+
+
 def test_accept_refuses_a_date_that_was_not_requested(driver, ride_request):
     response = answer_request(driver, ride_request, "accept", json={"rideDates": [TUESDAY]})
 

@@ -89,6 +89,9 @@ export const requests = {
   list: {
     directions: { incoming: 'Incoming', outgoing: 'Outgoing' },
     earlier: 'Earlier',
+    partlyAccepted: '{{acceptedCount}} of {{dateCount}} days',
+    acceptedDates: 'Accepted: {{dates}}',
+    unacceptedDates: 'Not accepted: {{dates}}',
     emptyTitles: { incoming: 'No requests yet', outgoing: 'You haven’t asked anyone yet' },
     emptyMessages: {
       incoming: 'When a neighbor asks for a seat or offers you one, you’ll answer here.',
@@ -149,6 +152,9 @@ export const requests = {
       cancelled: 'This request was cancelled. Nothing is booked.',
       expired: 'This request expired: its last day came without an answer.',
     },
+    acceptedDates: 'You both said yes to {{dates}}.',
+    unacceptedDates_one: 'Not accepted: {{dates}}. There’s no ride together that day.',
+    unacceptedDates_other: 'Not accepted: {{dates}}. There’s no ride together those days.',
     openList: 'See all requests',
     openRide: 'See the ride',
     notFoundTitle: 'This request is no longer here',

@@ -98,6 +98,9 @@ export const requests: Translation<typeof source> = {
   list: {
     directions: { incoming: 'Recibidas', outgoing: 'Enviadas' },
     earlier: 'Anteriores',
+    partlyAccepted: '{{acceptedCount}} de {{dateCount}} días',
+    acceptedDates: 'Se aceptó: {{dates}}',
+    unacceptedDates: 'No se aceptó: {{dates}}',
     emptyTitles: { incoming: 'Todavía no hay solicitudes', outgoing: 'Aún no has enviado ninguna' },
     emptyMessages: {
       incoming: 'Cuando un vecino te pida aventón o te ofrezca lugar, aquí le respondes.',
@@ -158,6 +161,9 @@ export const requests: Translation<typeof source> = {
       cancelled: 'Esta solicitud se canceló. No quedó nada apartado.',
       expired: 'Esta solicitud venció: llegó su último día sin respuesta.',
     },
+    acceptedDates: 'Los dos dijeron que sí para el {{dates}}.',
+    unacceptedDates_one: 'No se aceptó el {{dates}}. Ese día no viajan juntos.',
+    unacceptedDates_other: 'No se aceptaron el {{dates}}. Esos días no viajan juntos.',
     openList: 'Ver todas las solicitudes',
     openRide: 'Ver el viaje',
     notFoundTitle: 'Esta solicitud ya no está',

@@ -46,6 +46,21 @@ describe('RequestDetailScreen', () => {
     expect(screen.getByText(/^This request expired/)).toBeOnTheScreen();
   });
 
+  it.each([
+    [0, 'You both said yes to Tue 12.'],
+    [0, 'Not accepted: Thu 14. There’s no ride together that day.'],
+    [1, 'Not accepted: Fri 15. There’s no ride together that day.'],
+  ])('explains a partial acceptance with day offset %i as "%s"', async (meetDayOffset, text) => {
+    const rides = [{ id: 'ride-1', rideDate: '2027-01-12', state: 'scheduled' as const }];
+    http
+      .onGet(REQUEST_URL)
+      .reply(200, buildRideRequest({ status: 'accepted', rides, meetDayOffset }));
+
+    await renderDetail();
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
   it('falls back on the listed request after a network error', async () => {
     http.onGet(REQUEST_URL).networkError();
     http.onGet('/requests').reply(200, buildPage([buildRideRequest()]));

@@ -198,6 +198,17 @@ describe('RequestsScreen', () => {
     expect(getCurrentRoute()?.name).toBe(routeName);
   });
 
+  it.each(['2 of 3 days', /Accepted: Tue\s12 and Thu\s14/, /Not accepted: Wed\s13/])(
+    'shows %s for a partial acceptance',
+    async text => {
+      const rideDates = ['2027-01-12', '2027-01-13', '2027-01-14'];
+
+      await renderRequests([buildRideRequest({ status: 'accepted', rideDates, rides: RIDES })]);
+
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
+
   it('disables the answers while offline', async () => {
     const { platform } = await renderRequests();
 

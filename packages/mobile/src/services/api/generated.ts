@@ -1230,6 +1230,7 @@ export type NotificationKind =
   | 'request_received'
   | 'offer_received'
   | 'request_accepted'
+  | 'request_partly_accepted'
   | 'request_declined'
   | 'request_cancelled'
   | 'request_expired'

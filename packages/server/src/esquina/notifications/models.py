@@ -3,7 +3,8 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import Date, ForeignKey
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from esquina.auth.models import AuthSession
@@ -30,6 +31,7 @@ class NotificationKind(StrEnum):
     REQUEST_RECEIVED = auto()
     OFFER_RECEIVED = auto()
     REQUEST_ACCEPTED = auto()
+    REQUEST_PARTLY_ACCEPTED = auto()
     REQUEST_DECLINED = auto()
     REQUEST_CANCELLED = auto()
     REQUEST_EXPIRED = auto()
@@ -62,6 +64,8 @@ class Notification(Model):
     ride_id: Mapped[UUID | None]
     ride_date: Mapped[date | None]
     ride_count: Mapped[int]
+    accepted_dates: Mapped[list[date] | None] = mapped_column(ARRAY(Date))
+    unaccepted_dates: Mapped[list[date] | None] = mapped_column(ARRAY(Date))
     amount: Mapped[Decimal | None]
     message_id: Mapped[UUID | None]
     message_excerpt: Mapped[str | None]

@@ -38,6 +38,9 @@ POLICIES = {
     Kind.REQUEST_RECEIVED: NotificationPolicy(Type.REQUEST, Subject.REQUEST, MailSchedule.DELAYED),
     Kind.OFFER_RECEIVED: NotificationPolicy(Type.REQUEST, Subject.REQUEST, MailSchedule.DELAYED),
     Kind.REQUEST_ACCEPTED: NotificationPolicy(Type.RESPONSE, Subject.RIDE, MailSchedule.DELAYED),
+    Kind.REQUEST_PARTLY_ACCEPTED: NotificationPolicy(
+        Type.RESPONSE, Subject.REQUEST, MailSchedule.DELAYED
+    ),
     Kind.REQUEST_DECLINED: NotificationPolicy(Type.RESPONSE, Subject.REQUEST, MailSchedule.DELAYED),
     Kind.REQUEST_CANCELLED: NotificationPolicy(
         Type.RESPONSE, Subject.REQUEST, MailSchedule.IMMEDIATE

@@ -28,6 +28,8 @@ class NotificationDraft:
     ride_id: UUID | None = None
     ride_date: date | None = None
     ride_count: int = 1
+    accepted_dates: list[date] | None = None
+    unaccepted_dates: list[date] | None = None
     amount: Decimal | None = None
     message_id: UUID | None = None
     message_excerpt: str | None = None

@@ -44,6 +44,19 @@ TEXTS = {
             "You meet at the corner on {ride_date}.", "Se ven en la esquina el {ride_date}."
         ),
     ),
+    NotificationKind.REQUEST_PARTLY_ACCEPTED: NotificationText(
+        title=LocalizedText("{name} said yes to only some days", "{name} aceptó solo algunos días"),
+        body=LocalizedText(
+            "You meet only on {ride_date}. No other day is booked.",
+            "Solo se ven el {ride_date}. No quedó apartado ningún otro día.",
+        ),
+        plural_body=LocalizedText(
+            "{ride_count} days are booked, starting {ride_date}, and the others are not. "
+            "Check which.",
+            "Quedaron apartados {ride_count} días a partir del {ride_date}, y los demás no. "
+            "Revisa cuáles.",
+        ),
+    ),
     NotificationKind.REQUEST_DECLINED: NotificationText(
         title=LocalizedText("{name} can’t this time", "{name} no puede esta vez"),
         body=LocalizedText("See who else is going your way.", "Mira quién más va por tu rumbo."),

@@ -14,6 +14,7 @@ from esquina.ride_requests.models import RequestStatus, RideRequest
 from esquina.ride_requests.transitions import (
     cancel_requests,
     close_request,
+    notify_acceptance,
     notify_neighbor,
     withdraw_dates,
 )
@@ -50,7 +51,7 @@ def accept_request(
     bookings = [pair.build_booking(ride_date, request.meet_minute) for ride_date in ride_dates]
     rides = book_rides(session, request.id, Stops.model_validate(request), bookings)
     close_request(session, request, RequestStatus.ACCEPTED)
-    notify_neighbor(session, NotificationKind.REQUEST_ACCEPTED, request, user.id, rides[0])
+    notify_acceptance(session, request, rides)
     _withdraw_booked_dates(session, pair.rider_trip, rides)
     return request
 

@@ -1,6 +1,6 @@
 """Closes or shortens pending requests that the caller has locked."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -14,7 +14,7 @@ from esquina.notifications.service import NotificationDraft, create_notification
 from esquina.ride_requests.models import RequestStatus, RideRequest
 from esquina.ride_requests.schemas import RequestEvent, ResponseEvent
 from esquina.rides.models import Ride
-from esquina.trips.schedule import convert_to_instant
+from esquina.trips.schedule import convert_to_calendar_date, convert_to_instant
 
 
 def close_request(session: Session, request: RideRequest, status: RequestStatus) -> None:
@@ -24,21 +24,39 @@ def close_request(session: Session, request: RideRequest, status: RequestStatus)
 
 
 def notify_neighbor(
-    session: Session,
-    kind: NotificationKind,
-    request: RideRequest,
-    user_id: UUID | None,
-    ride: Ride | None = None,
+    session: Session, kind: NotificationKind, request: RideRequest, user_id: UUID | None
 ) -> None:
-    """Notify the user who shares `request` with `user_id`. The notification opens any `ride`."""
+    """Notify the user who shares `request` with `user_id`."""
     first_meet_at = convert_to_instant(request.ride_dates[0], request.meet_minute)
     draft = NotificationDraft(
         user_id=request.get_neighbor_id(user_id),
         kind=kind,
         neighbor_id=user_id,
         request_id=request.id,
-        ride_id=ride.id if ride else None,
-        ride_date=get_local_date(ride.meet_at if ride else first_meet_at),
+        ride_date=get_local_date(first_meet_at),
+    )
+    create_notifications(session, draft)
+
+
+def notify_acceptance(session: Session, request: RideRequest, rides: Sequence[Ride]) -> None:
+    """Notify the sender of `request`, including any of its dates that `rides` do not cover."""
+    accepted_dates = [get_local_date(ride.meet_at) for ride in rides]
+    meet_dates = [convert_to_calendar_date(day, request.meet_minute) for day in request.ride_dates]
+    unaccepted_dates = [day for day in meet_dates if day not in accepted_dates]
+    draft = NotificationDraft(
+        user_id=request.from_user_id,
+        kind=(
+            NotificationKind.REQUEST_PARTLY_ACCEPTED
+            if unaccepted_dates
+            else NotificationKind.REQUEST_ACCEPTED
+        ),
+        neighbor_id=request.to_user_id,
+        request_id=request.id,
+        ride_id=rides[0].id,
+        ride_date=accepted_dates[0],
+        ride_count=len(rides),
+        accepted_dates=accepted_dates,
+        unaccepted_dates=unaccepted_dates,
     )
     create_notifications(session, draft)
 

@@ -7,21 +7,32 @@ import { useUserName } from '../../../hooks';
 import { addDays, capitalizeText, useFormatters } from '../../../i18n';
 import type { RootNavigation } from '../../../navigation/types';
 import type { RideRequest } from '../../../services/api';
-import { useUnreadCount } from '../../chat';
+import { useDayListFormatter, useUnreadCount } from '../../chat';
 import { findCurrentRide } from './findCurrentRide';
+import { findPartialAcceptance } from './findPartialAcceptance';
 
 /** A request that is no longer pending. It opens its ride if it has one, otherwise its chat. */
 export function ClosedRequestRow({ request }: { request: RideRequest }) {
-  const { id: requestId, neighbor, status, rides } = request;
+  const { id: requestId, neighbor, status, rideDates, rides } = request;
   const { t } = useTranslation(['requests', 'rides']);
   const navigation = useNavigation<RootNavigation>();
   const { formatDateRange } = useFormatters();
+  const formatDayList = useDayListFormatter();
   const name = useUserName()(neighbor);
   const unreadCount = useUnreadCount(requestId);
   const ride = findCurrentRide(request);
-  const rideDates = ride ? rides.map(({ rideDate }) => rideDate) : request.rideDates;
+  const partialAcceptance = findPartialAcceptance(request);
   const meetDates = rideDates.map(date => addDays(date, request.meetDayOffset));
   const [firstDate, lastDate] = [meetDates[0], meetDates.at(-1)];
+  const subtitleLines = [
+    firstDate && lastDate && capitalizeText(formatDateRange(firstDate, lastDate)),
+  ];
+  if (partialAcceptance) {
+    subtitleLines.push(
+      t('list.acceptedDates', { dates: formatDayList(partialAcceptance.acceptedDates) }),
+      t('list.unacceptedDates', { dates: formatDayList(partialAcceptance.unacceptedDates) }),
+    );
+  }
 
   const openRequest = (): void => {
     if (ride) navigation.navigate('Ride', { rideId: ride.id });
@@ -33,12 +44,22 @@ export function ClosedRequestRow({ request }: { request: RideRequest }) {
       leading={<Avatar user={neighbor} />}
       title={name}
       titleVariant="bodyStrong"
-      subtitle={firstDate && lastDate && capitalizeText(formatDateRange(firstDate, lastDate))}
+      subtitle={subtitleLines.join('\n')}
       value={
-        <Badge
-          tone={status === 'accepted' ? 'success' : 'neutral'}
-          label={t(`statuses.${status}`)}
-        />
+        partialAcceptance ? (
+          <Badge
+            tone="warning"
+            label={t('list.partlyAccepted', {
+              acceptedCount: rides.length,
+              dateCount: rideDates.length,
+            })}
+          />
+        ) : (
+          <Badge
+            tone={status === 'accepted' ? 'success' : 'neutral'}
+            label={t(`statuses.${status}`)}
+          />
+        )
       }
       trailing={
         unreadCount > 0 && (

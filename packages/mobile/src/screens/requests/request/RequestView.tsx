@@ -1,14 +1,6 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import {
-  IntersectionMarker,
-  MapSheetScreen,
-  Notice,
-  Text,
-  type QueryResult,
-} from '../../../components';
+import { IntersectionMarker, MapSheetScreen, Text, type QueryResult } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { RideRequest, Role } from '../../../services/api';
 import { useChatPrefetch } from '../../chat';
@@ -16,6 +8,7 @@ import { NeighborFacts, NeighborHeader, NeighborMenuButton } from '../NeighborPr
 import { getDropOffPoint, getMeetingPoint } from '../stops';
 import { ClosedRequestButtons } from './ClosedRequestButtons';
 import { CounterRequestLink, RequestButtons } from './RequestButtons';
+import { RequestOutcome } from './RequestOutcome';
 import { RequestDates, RequestNote, RequestStops, type StopKind } from './RequestTerms';
 import { useRequestActions } from './useRequestActions';
 
@@ -41,7 +34,6 @@ export function RequestView({ request, query, visibleStop, onShowStop }: Request
   const stop =
     (visibleStop === 'dropOff' ? getDropOffPoint(request) : null) ?? getMeetingPoint(request);
   const neighborRole = getNeighborRole(request);
-  const isAccepted = status === 'accepted';
 
   return (
     <MapSheetScreen
@@ -66,17 +58,10 @@ export function RequestView({ request, query, visibleStop, onShowStop }: Request
           {t('common:formerMember')}
         </Text>
       )}
-      {status !== 'pending' && (
-        <Notice
-          isAlert
-          tone={isAccepted ? 'success' : 'neutral'}
-          icon={isAccepted ? CircleCheck : Info}
-          message={t(`detail.outcomes.${status}`)}
-        />
-      )}
+      <RequestOutcome request={request} />
       <RequestNote note={request.note} />
       <RequestStops request={request} visibleStop={visibleStop} onShowStop={onShowStop} />
-      {!isAccepted && <RequestDates request={request} actions={actions} />}
+      {status !== 'accepted' && <RequestDates request={request} actions={actions} />}
       {status === 'pending' && (
         <>
           <CounterRequestLink request={request} />

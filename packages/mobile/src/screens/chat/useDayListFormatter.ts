@@ -1,0 +1,9 @@
+import { getWeekday, parseDate, useFormatters } from '../../i18n';
+
+/** Returns a function that writes one request's dates as "Mon 11, Tue 12 and Thu 14". */
+export function useDayListFormatter(): (dates: readonly string[]) => string {
+  const { formatList, formatWeekday } = useFormatters();
+  const formatDay = (date: string): string =>
+    `${formatWeekday(getWeekday(date))}\u00A0${parseDate(date).date()}`;
+  return dates => formatList(dates.map(formatDay));
+}
