@@ -44,6 +44,16 @@ def test_settled_ride_has_its_events_in_order(driver, rider, ride):
     ]
 
 
+def test_ride_that_never_started_is_confirmed_instead_of_ended(rider, ride, clock):
+    clock.move_to(f"{TUESDAY} 09:00")
+
+    rider.post(f"/rides/{ride['id']}/confirm", json={"didRide": True})
+
+    assert list_events(rider, ride["requestId"], "kind", "rideDates")[1:] == [
+        ("ride_confirmed", [MONDAY])
+    ]
+
+
 def test_undoing_a_settlement_removes_its_event(driver, rider, ride):
     complete_ride(driver, ride)
     rider.change_ride(ride, "settle")

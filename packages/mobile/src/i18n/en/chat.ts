@@ -44,14 +44,16 @@ export const chat = {
     requestExpired: 'The request expired',
     started: { me: 'You set off at {{time}}', neighbor: '{{name}} set off at {{time}}' },
     ended: 'Ride ended at {{time}}',
+    withRideDate: '{{text}} (ride for {{date}})',
+    confirmed: 'Ride confirmed: {{dates}}',
     cancelled: {
       me: 'You can’t make it: {{dates}}',
       neighbor: '{{name}} can’t make it: {{dates}}',
       unknown: 'Cancelled: {{dates}}',
     },
     settled: {
-      me: 'You marked {{amount}} settled',
-      neighbor: '{{name}} marked {{amount}} settled',
+      me: 'You marked {{amount}} settled for {{dates}}',
+      neighbor: '{{name}} marked {{amount}} settled for {{dates}}',
     },
   },
   quickReplies: {

@@ -47,14 +47,16 @@ export const chat: Translation<typeof source> = {
     requestExpired: 'Venció la solicitud',
     started: { me: 'Saliste · {{time}}', neighbor: '{{name}} salió · {{time}}' },
     ended: 'Terminó el viaje · {{time}}',
+    withRideDate: '{{text}} (viaje del {{date}})',
+    confirmed: 'Se confirmó el viaje del {{dates}}',
     cancelled: {
       me: 'No vas a poder: {{dates}}',
       neighbor: '{{name}} no va a poder: {{dates}}',
       unknown: 'Se canceló: {{dates}}',
     },
     settled: {
-      me: 'Marcaste {{amount}} como pagado',
-      neighbor: '{{name}} marcó {{amount}} como pagado',
+      me: 'Marcaste como pagado {{amount}} del {{dates}}',
+      neighbor: '{{name}} marcó como pagado {{amount}} del {{dates}}',
     },
   },
   quickReplies: {

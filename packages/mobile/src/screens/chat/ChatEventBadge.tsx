@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components';
 import { countDaysBetween, getServiceDate, getWeekday, useFormatters } from '../../i18n';
 import type { ChatEvent } from '../../services/api';
+import { useDayListFormatter } from './useDayListFormatter';
 
 const DAYS_PER_WEEK = 7;
 const MAX_LISTED_DATE_COUNT = 2;
@@ -34,10 +35,19 @@ function useRideDatesText({ rideDates, occurredAt }: ChatEvent): string {
 
 export function ChatEventBadge({ event, name }: { event: ChatEvent; name: string }) {
   const { t } = useTranslation('chat', { keyPrefix: 'events' });
-  const { formatMoney, formatTimestampTime } = useFormatters();
+  const { formatDate, formatMoney, formatTimestampTime } = useFormatters();
+  const formatDayList = useDayListFormatter();
   const dates = useRideDatesText(event);
   const time = formatTimestampTime(event.occurredAt);
   const actor = event.actor ?? 'neighbor';
+  // The event is listed under its own date, which can be days away from those of its rides.
+  const [firstDate, secondDate] = event.rideDates;
+  const exactDates =
+    firstDate && !secondDate ? formatDate(firstDate) : formatDayList(event.rideDates);
+  const appendRideDate = (text: string): string =>
+    firstDate === getServiceDate(event.occurredAt)
+      ? text
+      : t('withRideDate', { text, date: exactDates });
 
   switch (event.kind) {
     case 'request_countered':
@@ -51,17 +61,20 @@ export function ChatEventBadge({ event, name }: { event: ChatEvent; name: string
     case 'request_expired':
       return <Badge icon={Clock} label={t('requestExpired')} />;
     case 'ride_started': {
-      const label = t(`started.${actor}`, { name, time });
+      const label = appendRideDate(t(`started.${actor}`, { name, time }));
       return <Badge tone="primary" icon={SteeringWheel} label={label} />;
     }
     case 'ride_ended':
-      return <Badge icon={Flag} label={t('ended', { time })} />;
+      return <Badge icon={Flag} label={appendRideDate(t('ended', { time }))} />;
+    case 'ride_confirmed':
+      return <Badge icon={Flag} label={t('confirmed', { dates: exactDates })} />;
     case 'ride_cancelled': {
       const label = t(`cancelled.${event.actor ?? 'unknown'}`, { name, dates });
       return <Badge tone="warning" icon={CalendarX} label={label} />;
     }
     case 'ride_settled': {
-      const label = t(`settled.${actor}`, { name, amount: formatMoney(event.amount ?? '0') });
+      const amount = formatMoney(event.amount ?? '0');
+      const label = t(`settled.${actor}`, { name, amount, dates: exactDates });
       return <Badge tone="success" icon={Fuel} label={label} />;
     }
     // The thread shows the note as a message.

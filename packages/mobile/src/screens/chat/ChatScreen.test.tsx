@@ -63,7 +63,23 @@ describe('thread', () => {
     },
     {
       event: buildChatEvent({ kind: 'ride_settled', actor: 'me', amount: '1.46' }),
-      text: 'You marked $1.46 settled',
+      text: 'You marked $1.46 settled for Mon, Jan 11',
+    },
+    {
+      event: buildChatEvent({
+        kind: 'ride_settled',
+        amount: '4.38',
+        rideDates: ['2027-01-04', '2027-01-05', '2027-01-11'],
+      }),
+      text: 'Marisol marked $4.38 settled for Mon 4, Tue 5 and Mon 11',
+    },
+    {
+      event: buildChatEvent({ kind: 'ride_confirmed', rideDates: ['2027-01-08'] }),
+      text: 'Ride confirmed: Fri, Jan 8',
+    },
+    {
+      event: buildChatEvent({ kind: 'ride_ended', rideDates: ['2027-01-12'] }),
+      text: 'Ride ended at 7:01 AM (ride for Tue, Jan 12)',
     },
   ])('describes an event as "$text"', async ({ event, text }) => {
     mockChat({ events: [event] });

@@ -1311,6 +1311,7 @@ export type ChatEventKind =
   | 'request_expired'
   | 'ride_started'
   | 'ride_ended'
+  | 'ride_confirmed'
   | 'ride_cancelled'
   | 'ride_settled';
 export type ChatActor = 'me' | 'neighbor';

@@ -72,9 +72,11 @@ def _generate_closing_events(chat: ChatContext) -> Iterator[ChatEvent]:
 
 
 def _generate_ride_events(chat: ChatContext, ride: Ride) -> Iterator[ChatEvent]:
+    # Without a start, `ended_at` is when "Did you ride?" was answered.
+    end_kind = ChatEventKind.RIDE_ENDED if ride.started_at else ChatEventKind.RIDE_CONFIRMED
     for kind, occurred_at, role in (
         (ChatEventKind.RIDE_STARTED, ride.started_at, Role.DRIVER),
-        (ChatEventKind.RIDE_ENDED, ride.ended_at, None),
+        (end_kind, ride.ended_at, None),
         (ChatEventKind.RIDE_CANCELLED, ride.cancelled_at, ride.cancelled_by_role),
         (ChatEventKind.RIDE_SETTLED, ride.settled_at, ride.settled_by_role),
     ):

@@ -60,6 +60,7 @@ class ChatEventKind(StrEnum):
     REQUEST_EXPIRED = auto()
     RIDE_STARTED = auto()
     RIDE_ENDED = auto()
+    RIDE_CONFIRMED = auto()
     RIDE_CANCELLED = auto()
     RIDE_SETTLED = auto()
 
