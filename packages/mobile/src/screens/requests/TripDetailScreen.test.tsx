@@ -113,4 +113,20 @@ describe('TripDetailScreen', () => {
 
     expect(screen.getByText('No longer going your way')).toBeOnTheScreen();
   });
+
+  it('refetches only the match lists after a 404 response', async () => {
+    const { store } = await renderTripDetail();
+    http.onGet('/matches').reply(200, buildPage([buildMatch()]));
+    http.onGet('/matches/trip-jordan/trip-paused').reply(404);
+    await act(() => store.dispatch(api.endpoints.listMatchPages.initiate({})));
+    http.resetHistory();
+
+    act(() => navigationRef.setParams({ tripId: 'trip-paused' }));
+    await flushRequests();
+
+    expect(http.history.get.map(({ url }) => url)).toEqual([
+      '/matches/trip-jordan/trip-paused',
+      '/matches',
+    ]);
+  });
 });

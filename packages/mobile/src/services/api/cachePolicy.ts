@@ -4,6 +4,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import type { CacheTag } from './baseApi';
 import { extendedApi } from './customEndpoints';
+import { isNotFoundError } from './errors';
 import type { Account, RideDetail } from './generated';
 
 export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
@@ -40,13 +41,13 @@ export function isPersistedEndpoint(endpointName: string): boolean {
   return PERSISTED_ENDPOINTS.includes(endpointName);
 }
 
-interface MutationLifecycle<Data> {
+interface RequestLifecycle<Data> {
   dispatch: ThunkDispatch<{ api: ReturnType<typeof extendedApi.reducer> }, unknown, UnknownAction>;
   queryFulfilled: Promise<{ data: Data }>;
 }
 
 /** Every write to /me returns the account, which replaces the cached one without a refetch. */
-async function cacheAccount(_arg: unknown, lifecycle: MutationLifecycle<Account>): Promise<void> {
+async function cacheAccount(_arg: unknown, lifecycle: RequestLifecycle<Account>): Promise<void> {
   // The mutation's caller handles the error.
   const result = await lifecycle.queryFulfilled.catch(() => null);
   if (result === null) return;
@@ -58,7 +59,7 @@ async function cacheAccount(_arg: unknown, lifecycle: MutationLifecycle<Account>
 }
 
 /** A write to a ride returns its occurrence, so its screen changes before the refetch completes. */
-async function cacheRides(_arg: unknown, lifecycle: MutationLifecycle<RideDetail>): Promise<void> {
+async function cacheRides(_arg: unknown, lifecycle: RequestLifecycle<RideDetail>): Promise<void> {
   const result = await lifecycle.queryFulfilled.catch(() => null);
   if (result === null) return;
   const { otherRides, ...changedRide } = result.data;
@@ -72,6 +73,19 @@ async function cacheRides(_arg: unknown, lifecycle: MutationLifecycle<RideDetail
     },
   }));
   lifecycle.dispatch(extendedApi.util.upsertQueryEntries(entries));
+}
+
+/** Invalidating 'Matches' includes this tag; invalidating this tag leaves `getMatch` alone. */
+const MATCH_LIST_TAG = { type: 'Matches', id: 'LIST' } as const;
+
+/** No socket event reports a lost match, so its 404 is the first sign that the lists are stale. */
+async function invalidateListsOfLostMatch(
+  _arg: unknown,
+  { dispatch, queryFulfilled }: RequestLifecycle<unknown>,
+): Promise<void> {
+  await queryFulfilled.catch(({ error }: { error: unknown }) => {
+    if (isNotFoundError(error)) dispatch(extendedApi.util.invalidateTags([MATCH_LIST_TAG]));
+  });
 }
 
 const bookingMutation = { invalidatesTags: BOOKING_TAGS };
@@ -110,10 +124,10 @@ export const api = extendedApi
       cancelTripOccurrence: bookingMutation,
       restoreTripOccurrence: bookingMutation,
 
-      listMatches: { providesTags: ['Matches'] },
-      listMatchPages: { providesTags: ['Matches'] },
-      listMatchSuggestions: { providesTags: ['Matches'] },
-      getMatch: { providesTags: ['Matches'] },
+      listMatches: { providesTags: [MATCH_LIST_TAG] },
+      listMatchPages: { providesTags: [MATCH_LIST_TAG] },
+      listMatchSuggestions: { providesTags: [MATCH_LIST_TAG] },
+      getMatch: { providesTags: ['Matches'], onQueryStarted: invalidateListsOfLostMatch },
 
       listRequests: { providesTags: ['Requests'] },
       listRequestPages: { providesTags: ['Requests'] },
