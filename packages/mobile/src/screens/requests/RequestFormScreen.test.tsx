@@ -22,9 +22,14 @@ const SUGGESTIONS = [
   { label: 'Meridian St & Avenue 52', lat: 34.122, lng: -118.202, walkingMinutes: 7 },
 ];
 
-function renderForm({ match = buildMatchDetail(), suggestions = SUGGESTIONS, params = {} } = {}) {
+function renderForm({
+  match = buildMatchDetail(),
+  myTrip = buildTrip(),
+  suggestions = SUGGESTIONS,
+  params = {},
+} = {}) {
   http.onGet(MATCH_URL).reply(200, match);
-  http.onGet('/trips').reply(200, buildPage([buildTrip()]));
+  http.onGet('/trips').reply(200, buildPage([myTrip]));
   http.onGet(/intersections/).reply(200, buildPage(suggestions));
   http.onPost('/requests').reply(201, buildRideRequest());
   return renderScreen(RequestFormScreen, {
@@ -56,6 +61,12 @@ describe('RequestFormScreen', () => {
     expect(getSentRequests()).toMatchObject([
       { meetLabel: 'York Blvd & Avenue 50', meetTime: '07:15', rideDates: ['2027-01-12'] },
     ]);
+  });
+
+  it('shows a driver no walking time', async () => {
+    await renderForm({ myTrip: buildTrip({ role: 'driver' }) });
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Near your start$/);
   });
 
   it('opens the outgoing requests after sending', async () => {

@@ -69,6 +69,21 @@ describe('TripDetailScreen', () => {
     expect(getButton('Offer a seat to Marisol')).toBeEnabled();
   });
 
+  it("labels the seats as the user's own when the neighbor rides", async () => {
+    await renderTripDetail({ trip: buildPublicTrip({ role: 'rider' }) });
+
+    expect(screen.getByText('You have 2 seats')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [1, 'At most, for one ride'],
+    [2, 'Less when another rider joins'],
+  ])('captions the share with %i free seats as "%s"', async (seatsFree, caption) => {
+    await renderTripDetail({ seatsFree });
+
+    expect(screen.getByText(caption)).toBeOnTheScreen();
+  });
+
   it('opens the pending request instead of a second one', async () => {
     const { user } = await renderTripDetail({
       pendingRequest: { id: 'request-1', isIncoming: true },

@@ -20,7 +20,7 @@ import {
   type QueryResult,
 } from '../../../components';
 import { useFormatters } from '../../../i18n';
-import type { IntersectionPage } from '../../../services/api';
+import type { IntersectionPage, Role } from '../../../services/api';
 import { radius, spacing } from '../../../theme';
 import type { Stop } from '../stops';
 
@@ -32,6 +32,7 @@ interface MeetingPointFieldProps {
   options: readonly Stop[];
   value: Stop | undefined;
   error?: string;
+  myRole: Role;
   neighborName: string;
   onChange: (point: Stop) => void;
   onOpenSearch: () => void;
@@ -47,10 +48,14 @@ export function MeetingPointField(props: MeetingPointFieldProps) {
   const suggestions = suggestionQuery.currentData?.items;
   const isLoading = !suggestions && suggestionQuery.isFetching;
 
-  const describePoint = ({ walkingMinutes, area }: Stop): string =>
-    walkingMinutes === undefined
-      ? (area ?? t('form.offeredPoint', { name: props.neighborName }))
+  const describePoint = ({ walkingMinutes, area }: Stop): string => {
+    if (walkingMinutes === undefined) {
+      return area ?? t('form.offeredPoint', { name: props.neighborName });
+    }
+    return props.myRole === 'driver'
+      ? t('form.nearOrigin')
       : t('form.walkingTime', { minutes: walkingMinutes });
+  };
 
   const pickerActions = [
     { label: t('form.search'), icon: Search, onPress: props.onOpenSearch },

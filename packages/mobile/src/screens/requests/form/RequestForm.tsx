@@ -124,6 +124,7 @@ export function RequestForm(context: RequestFormContext) {
           options={options}
           value={meetingPoint}
           error={errors.meetingPoint?.message}
+          myRole={myTrip.role}
           neighborName={name}
           onChange={setMeetingPoint}
           onOpenSearch={openSearch}

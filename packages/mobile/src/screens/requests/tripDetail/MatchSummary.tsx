@@ -12,6 +12,7 @@ export function MatchSummary({ match }: { match: Match }) {
   const { neighbor, trip, seatsFree } = match;
   const { t } = useTranslation(['requests', 'trips']);
   const { formatMoney, formatTimeWindow } = useFormatters();
+  const seatsKey = trip.role === 'driver' ? 'seatsFree' : 'ownSeatsFree';
 
   return (
     <>
@@ -37,7 +38,7 @@ export function MatchSummary({ match }: { match: Match }) {
             tone={seatsFree > 0 ? 'success' : 'warning'}
             label={
               seatsFree > 0
-                ? t('trips:match.seatsFree', { count: seatsFree })
+                ? t(`trips:match.${seatsKey}`, { count: seatsFree })
                 : t('tripDetail.noSeats')
             }
           />
@@ -48,7 +49,7 @@ export function MatchSummary({ match }: { match: Match }) {
         <Stack flex={1}>
           <Text variant="bodyStrong">{t(`tripDetail.shareTitles.${trip.role}`)}</Text>
           <Text variant="caption" color="textMuted">
-            {t('tripDetail.shareCaption')}
+            {t(seatsFree > 1 ? 'tripDetail.shareCaption' : 'tripDetail.lastSeatShareCaption')}
           </Text>
         </Stack>
         <Text variant="title">{formatMoney(match.maxShare)}</Text>
