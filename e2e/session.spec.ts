@@ -126,7 +126,7 @@ test('deleting the account returns to Welcome with a confirmation', async ({ cre
   await expect(page.getByText('You were signed out.')).toBeHidden();
 });
 
-test('a neighbor keeps a deleted account’s amount under Former member', async ({ createUser }) => {
+test('a neighbor keeps a deleted account’s amount, without the name', async ({ createUser }) => {
   const [driver, rider] = [await createUser('Marisol'), await createUser('Jordan')];
   const { ride } = await bookRide(driver, rider, { trip: TEN_MILE_TRIP });
   await completeRide(driver, ride.id);
@@ -134,5 +134,5 @@ test('a neighbor keeps a deleted account’s amount under Former member', async 
   await rider.api.delete('/me');
 
   const page = await openRidesTab(driver);
-  await expect(getButton(page, /Former member.*\$1\.46/)).toBeVisible();
+  await expect(getButton(page, /^A former member owes you \$1\.46/)).toBeVisible();
 });
