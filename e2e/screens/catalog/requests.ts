@@ -12,6 +12,7 @@ import {
 } from './states';
 
 const MATCH_REQUEST = /^GET \/matches/;
+const LONG_BEACH = { meetLat: 33.775, meetLng: -118.185 };
 
 function buildMatchState(
   name: keyof SampleData['matches'],
@@ -58,6 +59,19 @@ export const REQUEST_SCREENS = {
   RequestForm: {
     default: form,
     offer: { ...buildMatchState('rider', 'requests.form.consent'), login: 'marisol' },
+    offRoute: {
+      ...form,
+      runSteps: async driver => {
+        await driver.page.route(
+          '/api/requests',
+          route =>
+            route.continue({ postData: { ...route.request().postDataJSON(), ...LONG_BEACH } }),
+          { times: 1 },
+        );
+        await driver.press('requests.form.submit.rider.oneDate');
+      },
+      expectedText: 'requests.form.errors.summaries.meetingPoint',
+    },
     notificationRationale: {
       ...form,
       permission: 'undetermined',
@@ -112,6 +126,10 @@ export const REQUEST_SCREENS = {
     empty: {
       getParams: ({ rides }) => ({ requestId: rides.live.requestId }),
       expectedText: 'chat.status.live',
+    },
+    settled: {
+      getParams: ({ rides }) => ({ requestId: rides.settled.requestId }),
+      expectedText: 'chat.events.settled.me',
     },
     formerMember: {
       ...buildRequestState('formerMember', 'chat.readOnly.formerMember'),
