@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from esquina.core.i18n import Locale
@@ -73,6 +75,19 @@ def test_notification_about_several_rides_has_their_count(notify_rider, rider):
     [notification] = rider.list_items("/notifications")
 
     assert notification["body"] == "3 rides are cancelled, starting Mon, Jan 11."
+
+
+def test_partial_acceptance_lists_its_dates_in_spanish(notify_rider, rider):
+    rider.patch("/me", json={"locale": "es"})
+    notify_rider(
+        NotificationKind.REQUEST_PARTLY_ACCEPTED,
+        accepted_dates=[date(2027, 1, 11), date(2027, 1, 14)],
+        unaccepted_dates=[date(2027, 1, 12)],
+    )
+
+    [notification] = rider.list_items("/notifications")
+
+    assert notification["body"] == "No hay viaje el martes 12. Se ven el lunes 11 y jueves 14."
 
 
 def test_text_follows_a_later_change_of_language(notify_rider, rider):

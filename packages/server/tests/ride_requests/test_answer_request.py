@@ -41,7 +41,7 @@ def test_partial_acceptance_notifies_the_sender_of_the_other_dates(
 
     assert (notification["title"], notification["body"]) == (
         "Marisol said yes to only some days",
-        "2 days are booked, starting Mon, Jan 11, and the others are not. Check which.",
+        "No ride on Tue 12. You meet on Mon 11 and Thu 14.",
     )
 
 

@@ -26,7 +26,7 @@ from esquina.core.statements import NOW
 from esquina.notifications.models import Notification, NotificationPref
 from esquina.notifications.policies import POLICIES
 from esquina.notifications.schemas import PushNotification
-from esquina.notifications.texts import ANONYMOUS_KINDS, TEXTS
+from esquina.notifications.texts import ANONYMOUS_KINDS, TEXTS, format_day_list
 from esquina.users.models import Block, User
 
 
@@ -79,7 +79,11 @@ class Delivery:
         text, ride_count = TEXTS[self.notification.kind], self.notification.ride_count
         body = text.plural_body if text.plural_body and ride_count > 1 else text.body
         return body.render(
-            self.locale, ride_date=self.notification.ride_date, ride_count=ride_count
+            self.locale,
+            ride_date=self.notification.ride_date,
+            ride_count=ride_count,
+            accepted_dates=format_day_list(self.notification.accepted_dates or [], self.locale),
+            unaccepted_dates=format_day_list(self.notification.unaccepted_dates or [], self.locale),
         )
 
     def build_payload(self) -> PushNotification:

@@ -1,9 +1,16 @@
 """The wording of each kind of notification. Mail reuses it, so it never names a place."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import date
 
-from esquina.core.i18n import LocalizedText
+from babel.dates import format_date
+from babel.lists import format_list
+
+from esquina.core.i18n import Locale, LocalizedText
 from esquina.notifications.models import NotificationKind
+
+_DAY_PATTERNS = {Locale.EN: "EEE d", Locale.ES: "EEEE d"}
 
 
 @dataclass(frozen=True)
@@ -47,14 +54,8 @@ TEXTS = {
     NotificationKind.REQUEST_PARTLY_ACCEPTED: NotificationText(
         title=LocalizedText("{name} said yes to only some days", "{name} aceptó solo algunos días"),
         body=LocalizedText(
-            "You meet only on {ride_date}. No other day is booked.",
-            "Solo se ven el {ride_date}. No quedó apartado ningún otro día.",
-        ),
-        plural_body=LocalizedText(
-            "{ride_count} days are booked, starting {ride_date}, and the others are not. "
-            "Check which.",
-            "Quedaron apartados {ride_count} días a partir del {ride_date}, y los demás no. "
-            "Revisa cuáles.",
+            "No ride on {unaccepted_dates}. You meet on {accepted_dates}.",
+            "No hay viaje el {unaccepted_dates}. Se ven el {accepted_dates}.",
         ),
     ),
     NotificationKind.REQUEST_DECLINED: NotificationText(
@@ -129,3 +130,9 @@ TEXTS = {
 }
 
 ANONYMOUS_KINDS = [kind for kind, text in TEXTS.items() if text.anonymous_title]
+
+
+def format_day_list(dates: Iterable[date], locale: Locale) -> str:
+    """Write one request's `dates` as "Mon 11 and Thu 14"."""
+    days = [format_date(day, _DAY_PATTERNS[locale], locale=f"{locale}_US") for day in dates]
+    return format_list(days, locale=f"{locale}_US")
