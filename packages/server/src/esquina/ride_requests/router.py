@@ -5,14 +5,14 @@ from fastapi import APIRouter, Path, Query
 from limits import RateLimitItemPerHour
 
 from esquina.auth.dependencies import CurrentCaller
-from esquina.messages.service import move_replaced_messages
-from esquina.ride_requests import creation, queries, schemas, service
+from esquina.ride_requests import queries, schemas, service
 from esquina.ride_requests.presenters import (
     present_repeat_suggestions,
     present_request,
     present_requests,
 )
 from esquina.ride_requests.repeats import find_repeat_suggestions
+from esquina.use_cases.send_request import send_request
 
 REQUEST_RATE_LIMIT = RateLimitItemPerHour(40, namespace="ride_requests")
 
@@ -35,9 +35,7 @@ def list_requests(
 @router.post("", status_code=201)
 def create_request(body: schemas.RideRequestCreate, caller: CurrentCaller) -> schemas.RideRequest:
     with caller.begin_transaction(REQUEST_RATE_LIMIT) as (session, user):
-        request = creation.create_request(session, user, body)
-        move_replaced_messages(session, request)
-        return present_request(session, user, request)
+        return present_request(session, user, send_request(session, user, body))
 
 
 @router.get("/repeat-suggestions")
