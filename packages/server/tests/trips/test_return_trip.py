@@ -64,3 +64,12 @@ def test_second_return_trip_is_refused(rider):
     response = rider.post(f"/trips/{trip['id']}/return", json=build_return_body())
 
     assert read_error(response) == (409, "return_trip_exists")
+
+
+def test_return_trip_cannot_get_a_return_trip(rider):
+    trip = post_round_trip(rider, build_return_body())
+    rider.delete(f"/trips/{trip['outboundTripId']}")
+
+    response = rider.post(f"/trips/{trip['id']}/return", json=build_return_body("07:00", "07:30"))
+
+    assert read_error(response) == (409, "return_trip_exists")

@@ -58,6 +58,46 @@ def test_return_trip_keeps_its_own_days_when_only_the_seats_change(driver):
     assert get_trip(driver, return_trip)["days"] == [1]
 
 
+def test_return_trip_keeps_its_own_role_when_only_the_seats_change(driver):
+    outbound, return_trip = post_round_trip(driver)
+    read_json(update_trip(driver, return_trip, is_linked=False, role="rider"))
+
+    read_json(update_trip(driver, outbound, seatsTotal=1))
+
+    assert get_trip(driver, return_trip)["role"] == "rider"
+
+
+@pytest.mark.parametrize(
+    ("return_days", "expected_days"), [([1, 2, 3], [1, 2, 3]), ([1, 5], [1]), ([5], [5])]
+)
+def test_removing_friday_adds_no_day_to_the_return_trip(driver, return_days, expected_days):
+    outbound, return_trip = post_round_trip(driver)
+    read_json(update_trip(driver, return_trip, is_linked=False, days=return_days))
+
+    read_json(update_trip(driver, outbound, days=[1, 2, 3, 4]))
+
+    assert get_trip(driver, return_trip)["days"] == expected_days
+
+
+@pytest.mark.parametrize("edit_order", [(0, 1), (1, 0)])
+def test_change_to_a_night_shift_moves_the_return_to_the_following_days(driver, edit_order):
+    trips = post_round_trip(driver)
+    windows = NIGHT_SHIFT, {"windowStart": "06:00", "windowEnd": "06:30"}
+
+    for index in edit_order:
+        read_json(update_trip(driver, get_trip(driver, trips[index]), **windows[index]))
+
+    assert [get_trip(driver, trip)["days"] for trip in trips] == [[1, 2, 3, 4, 5], [2, 3, 4, 5, 6]]
+
+
+def test_change_from_a_night_shift_moves_the_return_to_the_same_days(driver):
+    outbound, return_trip = post_round_trip(driver, **NIGHT_SHIFT)
+
+    read_json(update_trip(driver, outbound, windowStart="07:00", windowEnd="07:30"))
+
+    assert get_trip(driver, return_trip)["days"] == [1, 2, 3, 4, 5]
+
+
 def test_return_from_a_night_shift_gets_the_following_days(driver):
     outbound, return_trip = post_round_trip(driver, **NIGHT_SHIFT)
 

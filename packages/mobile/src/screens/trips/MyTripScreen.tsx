@@ -24,9 +24,8 @@ export function MyTripScreen({ route }: RootScreenProps<'MyTrip'>) {
   const mapProps = useTripsMap(trip ? [trip] : []);
   if (!trip) return <TripFallback title={t('tabs.myTrips')} query={query} />;
 
-  const isRoundTrip = trips.some(
-    ({ id, outboundTripId }) => outboundTripId === trip.id || id === trip.outboundTripId,
-  );
+  const isRoundTrip =
+    trip.outboundTripId !== null || trips.some(other => other.outboundTripId === trip.id);
 
   return (
     <MapSheetScreen {...mapProps} mapRatio={0.3} query={query} footer={<TripButtons trip={trip} />}>

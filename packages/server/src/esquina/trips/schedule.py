@@ -71,11 +71,6 @@ def shift_days(schedule: Schedule, day_count: int) -> Schedule:
     )
 
 
-def calculate_return_day_offset(outbound: Schedule, return_schedule: Schedule) -> int:
-    """A return window that starts no later than the outbound window is on the following day."""
-    return 1 if return_schedule.start_minute <= outbound.start_minute else 0
-
-
 def shift_window(schedule: Schedule, minutes: int) -> Schedule:
     """Move the window by `minutes`. If its start crosses midnight, the days move with it."""
     day_count, start_minute = divmod(schedule.start_minute + minutes, MINUTES_PER_DAY)

@@ -15,13 +15,12 @@ from esquina.geocoding.areas import get_area_name
 from esquina.trips import errors
 from esquina.trips.cost import estimate_road_miles
 from esquina.trips.models import MatchScan, Role, Trip, TripStatus
+from esquina.trips.round_trip_days import shift_to_return_days
 from esquina.trips.route_grid import calculate_route_key
 from esquina.trips.schedule import (
     build_schedule,
-    calculate_return_day_offset,
     has_schedule_ended,
     list_day_indexes,
-    shift_days,
 )
 from esquina.trips.schemas import ReturnTripCreate, TripCreate, TripUpdate, TripWindow
 from esquina.trips.validation import parse_schedule, validate_trip, validate_window
@@ -98,7 +97,7 @@ def create_return_trip(
 ) -> Trip:
     """The caller holds the lock on `owner`."""
     outbound = get_own_trip(session, owner, outbound_trip_id)
-    if find_return_trip(session, owner, outbound):
+    if outbound.outbound_trip_id or find_return_trip(session, owner, outbound):
         raise ApiError(errors.RETURN_TRIP_EXISTS)
     fields = build_return_trip_fields(outbound, body, window_field)
     return _insert_trip(session, owner, Trip(id=body.id, outbound_trip_id=outbound.id), fields)
@@ -109,7 +108,7 @@ def build_return_trip_fields(outbound: Trip, window: TripWindow, window_field: s
     days = outbound.single_date or list_day_indexes(outbound.day_mask)
     schedule = build_schedule(window.window_start, window.window_end, days)
     validate_window(schedule, window_field)
-    schedule = shift_days(schedule, calculate_return_day_offset(outbound.schedule, schedule))
+    schedule = shift_to_return_days(outbound.schedule, schedule)
     if has_schedule_ended(schedule, get_now()):
         raise ApiError(errors.DATE_IN_PAST, window_field)
     return TripUpdate(

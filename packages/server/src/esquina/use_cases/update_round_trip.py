@@ -8,15 +8,17 @@ from esquina.core.clock import get_now
 from esquina.core.errors import ApiError
 from esquina.trips import service
 from esquina.trips.errors import LINKED_TRIP_LOCKED, TRIP_LOCKED
-from esquina.trips.models import Trip
-from esquina.trips.schedule import (
-    Schedule,
-    calculate_return_day_offset,
-    has_schedule_ended,
-    list_day_indexes,
-    shift_days,
+from esquina.trips.models import Role, Trip
+from esquina.trips.round_trip_days import (
+    apply_day_changes,
+    copy_days,
+    has_same_days,
+    shift_to_outbound_days,
+    shift_to_return_days,
 )
+from esquina.trips.schedule import Schedule, has_schedule_ended, list_day_indexes
 from esquina.trips.schemas import TripUpdate
+from esquina.trips.validation import parse_schedule
 from esquina.use_cases.update_trip import update_trip
 from esquina.users.locks import lock_users
 from esquina.users.models import User
@@ -26,13 +28,20 @@ def update_round_trip(session: Session, owner: User, trip_id: UUID, body: TripUp
     """The linked trip keeps its window, and every field that `body` does not change."""
     lock_users(session, owner.id)
     trip = service.get_own_trip(session, owner, trip_id)
-    previous_fields = _get_fields(trip, trip.schedule)
-    update_trip(session, owner, trip_id, body)
     linked_trip = service.find_linked_trip(session, owner, trip)
+    previous = _build_fields(trip, trip.schedule)
+    update_trip(session, owner, trip_id, body)
     if linked_trip is None or has_schedule_ended(linked_trip.schedule, get_now()):
         return trip
 
-    fields = _build_linked_fields(previous_fields, trip, linked_trip)
+    previous_schedule = parse_schedule(previous)
+    if linked_trip.outbound_trip_id == trip.id:
+        schedule = _derive_return_schedule(previous_schedule, trip.schedule, linked_trip.schedule)
+    else:
+        _realign_return_days(session, owner, trip, previous_schedule, linked_trip.schedule)
+        schedule = _derive_outbound_schedule(previous_schedule, trip.schedule, linked_trip.schedule)
+    fields = _build_fields(linked_trip, schedule)
+    _copy_changed_fields(previous, trip, fields)
     try:
         update_trip(session, owner, linked_trip.id, fields)
     except ApiError as error:
@@ -42,32 +51,44 @@ def update_round_trip(session: Session, owner: User, trip_id: UUID, body: TripUp
     return trip
 
 
-def _build_linked_fields(previous: TripUpdate, trip: Trip, linked_trip: Trip) -> TripUpdate:
-    current = _get_fields(trip, trip.schedule)
-    schedule = linked_trip.schedule
-    if (current.days, current.date) != (previous.days, previous.date):
-        shifted = shift_days(trip.schedule, _calculate_day_offset(trip, linked_trip))
-        schedule = schedule._replace(day_mask=shifted.day_mask, single_date=shifted.single_date)
-
-    fields = _get_fields(linked_trip, schedule)
-    if (current.role, current.seats_total) != (previous.role, previous.seats_total):
-        fields.role, fields.seats_total = current.role, current.seats_total
-    if current.origin != previous.origin:
-        fields.dest_label = current.origin_label
-        fields.dest_lat, fields.dest_lng = current.origin
-    if current.destination != previous.destination:
-        fields.origin_label = current.dest_label
-        fields.origin_lat, fields.origin_lng = current.destination
-    return fields
+def _realign_return_days(
+    session: Session, owner: User, trip: Trip, previous: Schedule, outbound: Schedule
+) -> None:
+    """A new window alone can move the return `trip` to or from the day after `outbound`."""
+    if has_same_days(previous, trip.schedule):
+        schedule = shift_to_return_days(
+            outbound, copy_days(shift_to_outbound_days(outbound, previous), trip.schedule)
+        )
+        if schedule != trip.schedule:
+            update_trip(session, owner, trip.id, _build_fields(trip, schedule))
 
 
-def _calculate_day_offset(trip: Trip, linked_trip: Trip) -> int:
-    if linked_trip.outbound_trip_id:
-        return calculate_return_day_offset(trip.schedule, linked_trip.schedule)
-    return -calculate_return_day_offset(linked_trip.schedule, trip.schedule)
+def _derive_return_schedule(previous: Schedule, outbound: Schedule, linked: Schedule) -> Schedule:
+    aligned = apply_day_changes(previous, outbound, shift_to_outbound_days(previous, linked))
+    return shift_to_return_days(outbound, aligned)
 
 
-def _get_fields(trip: Trip, schedule: Schedule) -> TripUpdate:
+def _derive_outbound_schedule(previous: Schedule, current: Schedule, linked: Schedule) -> Schedule:
+    return apply_day_changes(
+        shift_to_outbound_days(linked, previous), shift_to_outbound_days(linked, current), linked
+    )
+
+
+def _copy_changed_fields(previous: TripUpdate, trip: Trip, fields: TripUpdate) -> None:
+    """Copy to `fields` the role, seats and ends of `trip` that differ from `previous`."""
+    if trip.role is not previous.role:
+        fields.role, fields.seats_total = trip.role, trip.seats_total
+    elif trip.seats_total != previous.seats_total and fields.role is Role.DRIVER:
+        fields.seats_total = trip.seats_total
+    if trip.origin != previous.origin:
+        fields.dest_label = trip.origin_label
+        fields.dest_lat, fields.dest_lng = trip.origin
+    if trip.destination != previous.destination:
+        fields.origin_label = trip.dest_label
+        fields.origin_lat, fields.origin_lng = trip.destination
+
+
+def _build_fields(trip: Trip, schedule: Schedule) -> TripUpdate:
     return TripUpdate(
         role=trip.role,
         origin_label=trip.origin_label,
