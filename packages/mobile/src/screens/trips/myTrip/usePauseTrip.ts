@@ -1,83 +1,92 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 
-import { useActionMenu, useToast } from '../../../components';
+import { useToast } from '../../../components';
 import { usePlatform } from '../../../platform';
-import { api, type Trip } from '../../../services/api';
-import { useAppDispatch } from '../../../store';
+import { api, selectTripsQuery, type Trip } from '../../../services/api';
+import { useAppDispatch, useAppSelector } from '../../../store';
 import { upsertCachedTrip } from '../tripCache';
 import { useCancellationWarning } from './useCancellationWarning';
-import { useReturnPausePrompt } from './useReturnPausePrompt';
+import { usePauseRideMenu } from './usePauseRideMenu';
 
-/** Pauses and resumes `trip`. Pausing asks first when it affects a ride or a request. */
+/**
+ * Pauses and resumes `trip`, then offers the same for its return trip. Pausing asks first when it
+ * affects a ride or a request.
+ */
 export function usePauseTrip(trip: Trip) {
-  const { id: tripId, upcomingRideCount: rideCount, pendingRequestCount: requestCount } = trip;
   const { t } = useTranslation(['trips', 'common']);
   const { dialogs } = usePlatform();
   const dispatch = useAppDispatch();
-  const showMenu = useActionMenu();
+  const showRideMenu = usePauseRideMenu();
   const { showToast, showErrorToast } = useToast();
   const formatWarning = useCancellationWarning();
   const [sendPause, { isLoading: isPausing }] = api.usePauseTripMutation();
   const [sendResume] = api.useResumeTripMutation();
-  const returnPrompt = useReturnPausePrompt(tripId);
+  const returnTrip = useAppSelector(state =>
+    selectTripsQuery(state).data?.items.find(other => other.outboundTripId === trip.id),
+  );
 
-  const pauseTrip = async (cancelRides: boolean): Promise<void> => {
+  /** Resolves to whether `response` succeeded. */
+  async function applyResponse(response: Promise<Trip>, message: string): Promise<boolean> {
     try {
-      dispatch(upsertCachedTrip(await sendPause({ tripId, cancelRides }).unwrap()));
-      showToast(t('pause.done'));
-      await returnPrompt.offerReturnPause(cancelRides);
+      dispatch(upsertCachedTrip(await response));
+      showToast(message);
+      return true;
     } catch (error) {
       showErrorToast(error);
+      return false;
     }
-  };
+  }
 
-  const resumeTrip = async (): Promise<void> => {
-    try {
-      dispatch(upsertCachedTrip(await sendResume({ tripId }).unwrap()));
-      showToast(t('pause.resumed'));
-      await returnPrompt.offerReturnResume();
-    } catch (error) {
-      showErrorToast(error);
+  function confirmAction(title: string, message: string, confirmLabel: string): Promise<boolean> {
+    const cancelLabel = t('common:actions.notNow');
+    return dialogs.confirm({ title, message, confirmLabel, cancelLabel });
+  }
+
+  async function offerReturnPause(): Promise<void> {
+    if (returnTrip?.status !== 'open' && returnTrip?.status !== 'full') return;
+    const title = t('pause.returnTrip.pauseTitle');
+    const pauseReturnTrip = async (cancelRides: boolean): Promise<void> => {
+      const response = sendPause({ tripId: returnTrip.id, cancelRides }).unwrap();
+      await applyResponse(response, t('pause.returnTrip.paused'));
+    };
+    if (returnTrip.upcomingRideCount > 0) return showRideMenu(returnTrip, title, pauseReturnTrip);
+    const warning = formatWarning({ requestCount: returnTrip.pendingRequestCount });
+    const message = warning || t('pause.returnTrip.pauseMessage');
+    if (await confirmAction(title, message, t('pause.returnTrip.pause'))) {
+      await pauseReturnTrip(false);
     }
-  };
+  }
 
-  const showRideOptions = (): void =>
-    showMenu({
-      title: t('pause.title'),
-      actions: [
-        {
-          label: t('pause.keepRides'),
-          subtitle:
-            `${t('pause.keepRidesHint', { count: rideCount })} ${formatWarning({ requestCount })}`.trim(),
-          icon: Pause,
-          requiresNetwork: true,
-          onPress: () => pauseTrip(false),
-        },
-        {
-          label: t('pause.cancelRides'),
-          subtitle: formatWarning({ rideCount, requestCount }),
-          icon: CalendarX,
-          isDestructive: true,
-          requiresNetwork: true,
-          onPress: () => pauseTrip(true),
-        },
-      ],
-    });
+  async function offerReturnResume(): Promise<void> {
+    if (returnTrip?.status !== 'paused') return;
+    const isConfirmed = await confirmAction(
+      t('pause.returnTrip.resumeTitle'),
+      t('pause.returnTrip.resumeMessage'),
+      t('pause.returnTrip.resume'),
+    );
+    if (!isConfirmed) return;
+    const response = sendResume({ tripId: returnTrip.id }).unwrap();
+    await applyResponse(response, t('pause.returnTrip.resumed'));
+  }
 
-  const confirmRequestCancellation = (): Promise<boolean> =>
-    dialogs.confirm({
-      title: t('pause.title'),
-      message: formatWarning({ requestCount }),
-      confirmLabel: t('pause.confirm'),
-      cancelLabel: t('common:actions.notNow'),
-    });
+  async function pauseTrip(cancelRides: boolean): Promise<void> {
+    const response = sendPause({ tripId: trip.id, cancelRides }).unwrap();
+    if (await applyResponse(response, t('pause.done'))) await offerReturnPause();
+  }
 
-  const requestPause = async (): Promise<void> => {
-    if (rideCount > 0) showRideOptions();
-    else if (requestCount === 0 || (await confirmRequestCancellation())) await pauseTrip(false);
-  };
+  async function resumeTrip(): Promise<void> {
+    const response = sendResume({ tripId: trip.id }).unwrap();
+    if (await applyResponse(response, t('pause.resumed'))) await offerReturnResume();
+  }
+
+  async function requestPause(): Promise<void> {
+    const title = t('pause.title');
+    if (trip.upcomingRideCount > 0) return showRideMenu(trip, title, pauseTrip);
+    const warning = formatWarning({ requestCount: trip.pendingRequestCount });
+    if (!warning || (await confirmAction(title, warning, t('pause.confirm')))) {
+      await pauseTrip(false);
+    }
+  }
 
   return { requestPause, resumeTrip, isPausing };
 }
