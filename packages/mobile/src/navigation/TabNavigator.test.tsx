@@ -13,7 +13,7 @@ import {
   http,
   renderApp,
 } from '../../test';
-import { setLanguage } from '../store';
+import { endSession, setLanguage, startSession } from '../store';
 
 describe('TabNavigator', () => {
   it('shows the cached matches after a cold start before any request returns', async () => {
@@ -49,6 +49,19 @@ describe('TabNavigator', () => {
     http.onGet('/badges').reply(200, badges);
     await renderApp();
     expect(await screen.findByRole('tab', { name: 'Requests, 3 new' })).toBeOnTheScreen();
+  });
+
+  it("does not save the previous account's language to the next account", async () => {
+    const { store } = await renderApp({ language: 'en' });
+    act(() => void store.dispatch(endSession()));
+    await flushRequests();
+    http.onGet('/me').reply(200, buildAccount({ locale: 'es' }));
+
+    act(() => void store.dispatch(startSession('next-session-token')));
+    await flushRequests();
+
+    expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+    expect(getRequestBodies('patch', '/me')).toEqual([]);
   });
 
   it("adopts the account's language on a device without a selection", async () => {

@@ -4,7 +4,13 @@ import { useEffect } from 'react';
 
 import { useCurrentUser, useIsOnline } from '../hooks';
 import { api } from '../services/api';
-import { selectLanguagePreference, setLanguage, useAppDispatch, useAppSelector } from '../store';
+import {
+  adoptAccountLanguage,
+  selectIsLanguageSelected,
+  selectLanguagePreference,
+  useAppDispatch,
+  useAppSelector,
+} from '../store';
 
 /** Keeps the main lists cached and fresh, so that a tab that was never opened works offline. */
 export function useListSubscriptions(): void {
@@ -17,22 +23,23 @@ export function useListSubscriptions(): void {
 }
 
 /**
- * Saves the language selected on this device to the account, for notifications and mail. A device
- * without a selection adopts the account's language.
+ * Saves the language selected on this device to the account, for notifications and mail. Without a
+ * selection since the last sign-out, the device adopts the account's language.
  */
 export function useLanguageSync(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const language = useAppSelector(selectLanguagePreference);
+  const isSelected = useAppSelector(selectIsLanguageSelected);
   const accountLanguage = useCurrentUser()?.locale;
 
   useEffect(() => {
     if (accountLanguage === undefined || language === accountLanguage) return;
-    if (language === null) {
-      dispatch(setLanguage(accountLanguage));
+    if (language === null || !isSelected) {
+      dispatch(adoptAccountLanguage(accountLanguage));
     } else if (isOnline) {
       const accountUpdate = { locale: language };
       void dispatch(api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false }));
     }
-  }, [accountLanguage, dispatch, isOnline, language]);
+  }, [accountLanguage, dispatch, isOnline, isSelected, language]);
 }

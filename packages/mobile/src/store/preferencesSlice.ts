@@ -4,14 +4,21 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Language } from '../i18n';
 import type { AppearancePreference } from '../theme';
+import { endSession } from './sessionSlice';
 
 export interface PreferencesState {
   /** Null follows the system language. */
   language: Language | null;
+  /** Whether the user chose `language` since the last sign-out, so that it overrides the account's. */
+  isLanguageSelected: boolean;
   appearance: AppearancePreference;
 }
 
-const initialState: PreferencesState = { language: null, appearance: 'system' };
+const initialState: PreferencesState = {
+  language: null,
+  isLanguageSelected: false,
+  appearance: 'system',
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -19,16 +26,27 @@ export const preferencesSlice = createSlice({
   reducers: {
     setLanguage: (state, action: PayloadAction<Language>) => {
       state.language = action.payload;
+      state.isLanguageSelected = true;
+    },
+    adoptAccountLanguage: (state, action: PayloadAction<Language>) => {
+      state.language = action.payload;
     },
     setAppearance: (state, action: PayloadAction<AppearancePreference>) => {
       state.appearance = action.payload;
     },
   },
+  extraReducers: builder => {
+    builder.addCase(endSession, state => {
+      state.isLanguageSelected = false;
+    });
+  },
   selectors: {
+    selectIsLanguageSelected: state => state.isLanguageSelected,
     selectLanguagePreference: state => state.language,
     selectAppearance: state => state.appearance,
   },
 });
 
-export const { setLanguage, setAppearance } = preferencesSlice.actions;
-export const { selectAppearance, selectLanguagePreference } = preferencesSlice.selectors;
+export const { adoptAccountLanguage, setLanguage, setAppearance } = preferencesSlice.actions;
+export const { selectAppearance, selectIsLanguageSelected, selectLanguagePreference } =
+  preferencesSlice.selectors;
