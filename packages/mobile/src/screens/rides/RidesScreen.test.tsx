@@ -32,6 +32,15 @@ it('offers the matches when there is no ride', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Trips' } });
 });
 
+it('flags a missing ride back after the ride out has ended', async () => {
+  const endedRide = buildRide({ state: 'ended', isReturnRideMissing: true });
+  http
+    .onGet('/rides')
+    .reply(({ params }) => [200, buildPage(params.scope === 'past' ? [endedRide] : [])]);
+  await renderScreen(RidesScreen);
+  expect(screen.getByText(/^You still need a way back on/)).toBeOnTheScreen();
+});
+
 it('groups the rides by week', async () => {
   await renderRides([
     buildRide(),

@@ -18,6 +18,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   const { t, formatDateRange } = useRideText();
   const balancesQuery = api.useListBalancesQuery();
   const suggestionsQuery = api.useListRepeatSuggestionsQuery();
+  const pastQuery = api.useListRidePagesInfiniteQuery({ scope: 'past' });
   const rides = useMemo(() => getPagedItems(query.currentData), [query.currentData]);
   const activeRides = useMemo(() => rides.filter(isRideActive), [rides]);
   const occurrences = useMemo(() => groupRidesByOccurrence(activeRides), [activeRides]);
@@ -26,6 +27,12 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   const nextOccurrence = useClockValue(now => findNextOccurrence(occurrences, now));
   // One question at a time keeps the upcoming rides in view.
   const unconfirmedRide = rides.find(ride => ride.needsConfirmation);
+  const endedOneWayRides = getPagedItems(pastQuery.currentData).filter(
+    ride => ride.state === 'ended' && ride.isReturnRideMissing,
+  );
+  const returnRideNotice = <ReturnRideNotice rides={[...endedOneWayRides, ...activeRides]} />;
+  // A rider who has already ridden out needs a ride back before anything else.
+  const isReturnRideUrgent = endedOneWayRides.length > 0;
   const balances = balancesQuery.currentData?.items ?? [];
   const repeatCards = suggestionsQuery.currentData?.items.map(suggestion => {
     const { fromTripId, toTripId, rideDates } = suggestion.terms;
@@ -59,6 +66,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
       }}
       header={
         <>
+          {isReturnRideUrgent && returnRideNotice}
           {nextOccurrence && <NextRideCard rides={nextOccurrence} />}
           {unconfirmedRide && <ConfirmationCard ride={unconfirmedRide} />}
           {balances.length > 0 && (
@@ -74,7 +82,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
       }
       footer={
         <>
-          <ReturnRideNotice rides={activeRides} />
+          {!isReturnRideUrgent && returnRideNotice}
           {nextOccurrence && repeatCards}
         </>
       }
