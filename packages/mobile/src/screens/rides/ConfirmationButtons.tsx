@@ -1,22 +1,10 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, useToast } from '../../components';
 import { usePlatform } from '../../platform';
 import { api, type Ride } from '../../services/api';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useRideText } from './useRideText';
-
-const DOUBLE_TAP_TIMEOUT_MS = 1_500;
-
-/** Returns true for `DOUBLE_TAP_TIMEOUT_MS` after each change of `rideId`. */
-function useHasRideChanged(rideId: string): boolean {
-  const [debouncedRideId, setDebouncedRideId] = useState(rideId);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedRideId(rideId), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [rideId]);
-  return debouncedRideId !== rideId;
-}
 
 /** The answers to "Did you ride?" for a ride that was never started. */
 export function ConfirmationButtons({ ride, isCompact }: { ride: Ride; isCompact?: boolean }) {
@@ -25,7 +13,7 @@ export function ConfirmationButtons({ ride, isCompact }: { ride: Ride; isCompact
   const { showToast, showErrorToast } = useToast();
   const [confirmRideCompletion] = api.useConfirmRideCompletionMutation();
   // The next ride's question takes the same position, and an answer cannot be undone.
-  const isDisabled = useHasRideChanged(ride.id);
+  const isDisabled = useDoubleTapGuard(ride.id);
 
   async function sendAnswer(didRide: boolean): Promise<void> {
     const rideConfirmation = { didRide };

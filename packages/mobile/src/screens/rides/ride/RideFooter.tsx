@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { ConfirmationButtons } from '../ConfirmationButtons';
-import { getUnsettledRides, isRideActive, type Occurrence } from '../occurrences';
+import { getRidePhase, getUnsettledRides, isRideActive, type Occurrence } from '../occurrences';
 import { SettleButton } from '../settle/SettleButton';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { RideActions } from './RideActions';
 import type { LocationPermission } from './useLocationPermission';
 
@@ -19,9 +20,10 @@ export function RideFooter({ rides, permission }: RideFooterProps) {
   const navigation = useNavigation();
   const [ride] = rides;
   const unsettledRides = getUnsettledRides(rides);
+  const isNewPhase = useDoubleTapGuard(getRidePhase(ride));
 
   if (isRideActive(ride)) return <RideActions rides={rides} permission={permission} />;
   if (ride.needsConfirmation) return <ConfirmationButtons ride={ride} />;
-  if (unsettledRides) return <SettleButton rides={unsettledRides} />;
+  if (unsettledRides) return <SettleButton rides={unsettledRides} isDisabled={isNewPhase} />;
   return <Button variant="tinted" label={t('actions.done')} onPress={() => navigation.goBack()} />;
 }

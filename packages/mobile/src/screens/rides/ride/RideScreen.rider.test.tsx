@@ -209,6 +209,18 @@ describe('a live ride', () => {
 });
 
 describe('a ride that is over', () => {
+  it('disables Mark settled just after it replaces the answer to Did you ride?', async () => {
+    const endedRide = buildRideDetail({ state: 'ended' });
+    http.onPost('/rides/ride-1/confirm').reply(200, endedRide);
+    const { user } = await renderRide({ needsConfirmation: true });
+    http.onGet('/rides/ride-1').reply(200, endedRide);
+
+    await user.press(screen.getByRole('button', { name: 'Yes, we rode' }));
+    await flushRequests();
+
+    expect(screen.getByRole('button', { name: 'Mark settled' })).toBeDisabled();
+  });
+
   it('lists other drivers, without the one who cancelled', async () => {
     const otherMatch = buildMatch({
       trip: buildPublicTrip({ id: 'trip-daniel' }),

@@ -8,7 +8,7 @@ import { useRetryableRequest } from '../useRetryableRequest';
 import { useRiderMenu } from '../useRiderMenu';
 
 /** Marks one or all of `rides` settled. */
-export function SettleButton({ rides }: { rides: Occurrence }) {
+export function SettleButton({ rides, isDisabled }: { rides: Occurrence; isDisabled?: boolean }) {
   const { t } = useTranslation('rides');
   const applyToRiders = useRiderMenu();
   const { sendRequest, retryRequest, errorMessage, isPending } = useRetryableRequest();
@@ -27,6 +27,7 @@ export function SettleButton({ rides }: { rides: Occurrence }) {
         requiresNetwork
         icon={Check}
         label={t('settle.action')}
+        isDisabled={isDisabled}
         isLoading={isPending}
         onPress={() => applyToRiders(t('settle.menuTitle'), rides, settleRides)}
       />
