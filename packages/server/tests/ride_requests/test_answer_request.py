@@ -45,6 +45,17 @@ def test_partial_acceptance_notifies_the_sender_of_the_other_dates(
     )
 
 
+def test_expired_date_does_not_make_an_acceptance_partial(
+    driver, rider, three_day_request, clock, list_notification_kinds
+):
+    clock.move_to(f"{MONDAY} 07:05")
+
+    accepted = driver.accept_request(three_day_request)
+
+    assert accepted["rideDates"] == [TUESDAY, THURSDAY]
+    assert list_notification_kinds(rider)[-1] == "request_accepted"
+
+
 def test_accept_refuses_a_date_that_was_not_requested(driver, ride_request):
     response = answer_request(driver, ride_request, "accept", json={"rideDates": [TUESDAY]})
 

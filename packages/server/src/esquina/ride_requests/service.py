@@ -50,6 +50,8 @@ def accept_request(
     pair = queries.load_trip_pairs(session, [request])[request.id]
     bookings = [pair.build_booking(ride_date, request.meet_minute) for ride_date in ride_dates]
     rides = book_rides(session, request.id, Stops.model_validate(request), bookings)
+    # An expired date was not offered to the recipient, and must not count as left out.
+    request.set_dates(unexpired_dates, request.driver_start_minute)
     close_request(session, request, RequestStatus.ACCEPTED)
     notify_acceptance(session, request, rides)
     _withdraw_booked_dates(session, pair.rider_trip, rides)
