@@ -133,6 +133,7 @@ export const buildRideRequest = createFactory<Api.RideRequest>({
   ...AREAS,
   ...STOPS,
   id: 'request-1',
+  replacedById: null,
   fromUserId: 'user-jordan',
   toUserId: 'user-marisol',
   fromTripId: 'trip-jordan',

@@ -19,6 +19,18 @@ export interface ChatState {
 
 const initialState: ChatState = { drafts: {}, outbox: [], sendingIds: [] };
 
+/** A replaced request's chat continues under the ID of its replacement. */
+function moveUnsentText(state: ChatState, sourceId: string, targetId: string): void {
+  const draft = state.drafts[sourceId];
+  if (draft !== undefined) {
+    state.drafts[targetId] = [state.drafts[targetId], draft].filter(Boolean).join('\n');
+    delete state.drafts[sourceId];
+  }
+  for (const message of state.outbox) {
+    if (message.requestId === sourceId) message.requestId = targetId;
+  }
+}
+
 export const chatSlice = createSlice({
   name: 'chat',
   initialState,
@@ -44,6 +56,15 @@ export const chatSlice = createSlice({
     builder
       // The query cache is reset on sign-out and on sign-in.
       .addCase(api.util.resetApiState, () => initialState)
+      .addMatcher(api.endpoints.getChat.matchFulfilled, (state, { payload: chat, meta }) => {
+        const { requestId } = meta.arg.originalArgs;
+        if (requestId !== chat.requestId) moveUnsentText(state, requestId, chat.requestId);
+      })
+      .addMatcher(api.endpoints.listRequestPages.matchFulfilled, (state, { payload }) => {
+        for (const { id, replacedById } of getPagedItems(payload)) {
+          if (replacedById) moveUnsentText(state, id, replacedById);
+        }
+      })
       // A message whose response was lost has still been stored.
       .addMatcher(api.endpoints.listMessagePages.matchFulfilled, (state, { payload }) => {
         const storedIds = getPagedItems(payload).map(({ id }) => id);

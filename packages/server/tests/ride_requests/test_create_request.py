@@ -167,6 +167,14 @@ def test_rider_replaces_an_offer_with_their_own_request(driver, driver_trip, rid
     ]
 
 
+def test_replaced_offer_names_its_replacement(driver, driver_trip, rider, rider_trip):
+    offer = driver.send_request(driver_trip, rider_trip)
+
+    request = rider.send_request(rider_trip, driver_trip, replacesRequestId=offer["id"])
+
+    assert driver.get_request(offer)["replacedById"] == request["id"]
+
+
 def test_expired_request_does_not_prevent_a_new_one(
     rider, rider_trip, driver_trip, ride_request, clock
 ):

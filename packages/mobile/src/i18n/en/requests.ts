@@ -107,6 +107,7 @@ export const requests = {
     declined: 'Declined',
     cancelled: 'Cancelled',
     expired: 'Expired',
+    replaced: 'Replaced',
   },
   request: {
     titles: {
@@ -153,11 +154,13 @@ export const requests = {
       declined: 'This request was declined. Nothing is booked.',
       cancelled: 'This request was cancelled. Nothing is booked.',
       expired: 'This request expired: its last day came without an answer.',
+      replaced: 'A new request replaced this one.',
     },
     acceptedDates: 'You both said yes to {{dates}}.',
     unacceptedDates_one: 'Not accepted: {{dates}}. There’s no ride together that day.',
     unacceptedDates_other: 'Not accepted: {{dates}}. There’s no ride together those days.',
     openList: 'See all requests',
+    openReplacement: 'See the new request',
     openRide: 'See the ride',
     notFoundTitle: 'This request is no longer here',
   },

@@ -116,6 +116,7 @@ export const requests: Translation<typeof source> = {
     declined: 'Rechazada',
     cancelled: 'Cancelada',
     expired: 'Vencida',
+    replaced: 'Reemplazada',
   },
   request: {
     titles: {
@@ -162,11 +163,13 @@ export const requests: Translation<typeof source> = {
       declined: 'Esta solicitud se rechazó. No quedó nada apartado.',
       cancelled: 'Esta solicitud se canceló. No quedó nada apartado.',
       expired: 'Esta solicitud venció: llegó su último día sin respuesta.',
+      replaced: 'Una solicitud nueva reemplazó a esta.',
     },
     acceptedDates: 'Los dos dijeron que sí para el {{dates}}.',
     unacceptedDates_one: 'No se aceptó el {{dates}}. Ese día no viajan juntos.',
     unacceptedDates_other: 'No se aceptaron el {{dates}}. Esos días no viajan juntos.',
     openList: 'Ver todas las solicitudes',
+    openReplacement: 'Ver la nueva solicitud',
     openRide: 'Ver el viaje',
     notFoundTitle: 'Esta solicitud ya no está',
   },

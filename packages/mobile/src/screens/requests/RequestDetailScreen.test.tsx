@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPage, buildRideRequest, flushRequests, http, renderScreen } from '../../../test';
+import {
+  buildPage,
+  buildRideRequest,
+  flushRequests,
+  getCurrentRoute,
+  http,
+  renderScreen,
+} from '../../../test';
 import { api } from '../../services/api';
 import { RequestDetailScreen } from './RequestDetailScreen';
 
@@ -36,6 +43,19 @@ describe('RequestDetailScreen', () => {
     expect(http.history.get.map(request => request.url)).toEqual(
       expect.arrayContaining(['/chats/request-1', '/messages']),
     );
+  });
+
+  it('leads from a replaced request to its replacement', async () => {
+    const request = buildRideRequest({ status: 'cancelled', replacedById: 'request-2' });
+    http.onGet(REQUEST_URL).reply(200, request);
+    const { user } = await renderScreen(RequestDetailScreen, {
+      params: { requestId: 'request-1' },
+      routeNames: ['RequestDetail'],
+    });
+
+    await user.press(screen.getByRole('button', { name: 'See the new request' }));
+
+    expect(getCurrentRoute()?.params).toEqual({ requestId: 'request-2' });
   });
 
   it('explains an expired request', async () => {

@@ -1005,6 +1005,8 @@ export type RideRequest = {
   /** Set while the request is pending. */
   maxShare: string | null;
   status: RequestStatus;
+  /** The request that cancelled this one and took over its chat. */
+  replacedById: string | null;
   /** One for each accepted date, soonest first. */
   rides: BookedRide[];
   createdAt: string;

@@ -73,6 +73,7 @@ def present_requests(
                 booked_dates=unavailable_dates[request.id].booked,
                 max_share=pair.calculate_max_share() if pair else None,
                 status=request.get_status(now),
+                replaced_by_id=request.replaced_by_id,
                 rides=rides[request.id],
                 created_at=request.created_at,
             )

@@ -80,6 +80,8 @@ class RideRequest(Stops):
     max_share: Money | None
     """Set while the request is pending."""
     status: RequestStatus
+    replaced_by_id: UUID | None
+    """The request that cancelled this one and took over its chat."""
     rides: list[BookedRide]
     """One for each accepted date, soonest first."""
     created_at: datetime

@@ -57,7 +57,7 @@ export function ClosedRequestRow({ request }: { request: RideRequest }) {
         ) : (
           <Badge
             tone={status === 'accepted' ? 'success' : 'neutral'}
-            label={t(`statuses.${status}`)}
+            label={t(`statuses.${request.replacedById ? 'replaced' : status}`)}
           />
         )
       }

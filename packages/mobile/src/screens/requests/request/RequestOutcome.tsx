@@ -43,7 +43,7 @@ export function RequestOutcome({ request }: { request: RideRequest }) {
       isAlert
       tone={isAccepted ? 'success' : 'neutral'}
       icon={isAccepted ? CircleCheck : Info}
-      message={t(`detail.outcomes.${status}`)}
+      message={t(`detail.outcomes.${request.replacedById ? 'replaced' : status}`)}
     />
   );
 }
