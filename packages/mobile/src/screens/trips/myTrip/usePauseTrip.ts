@@ -26,10 +26,10 @@ export function usePauseTrip(trip: Trip) {
   );
 
   /** Resolves to whether `response` succeeded. */
-  async function applyResponse(response: Promise<Trip>, message: string): Promise<boolean> {
+  async function applyResponse(response: Promise<Trip>, message?: string): Promise<boolean> {
     try {
       dispatch(upsertCachedTrip(await response));
-      showToast(message);
+      if (message) showToast(message);
       return true;
     } catch (error) {
       showErrorToast(error);
@@ -42,15 +42,14 @@ export function usePauseTrip(trip: Trip) {
     return dialogs.confirm({ title, message, confirmLabel, cancelLabel });
   }
 
-  async function offerReturnPause(): Promise<void> {
-    if (returnTrip?.status !== 'open' && returnTrip?.status !== 'full') return;
+  async function offerReturnPause(target: Trip): Promise<void> {
     const title = t('pause.returnTrip.pauseTitle');
     const pauseReturnTrip = async (cancelRides: boolean): Promise<void> => {
-      const response = sendPause({ tripId: returnTrip.id, cancelRides }).unwrap();
+      const response = sendPause({ tripId: target.id, cancelRides }).unwrap();
       await applyResponse(response, t('pause.returnTrip.paused'));
     };
-    if (returnTrip.upcomingRideCount > 0) return showRideMenu(returnTrip, title, pauseReturnTrip);
-    const warning = formatWarning({ requestCount: returnTrip.pendingRequestCount });
+    if (target.upcomingRideCount > 0) return showRideMenu(target, title, pauseReturnTrip);
+    const warning = formatWarning({ requestCount: target.pendingRequestCount });
     const message = warning || t('pause.returnTrip.pauseMessage');
     if (await confirmAction(title, message, t('pause.returnTrip.pause'))) {
       await pauseReturnTrip(false);
@@ -71,7 +70,12 @@ export function usePauseTrip(trip: Trip) {
 
   async function pauseTrip(cancelRides: boolean): Promise<void> {
     const response = sendPause({ tripId: trip.id, cancelRides }).unwrap();
-    if (await applyResponse(response, t('pause.done'))) await offerReturnPause();
+    if (returnTrip?.status === 'open' || returnTrip?.status === 'full') {
+      // A toast would cover the menu that follows.
+      if (await applyResponse(response)) await offerReturnPause(returnTrip);
+    } else {
+      await applyResponse(response, t('pause.done'));
+    }
   }
 
   async function resumeTrip(): Promise<void> {
