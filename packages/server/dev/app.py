@@ -10,6 +10,7 @@ from dev import fake_clock, fake_mailer, fake_push_gateway, logins
 from dev.seed import router as seed_router
 from dev.settings import DevEnvironment, create_dev_settings
 from esquina.app import create_app
+from esquina.core.memory import configure_garbage_collector
 
 
 def create_dev_app() -> FastAPI:
@@ -24,6 +25,7 @@ def create_dev_app() -> FastAPI:
         app.include_router(module.router)
     app.mount("/dev/static", StaticFiles(packages=[("dev", "static")]))
     _add_dev_templates(app)
+    configure_garbage_collector()
     return app
 
 

@@ -5,6 +5,7 @@ from fastapi import FastAPI
 
 from esquina.app import create_app
 from esquina.core.logs import configure_logging
+from esquina.core.memory import configure_garbage_collector
 from esquina.core.request_log import RequestLogMiddleware
 from esquina.core.runtime import Runtime
 from esquina.core.settings import Settings, validate_environment
@@ -18,6 +19,7 @@ def create_production_app() -> FastAPI:
     configure_logging()
     app = create_app(*_load_dependencies())
     app.add_middleware(RequestLogMiddleware)
+    configure_garbage_collector()
     return app
 
 
