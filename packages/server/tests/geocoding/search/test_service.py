@@ -111,6 +111,10 @@ def test_search_flags_place_outside_county(search_places, query):
         "100 main st las vegas nv",
         "100 Main St 92801",
         "100 Main St, New York, NY 10001",
+        "Main St & 1st St, Anaheim",
+        "100 Main St, Anahiem",
+        "100 main st santa anna",
+        "100 Main St, Riverside County",
     ],
 )
 def test_address_outside_county_offers_no_namesake(search_places, query):
@@ -122,6 +126,21 @@ def test_address_outside_county_offers_no_namesake(search_places, query):
 @pytest.mark.parametrize("query", ["Anaheim St", "14000 Ventura", "14630", "Cypress Park"])
 def test_search_does_not_flag_local_namesake_of_outside_place(search_places, query):
     assert not search_places(query)["isOutsideServiceArea"]
+
+
+@pytest.mark.parametrize(
+    "query", ["Nowhere & La Brea", "123 Via Corona", "Nowhere Ln, Montana", "Sunset Blvd, bread"]
+)
+def test_unknown_location_is_not_flagged_for_resembling_outside_city(search_places, query):
+    assert not search_places(query)["isOutsideServiceArea"]
+
+
+def test_typo_is_corrected_in_intersection_that_ends_with_outside_city(get_first_result):
+    assert get_first_result("Wilshre & La Brea")["label"] == "Wilshire Blvd & La Brea Ave"
+
+
+def test_five_digit_house_number_after_street_is_not_read_as_zip_code(get_first_result):
+    assert get_first_result("Ventura Blvd 14630")["label"] == "14630 Ventura Blvd"
 
 
 def test_every_city_is_first_result_for_its_name(session):

@@ -22,6 +22,8 @@ from esquina.geocoding.search.spelling import (
 
 _COUNTY_ZIP_PREFIXES = (*map(str, range(900, 919)), "935")
 _MIN_PREFIX_LENGTH = 4
+# Shorter names are one edit from common words, as "Brea" is from "bread".
+_MIN_OUTSIDE_TYPO_LENGTH = 6
 
 
 @dataclass(frozen=True)
@@ -101,10 +103,21 @@ class LocalityResolver:
         has_outside_zip = bool(
             self._zip_code and not self._zip_code.startswith(_COUNTY_ZIP_PREFIXES)
         )
+        is_recognized = bool(known) or has_outside_zip or any(map(self._is_outside_typo, names))
         return SearchScope(
             localities=specific or inside,
-            is_outside=not inside and (bool(known) or has_outside_zip),
-            has_unknown_locality=not (known or has_outside_zip) and bool(names or self._zip_code),
+            is_outside=is_recognized and not inside,
+            has_unknown_locality=not is_recognized and bool(names or self._zip_code),
+        )
+
+    def _is_outside_typo(self, name: Words) -> bool:
+        """The first letter must be right, so that the street Montana is not the city Fontana."""
+        key = build_place_key(name)
+        return len(key) >= _MIN_OUTSIDE_TYPO_LENGTH and any(
+            locality.place.kind is PlaceKind.OUTSIDE
+            and stored_key[0] == key[0]
+            and stored_key in self._corrections_by_key.get(key, [])
+            for stored_key, locality in self._localities_by_key.items()
         )
 
     def _load_localities(self, session: Session, keys: list[str]) -> dict[str, Locality]:

@@ -23,8 +23,8 @@ _UNIT = re.compile(
     rf"|\b(?:{_UNIT_WORDS})(?:[\s.]*\d[\w-]*|[\s.]+[a-z](?:-?\d+)?\b)"
 )
 _COUNTRY = re.compile(r"[\s,]+(?:usa?|united states|estados unidos|ee\.? ?uu)\W*$")
-# Five digits at the start are a house number being typed, unless they begin with California's 9.
-_ZIP_CODE = re.compile(r"(?!^[0-8])\b(\d{5})(?:-\d{0,4}|\s?\d{4})?\W*$")
+_HOUSE_NUMBER_OR_COMMA = re.compile(r"^\s*\d+\s|,")
+_ZIP_CODE = re.compile(r"\b(\d{5})(?:-\d{0,4}|\s?\d{4})?\W*$")
 _PARTIAL_ZIP_CODE = re.compile(r"(,.*|\bca)\s9\d{0,3}$")
 _INTERSECTION_PREFIX = re.compile(
     r"^\W*(?:(?:at|on|en) )?(?:(?:the|la|el) )?"
@@ -48,7 +48,7 @@ def clean_query(text: str) -> CleanQuery:
     text = fold_text(_FRACTION_CHARACTERS.sub(" ", text))
     text = _HOUSE_NUMBER_EXTRAS.sub(r"\1", _DOTTED_INITIAL.sub(r"\1", text))
     text = _COUNTRY.sub("", _UNIT.sub(",", _INTERSECTION_PREFIX.sub("", text)))
-    zip_match = _ZIP_CODE.search(text)
+    zip_match = _find_zip_code(text)
     text = text[: zip_match.start()] if zip_match else _PARTIAL_ZIP_CODE.sub(r"\1", text)
 
     parts = [words for part in text.split(",") if (words := _split_tokens(part))]
@@ -65,6 +65,14 @@ def lacks_street_name(words: Words) -> bool:
     if len(remaining_words) == 1 and remaining_words[0].isdigit():
         return True
     return not remaining_words or remaining_words[-1] == CONNECTOR
+
+
+def _find_zip_code(text: str) -> re.Match[str] | None:
+    """California's ZIP codes start with 9, so "Ventura Blvd 14630" ends with a house number."""
+    match = _ZIP_CODE.search(text)
+    if match is None or match[1].startswith("9"):
+        return match
+    return match if _HOUSE_NUMBER_OR_COMMA.search(text[: match.start()]) else None
 
 
 def _split_tokens(part: str) -> Words:

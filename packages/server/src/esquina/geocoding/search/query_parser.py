@@ -12,6 +12,9 @@ _MAX_HOUSE_NUMBER_DIGITS = 6
 _MAX_LOCALITY_WORD_COUNT = 5
 _MAX_PART_COUNT = 5
 _MAX_STREET_WORD_COUNT = 4
+_STREET_NAME_PREFIXES = frozenset(
+    {"avenida", "calle", "camino", "el", "la", "las", "los", "paseo", "san", "santa", "via"}
+)
 
 
 @dataclass(frozen=True)
@@ -39,7 +42,7 @@ def parse_query(text: str) -> ParsedQuery:
     interpretations = [
         Interpretation(subject[:index], (subject[index:], *locality_names))
         for index in range(max(1, len(subject) - _MAX_LOCALITY_WORD_COUNT), len(subject))
-        if CONNECTOR not in subject[index:] and not lacks_street_name(subject[:index])
+        if CONNECTOR not in subject[index:] and _can_precede_locality(subject[:index])
     ]
     interpretations = [_drop_preposition(interpretation) for interpretation in interpretations]
     return ParsedQuery([Interpretation(subject, (*locality_names,)), *interpretations], zip_code)
@@ -67,6 +70,11 @@ def guess_street_pairs(subject: Words) -> Iterator[tuple[Words, Words]]:
     for index in range(1, min(len(subject), _MAX_STREET_WORD_COUNT + 1)):
         if _has_street_name(subject[:index]) and _has_street_name(subject[index:]):
             yield subject[:index], subject[index:]
+
+
+def _can_precede_locality(words: Words) -> bool:
+    """The word after "200 N" or "Wilshire & La" names a street, even if it is the city Brea."""
+    return not lacks_street_name(words[:-1] if words[-1] in _STREET_NAME_PREFIXES else words)
 
 
 def _drop_preposition(interpretation: Interpretation) -> Interpretation:
