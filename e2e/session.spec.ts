@@ -78,6 +78,22 @@ test('signing out revokes the session', async ({ createUser }) => {
   await expect(user.api.get('/me')).rejects.toThrow('401');
 });
 
+test('a sign-out in airplane mode is revoked after a restart with a connection', async ({
+  createUser,
+}) => {
+  const user = await createUser('Jordan');
+  const page = await openConnectedApp(user);
+  await user.setOffline(true);
+  await signOut(page);
+  await page.goto('about:blank');
+  await user.setOffline(false);
+  await expect(user.api.get('/me')).resolves.toMatchObject({ id: user.id });
+
+  await user.openApp();
+
+  await expect.poll(() => user.api.get('/me').catch(String)).toMatch(/returned 401/);
+});
+
 test('signing out leaves nothing on the phone for the next account', async ({
   api,
   createUser,

@@ -23,10 +23,22 @@ import './fakes/system.css';
 
 const BACKGROUND_FETCH_INTERVAL_MS = 15 * 60_000;
 
+function readSignedOutTokens(): string[] {
+  return JSON.parse(sessionStorage.getItem(STORAGE_KEYS.signedOutTokens) ?? '[]');
+}
+
+function writeSignedOutTokens(tokens: string[]): void {
+  sessionStorage.setItem(STORAGE_KEYS.signedOutTokens, JSON.stringify(tokens));
+}
+
 const secureStorage: SecureStorage = {
   getSessionToken: async () => sessionStorage.getItem(STORAGE_KEYS.sessionToken),
   setSessionToken: async token => sessionStorage.setItem(STORAGE_KEYS.sessionToken, token),
   removeSessionToken: async () => sessionStorage.removeItem(STORAGE_KEYS.sessionToken),
+  listSignedOutTokens: async () => readSignedOutTokens(),
+  addSignedOutToken: async token => writeSignedOutTokens([...readSignedOutTokens(), token]),
+  removeSignedOutToken: async token =>
+    writeSignedOutTokens(readSignedOutTokens().filter(other => other !== token)),
 };
 
 const cacheStorage: CacheStorage = {

@@ -5,6 +5,7 @@ import type { Platform } from './platform';
 import { startLocationSharing } from './services/location';
 import { startNotifications } from './services/notifications';
 import { startCacheUpdates, startConnection } from './services/realtime';
+import { startSessionRevocation } from './services/session';
 import {
   createAppStore,
   initializeStore,
@@ -26,6 +27,7 @@ export function startRuntime(platform: Platform): Runtime {
   startCacheUpdates(store);
   runWhileSignedIn(store, token => startConnection(store, platform, token));
   startLocationSharing(store, platform);
+  startSessionRevocation(store, platform);
   const initialization = initializeStore(store);
 
   return {

@@ -33,6 +33,7 @@ export type TestPlatform = Platform & {
 export function createTestPlatform(): TestPlatform {
   const cache = new Map<string, string>();
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
+  const signedOutTokens = new Set<string>();
   let token: string | null = null;
   let isOnline = true;
 
@@ -87,6 +88,11 @@ export function createTestPlatform(): TestPlatform {
       removeSessionToken: jest.fn(async () => {
         token = null;
       }),
+      listSignedOutTokens: jest.fn(async () => [...signedOutTokens]),
+      addSignedOutToken: jest.fn(async (value): Promise<void> => void signedOutTokens.add(value)),
+      removeSignedOutToken: jest.fn(
+        async (value): Promise<void> => void signedOutTokens.delete(value),
+      ),
     },
     sharing: {
       shareText: mockResolved(),

@@ -7,7 +7,7 @@ import type { Platform } from '../platform';
 import { api } from '../services/api';
 import { clearRecentPlaces } from './placesSlice';
 import type { RootState } from './rootReducer';
-import { endSession, skipSessionRestore, startSession } from './sessionSlice';
+import { endSession, selectSessionToken, skipSessionRestore, startSession } from './sessionSlice';
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Platform, UnknownAction>;
 
@@ -39,10 +39,18 @@ export function signIn(language: Language): AppThunk<Promise<void>> {
   };
 }
 
-/** Revokes the session on the server, then ends it locally even if that request failed. */
+/** Ends the session locally even if the server is unreachable; services/session then revokes it. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(api.endpoints.deleteSession.initiate(undefined, { track: false }));
+  return async (dispatch, getState, { secureStorage, crashReporter }) => {
+    const token = selectSessionToken(getState());
+    const { error } = await dispatch(
+      api.endpoints.deleteSession.initiate(undefined, { track: false }),
+    );
+    if (error && token !== null) {
+      await secureStorage
+        .addSignedOutToken(token)
+        .catch(cause => crashReporter.captureException(cause));
+    }
     dispatch(endSession());
   };
 }

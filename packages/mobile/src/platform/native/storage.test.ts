@@ -16,17 +16,23 @@ jest.mock('react-native-keychain', () => ({
 }));
 
 const storedItems = new Map();
-let credentials;
+const passwordsByService = new Map();
 
 beforeEach(async () => {
   storedItems.clear();
+  passwordsByService.clear();
   AsyncStorage.getItem.mockImplementation(async key => storedItems.get(key) ?? null);
   AsyncStorage.setItem.mockImplementation(async (key, value) => storedItems.set(key, value));
-  Keychain.getGenericPassword.mockImplementation(async () => credentials);
-  Keychain.setGenericPassword.mockImplementation(
-    async (_name, password) => (credentials = { password }),
+  Keychain.getGenericPassword.mockImplementation(
+    async ({ service }) =>
+      passwordsByService.has(service) && { password: passwordsByService.get(service) },
   );
-  Keychain.resetGenericPassword.mockImplementation(async () => (credentials = false));
+  Keychain.setGenericPassword.mockImplementation(async (_name, password, { service }) =>
+    passwordsByService.set(service, password),
+  );
+  Keychain.resetGenericPassword.mockImplementation(async ({ service }) =>
+    passwordsByService.delete(service),
+  );
   await secureStorage.setSessionToken('token');
 });
 
@@ -49,7 +55,7 @@ it('returns null after the token is removed', async () => {
 it('deletes the token of an earlier installation', async () => {
   storedItems.clear();
   expect(await secureStorage.getSessionToken()).toBeNull();
-  expect(credentials).toBe(false);
+  expect(passwordsByService.size).toBe(0);
 });
 
 it('keeps the token when AsyncStorage cannot be read', async () => {
@@ -60,4 +66,26 @@ it('keeps the token when AsyncStorage cannot be read', async () => {
 it('rejects when the keychain does not store the token', async () => {
   Keychain.setGenericPassword.mockResolvedValue(false);
   await expect(secureStorage.setSessionToken('token')).rejects.toThrow('setGenericPassword');
+});
+
+describe('signed-out tokens', () => {
+  it('are empty before the first is added', async () => {
+    expect(await secureStorage.listSignedOutTokens()).toEqual([]);
+  });
+
+  it('are never returned as the session token', async () => {
+    await secureStorage.removeSessionToken();
+    await secureStorage.addSignedOutToken('signed-out-token');
+    expect(await secureStorage.getSessionToken()).toBeNull();
+  });
+
+  it('keep the result of every concurrent update', async () => {
+    await Promise.all([
+      secureStorage.addSignedOutToken('first'),
+      secureStorage.addSignedOutToken('second'),
+      secureStorage.addSignedOutToken('third'),
+      secureStorage.removeSignedOutToken('first'),
+    ]);
+    expect(await secureStorage.listSignedOutTokens()).toEqual(['second', 'third']);
+  });
 });

@@ -1,0 +1,1 @@
+export { startSessionRevocation } from './revocation';
