@@ -1,7 +1,5 @@
-import { api, type Account } from '../services/api';
+import { selectAccountQuery, type Account } from '../services/api';
 import { useAppSelector } from '../store';
-
-const selectAccountQuery = api.endpoints.getMe.select();
 
 /** Returns the cached `GET /me` response without a request; undefined while signed out. */
 export function useCurrentUser(): Account | undefined {

@@ -13,6 +13,7 @@ import {
   http,
   renderApp,
 } from '../../test';
+import { api } from '../services/api';
 import { endSession, setLanguage, startSession } from '../store';
 
 describe('TabNavigator', () => {
@@ -74,6 +75,15 @@ describe('TabNavigator', () => {
     http.onPatch('/me').reply(200, buildAccount({ locale: 'es' }));
     const { store } = await renderApp();
     act(() => void store.dispatch(setLanguage('es')));
+    await flushRequests();
+    expect(getRequestBodies('patch', '/me')).toEqual([{ locale: 'es' }]);
+  });
+
+  it('retries a failed save of the language when the account is refetched', async () => {
+    http.onPatch('/me').networkError();
+    const { store } = await renderApp({ language: 'es' });
+    http.resetHistory();
+    act(() => void store.dispatch(api.util.invalidateTags(['Me'])));
     await flushRequests();
     expect(getRequestBodies('patch', '/me')).toEqual([{ locale: 'es' }]);
   });

@@ -6,7 +6,8 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
-import { useLanguageSync, useListSubscriptions } from './useAccountSync';
+import { useLanguageSync } from './useLanguageSync';
+import { useListSubscriptions } from './useListSubscriptions';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -3,15 +3,13 @@
 import { addListener } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../platform';
-import { api } from '../services/api';
+import { selectAccountQuery } from '../services/api';
 import type { AppDispatch, AppStore } from './createAppStore';
 import type { RootState } from './rootReducer';
 import { selectSessionToken } from './sessionSlice';
 
 /** Dispatching the returned action adds a listener and returns its unsubscribe function. */
 export const addAppListener = addListener.withTypes<RootState, AppDispatch>();
-
-const selectAccountQuery = api.endpoints.getMe.select();
 
 function selectTokenWithProfile(state: RootState): string | null {
   return selectAccountQuery(state).data?.profile ? selectSessionToken(state) : null;

@@ -1,13 +1,14 @@
-// Reads the lists that the tabs keep cached, without a subscription or a request.
+// Reads the queries that the tabs keep cached, without a subscription or a request.
 
 import { api } from './cachePolicy';
 import type { RequestDirection, RideRequest } from './generated';
 import { getPagedItems } from './pagination';
 
-const { getBadges, listRequestPages, listRidePages, listTrips } = api.endpoints;
+const { getBadges, getMe, listRequestPages, listRidePages, listTrips } = api.endpoints;
 
 export const REQUEST_DIRECTIONS: readonly RequestDirection[] = ['incoming', 'outgoing'];
 
+export const selectAccountQuery = getMe.select();
 export const selectBadgesQuery = getBadges.select();
 export const selectTripsQuery = listTrips.select();
 export const selectUpcomingRidesQuery = listRidePages.select({ scope: 'upcoming' });

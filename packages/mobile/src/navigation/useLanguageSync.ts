@@ -1,9 +1,7 @@
-// Background synchronization that runs while an account with a profile is signed in.
-
 import { useEffect } from 'react';
 
-import { useCurrentUser, useIsOnline } from '../hooks';
-import { api } from '../services/api';
+import { useIsOnline } from '../hooks';
+import { api, selectAccountQuery } from '../services/api';
 import {
   adoptAccountLanguage,
   selectIsLanguageSelected,
@@ -11,16 +9,6 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../store';
-
-/** Keeps the main lists cached and fresh, so that a tab that was never opened works offline. */
-export function useListSubscriptions(): void {
-  const { listTrips, listMatchPages, listRequestPages, listRidePages } = api.endpoints;
-  listTrips.useQuerySubscription();
-  listMatchPages.useInfiniteQuerySubscription({});
-  listRequestPages.useInfiniteQuerySubscription({ direction: 'incoming' });
-  listRequestPages.useInfiniteQuerySubscription({ direction: 'outgoing' });
-  listRidePages.useInfiniteQuerySubscription({ scope: 'upcoming' });
-}
 
 /**
  * Saves the language selected on this device to the account, for notifications and mail. Without a
@@ -31,7 +19,9 @@ export function useLanguageSync(): void {
   const isOnline = useIsOnline();
   const language = useAppSelector(selectLanguagePreference);
   const isSelected = useAppSelector(selectIsLanguageSelected);
-  const accountLanguage = useCurrentUser()?.locale;
+  const accountLanguage = useAppSelector(state => selectAccountQuery(state).data?.locale);
+  // Each refetch of the account retries a save that failed.
+  const fetchedAt = useAppSelector(state => selectAccountQuery(state).fulfilledTimeStamp);
 
   useEffect(() => {
     if (accountLanguage === undefined || language === accountLanguage) return;
@@ -41,5 +31,5 @@ export function useLanguageSync(): void {
       const accountUpdate = { locale: language };
       void dispatch(api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false }));
     }
-  }, [accountLanguage, dispatch, isOnline, isSelected, language]);
+  }, [accountLanguage, dispatch, fetchedAt, isOnline, isSelected, language]);
 }
