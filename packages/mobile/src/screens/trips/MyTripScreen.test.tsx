@@ -119,6 +119,7 @@ describe('with a return trip', () => {
   it('asks whether pausing it cancels its rides', async () => {
     const { pressButton } = await renderMyTrip({}, [buildReturnTrip({ upcomingRideCount: 3 })]);
     await pressButton('Pause');
+    await screen.findByText('Pause the trip back too?');
 
     await pressButton(/^Pause and cancel my rides.*3 upcoming rides/);
 
@@ -126,6 +127,17 @@ describe('with a return trip', () => {
       url: '/trips/trip-return/pause',
       params: { cancelRides: true },
     });
+  });
+
+  it('does not ask about its rides within a double tap of the first answer', async () => {
+    const { pressButton } = await renderMyTrip({ upcomingRideCount: 2 }, [
+      buildReturnTrip({ upcomingRideCount: 3 }),
+    ]);
+    await pressButton('Pause');
+
+    await pressButton(/^Pause and cancel my rides/);
+
+    expect(screen.queryByRole('button', { name: /^Pause and cancel my rides/ })).toBeNull();
   });
 
   it('resumes it too when the user agrees', async () => {

@@ -8,6 +8,8 @@ import { upsertCachedTrip } from '../tripCache';
 import { useCancellationWarning } from './useCancellationWarning';
 import { usePauseRideMenu } from './usePauseRideMenu';
 
+const RETURN_MENU_DELAY_MS = 500;
+
 /**
  * Pauses and resumes `trip`, then offers the same for its return trip. Pausing asks first when it
  * affects a ride or a request.
@@ -48,7 +50,11 @@ export function usePauseTrip(trip: Trip) {
       const response = sendPause({ tripId: target.id, cancelRides }).unwrap();
       await applyResponse(response, t('pause.returnTrip.paused'));
     };
-    if (target.upcomingRideCount > 0) return showRideMenu(target, title, pauseReturnTrip);
+    if (target.upcomingRideCount > 0) {
+      // This menu takes the position of the outbound trip's, so a double tap would answer both.
+      await new Promise<void>(resolve => setTimeout(resolve, RETURN_MENU_DELAY_MS));
+      return showRideMenu(target, title, pauseReturnTrip);
+    }
     const warning = formatWarning({ requestCount: target.pendingRequestCount });
     const message = warning || t('pause.returnTrip.pauseMessage');
     if (await confirmAction(title, message, t('pause.returnTrip.pause'))) {
