@@ -46,7 +46,7 @@ def test_fixture_has_rows_in_every_table(engine):
     assert [table_name for table_name, rows in rows_by_table.items() if not rows] == []
 
 
-@pytest.mark.parametrize("revision", ["0006", "0008"])
+@pytest.mark.parametrize("revision", ["0006", "0008", "0009"])
 def test_database_upgrades_with_all_its_rows(engine, revision):
     upgrade_database(engine, revision)
     queries = build_table_queries(engine)

@@ -12,7 +12,12 @@ from esquina.rides import errors
 from esquina.rides.events import publish_ride_state
 from esquina.rides.models import ACTIVE_STATES, Ride, RideState
 from esquina.rides.occurrences import recount_occurrence
-from esquina.rides.queries import find_rides, list_occurrence_rides, lock_own_rides
+from esquina.rides.queries import (
+    build_state_filter,
+    find_rides,
+    list_occurrence_rides,
+    lock_own_rides,
+)
 from esquina.rides.schemas import RideActionScope
 from esquina.rides.timing import needs_confirmation
 from esquina.rides.transitions import cancel_rides, end_rides, notify_neighbors
@@ -34,7 +39,7 @@ def start_ride(session: Session, driver: User, ride_id: UUID) -> Ride:
     now = get_now()
     if needs_confirmation(ride, now):
         raise ApiError(errors.RIDE_OVERDUE)
-    if find_rides(session, Ride.driver_id == driver.id, Ride.state == RideState.LIVE):
+    if find_rides(session, Ride.driver_id == driver.id, build_state_filter(RideState.LIVE)):
         raise ApiError(errors.OTHER_RIDE_LIVE)
 
     rides = _select_rides(session, driver, ride, RideActionScope.OCCURRENCE, [RideState.SCHEDULED])

@@ -8,7 +8,7 @@ from esquina.notifications.models import NotificationKind
 from esquina.rides import timing
 from esquina.rides.events import publish_ride_state
 from esquina.rides.models import DriverLocation, Ride, RideState
-from esquina.rides.queries import lock_rides
+from esquina.rides.queries import build_state_filter, lock_rides
 from esquina.rides.transitions import cancel_rides, end_rides, notify_neighbors, reset_rides
 from esquina.trips.models import Trip
 
@@ -22,7 +22,7 @@ def end_abandoned_rides(session: Session) -> None:
         last_activity_at <= now - timing.LOCATION_SILENCE_TIMEOUT,
         Ride.started_at <= now - timing.MAX_LIVE_DURATION,
     )
-    rides = lock_rides(session, Ride.state == RideState.LIVE, is_abandoned)
+    rides = lock_rides(session, build_state_filter(RideState.LIVE), is_abandoned)
     end_rides(session, [ride for ride in rides if ride.meet_at <= now])
     for ride in rides:
         if ride.meet_at > now:
@@ -31,7 +31,9 @@ def end_abandoned_rides(session: Session) -> None:
 
 def cancel_unconfirmed_rides(session: Session) -> None:
     deadline = get_now() - timing.CONFIRMATION_DELAY - timing.CONFIRMATION_TIMEOUT
-    rides = lock_rides(session, Ride.state == RideState.SCHEDULED, Ride.window_end_at <= deadline)
+    rides = lock_rides(
+        session, build_state_filter(RideState.SCHEDULED), Ride.window_end_at <= deadline
+    )
     cancel_rides(session, rides, cancelled_by=None)
 
 
@@ -39,7 +41,7 @@ def request_ride_confirmations(session: Session) -> None:
     now = get_now()
     rides = lock_rides(
         session,
-        Ride.state == RideState.SCHEDULED,
+        build_state_filter(RideState.SCHEDULED),
         Ride.window_end_at <= now - timing.CONFIRMATION_DELAY,
         Ride.confirmation_requested_at.is_(None),
     )
