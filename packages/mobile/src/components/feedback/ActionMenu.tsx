@@ -39,6 +39,7 @@ export interface MenuAction {
 interface MenuOptions {
   title?: string;
   actions: readonly MenuAction[];
+  cancelLabel?: string;
 }
 
 const ActionMenuContext = createContext<((options: MenuOptions) => void) | null>(null);
@@ -64,7 +65,12 @@ export function ActionMenuProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function ActionMenu({ title, actions, onClose }: MenuOptions & { onClose: () => void }) {
+function ActionMenu({
+  title,
+  actions,
+  cancelLabel,
+  onClose,
+}: MenuOptions & { onClose: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.page);
@@ -105,7 +111,7 @@ function ActionMenu({ title, actions, onClose }: MenuOptions & { onClose: () => 
             ))}
           </ListGroup>
         </ScrollView>
-        <Button variant="muted" label={t('actions.cancel')} onPress={onClose} />
+        <Button variant="muted" label={cancelLabel ?? t('actions.cancel')} onPress={onClose} />
       </Animated.View>
     </Animated.View>
   );

@@ -8,7 +8,7 @@ import { useCancellationWarning } from './useCancellationWarning';
 
 /** Returns a function that asks whether pausing `trip` keeps or cancels its upcoming rides. */
 export function usePauseRideMenu() {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'common']);
   const showMenu = useActionMenu();
   const formatWarning = useCancellationWarning();
 
@@ -17,6 +17,8 @@ export function usePauseRideMenu() {
     const keepHint = t('pause.keepRidesHint', { count: rideCount });
     showMenu({
       title,
+      // "Cancel" could mean the rides, or the outbound trip's pause that precedes this menu.
+      cancelLabel: t('common:actions.notNow'),
       actions: [
         {
           label: t('pause.keepRides'),
