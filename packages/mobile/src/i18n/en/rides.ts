@@ -40,6 +40,7 @@ export const rides = {
   },
   returnRide: {
     badge: 'No ride back',
+    missingToday: 'You still need a way back today.',
     missing_one: 'You still need a way back on {{date}}.',
     missing_other: 'You still need a way back on {{count}} days, starting {{date}}.',
     find: 'Find a ride back',

@@ -41,6 +41,7 @@ export const rides: Translation<typeof source> = {
   },
   returnRide: {
     badge: 'Sin regreso',
+    missingToday: 'Todavía no tienes cómo regresar hoy.',
     missing_one: 'Todavía no tienes cómo regresar el {{date}}.',
     missing_other: 'Te falta el regreso de {{count}} días, desde el {{date}}.',
     find: 'Buscar regreso',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { Notice } from '../../components';
+import { getServiceDate } from '../../i18n';
 import type { RootNavigation } from '../../navigation/types';
 import { selectTripsQuery, type Ride, type Trip } from '../../services/api';
 import { useAppSelector } from '../../store';
@@ -31,12 +32,17 @@ export function ReturnRideNotice({ rides }: { rides: readonly Ride[] }) {
   const [ride] = oneWayRides;
   if (!ride?.myTripId) return null;
   const tripId = ride.myTripId;
+  const count = oneWayRides.length;
+  const isOnlyToday = count === 1 && getServiceDate(ride.meetAt) === getServiceDate();
 
   function findReturnRide(): void {
     const returnTrip = findReturnTrip(trips ?? [], tripId);
-    if (returnTrip) {
+    if (returnTrip?.status === 'open') {
       const params = { tripId: returnTrip.id, list: 'matches' } as const;
       navigation.navigate('Tabs', { screen: 'Trips', params }, { pop: true });
+    } else if (returnTrip) {
+      // A paused trip has no matches until it is resumed.
+      navigation.navigate('MyTrip', { tripId: returnTrip.id });
     } else {
       navigation.navigate('ReturnTripForm', { tripId });
     }
@@ -46,7 +52,11 @@ export function ReturnRideNotice({ rides }: { rides: readonly Ride[] }) {
     <Notice
       tone="warning"
       icon={Undo2}
-      message={t('returnRide.missing', { count: oneWayRides.length, date: formatDay(ride.meetAt) })}
+      message={
+        isOnlyToday
+          ? t('returnRide.missingToday')
+          : t('returnRide.missing', { count, date: formatDay(ride.meetAt) })
+      }
       action={{ label: t('returnRide.find'), onPress: findReturnRide }}
     />
   );

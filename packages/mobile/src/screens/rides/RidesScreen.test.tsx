@@ -9,6 +9,7 @@ import {
   buildPublicUser,
   buildRide,
   buildRideDetail,
+  buildTrip,
   flushRequests,
   getCurrentRoute,
   getRequestBodies,
@@ -23,7 +24,7 @@ const nextWeekRide = buildRide({ id: 'ride-2', meetAt: '2027-01-19T15:10:00Z' })
 
 function renderRides(rides: Ride[]) {
   http.onGet('/rides').reply(200, buildPage(rides));
-  return renderScreen(RidesScreen, { routeNames: ['Ride', 'ReturnTripForm'] });
+  return renderScreen(RidesScreen, { routeNames: ['MyTrip', 'Ride', 'ReturnTripForm'] });
 }
 
 it('offers the matches when there is no ride', async () => {
@@ -39,6 +40,25 @@ it('flags a missing ride back after the ride out has ended', async () => {
     .reply(({ params }) => [200, buildPage(params.scope === 'past' ? [endedRide] : [])]);
   await renderScreen(RidesScreen);
   expect(screen.getByText(/^You still need a way back on/)).toBeOnTheScreen();
+});
+
+it('flags a missing ride back while the ride out awaits confirmation', async () => {
+  const ride = buildRide({ needsConfirmation: true, isReturnRideMissing: true });
+  http
+    .onGet('/rides')
+    .reply(({ params }) => [200, buildPage(params.scope === 'past' ? [] : [ride])]);
+  await renderScreen(RidesScreen);
+  expect(screen.getByText(/^You still need a way back on Tue/)).toBeOnTheScreen();
+});
+
+it('names today alone when later days also lack a ride back', async () => {
+  const endedRide = buildRide({ ...IMMINENT_RIDE, state: 'ended', isReturnRideMissing: true });
+  const laterRide = { ...nextWeekRide, isReturnRideMissing: true };
+  http
+    .onGet('/rides')
+    .reply(({ params }) => [200, buildPage([params.scope === 'past' ? endedRide : laterRide])]);
+  await renderScreen(RidesScreen);
+  expect(screen.getByText(/^You still need/)).toHaveTextContent('You still need a way back today.');
 });
 
 it('groups the rides by week', async () => {
@@ -154,6 +174,20 @@ it('opens the form for the trip back when the rider has none', async () => {
     name: 'ReturnTripForm',
     params: { tripId: 'trip-jordan' },
   });
+});
+
+it('opens the trip back when it is paused', async () => {
+  const returnTrip = buildTrip({
+    id: 'trip-back',
+    outboundTripId: 'trip-jordan',
+    status: 'paused',
+  });
+  http.onGet('/trips').reply(200, buildPage([buildTrip(), returnTrip]));
+  const { store, user } = await renderRides([buildRide({ isReturnRideMissing: true })]);
+  void store.dispatch(api.endpoints.listTrips.initiate());
+  await flushRequests();
+  await user.press(screen.getByRole('button', { name: 'Find a ride back' }));
+  expect(getCurrentRoute()).toMatchObject({ name: 'MyTrip', params: { tripId: 'trip-back' } });
 });
 
 it('reuses the request ID when next week’s request is retried', async () => {

@@ -27,12 +27,10 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   const nextOccurrence = useClockValue(now => findNextOccurrence(occurrences, now));
   // One question at a time keeps the upcoming rides in view.
   const unconfirmedRide = rides.find(ride => ride.needsConfirmation);
-  const endedOneWayRides = getPagedItems(pastQuery.currentData).filter(
-    ride => ride.state === 'ended' && ride.isReturnRideMissing,
+  // A rider who has already ridden out, or may have, needs a ride back before anything else.
+  const pastOneWayRides = [...getPagedItems(pastQuery.currentData), ...rides].filter(
+    ride => ride.isReturnRideMissing && !isRideActive(ride),
   );
-  const returnRideNotice = <ReturnRideNotice rides={[...endedOneWayRides, ...activeRides]} />;
-  // A rider who has already ridden out needs a ride back before anything else.
-  const isReturnRideUrgent = endedOneWayRides.length > 0;
   const balances = balancesQuery.currentData?.items ?? [];
   const repeatCards = suggestionsQuery.currentData?.items.map(suggestion => {
     const { fromTripId, toTripId, rideDates } = suggestion.terms;
@@ -41,7 +39,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
   });
 
   const refetch = (): Promise<unknown> =>
-    Promise.all([query.refetch(), balancesQuery.refetch(), suggestionsQuery.refetch()]);
+    Promise.all([query, pastQuery, balancesQuery, suggestionsQuery].map(item => item.refetch()));
 
   function getWeekTitle(date: string): string {
     const weekStart = getWeekStart(date);
@@ -66,7 +64,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
       }}
       header={
         <>
-          {isReturnRideUrgent && returnRideNotice}
+          <ReturnRideNotice rides={pastOneWayRides} />
           {nextOccurrence && <NextRideCard rides={nextOccurrence} />}
           {unconfirmedRide && <ConfirmationCard ride={unconfirmedRide} />}
           {balances.length > 0 && (
@@ -82,7 +80,7 @@ export function UpcomingRides({ query }: { query: PagedQueryResult<Ride> }) {
       }
       footer={
         <>
-          {!isReturnRideUrgent && returnRideNotice}
+          {pastOneWayRides.length === 0 && <ReturnRideNotice rides={activeRides} />}
           {nextOccurrence && repeatCards}
         </>
       }
