@@ -7,12 +7,10 @@ import type {
 } from '../packages/mobile/src/services/api/generated';
 import { getLocalDate, getNextWeekDate, postTrip, sendRequest } from './support/arrange';
 import { expect, test, type User } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openConnectedApp } from './support/notifications';
 import { choosePlace } from './support/places';
 import { getNotificationBanner, pressAlertButton } from './support/systemUi';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function openRequests(user: User): Promise<Page> {
   const page = await openConnectedApp(user);

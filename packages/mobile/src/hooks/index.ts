@@ -6,6 +6,7 @@ export * from './useDiscardConfirmation';
 export * from './useDiscardDialog';
 export * from './useFontScale';
 export * from './useIsKeyboardVisible';
+export * from './useIsNarrowWindow';
 export * from './useIsOnline';
 export * from './usePollingOptions';
 export * from './useServerError';

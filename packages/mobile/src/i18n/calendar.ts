@@ -50,6 +50,19 @@ export function getWeekStart(date: string): string {
   return addDays(date, -getWeekday(date));
 }
 
+/** Groups `items` by the first date of their week, in their original order. */
+export function groupByWeek<Item>(
+  items: readonly Item[],
+  getDate: (item: Item) => string,
+): Map<string, Item[]> {
+  const weeks = new Map<string, Item[]>();
+  for (const item of items) {
+    const weekStart = getWeekStart(getDate(item));
+    weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), item]);
+  }
+  return weeks;
+}
+
 /** Wraps around midnight. */
 export function addMinutes(time: string, minuteCount: number): string {
   return parseTime(time).add(minuteCount, 'minutes').format(TIME_FORMAT);

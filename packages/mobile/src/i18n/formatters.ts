@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PublicUser } from '../services/api/generated';
-import { getServiceDate } from './calendar';
+import { getServiceDate, getWeekday, parseDate } from './calendar';
 import { capitalizeText, createDateFormatters } from './dateFormatters';
 import { i18n } from './instance';
 import type { Language } from './types';
@@ -54,6 +54,15 @@ function createFormatters(language: Language) {
     return capitalizeText(formatList(sortedWeekdays.map(day => dateFormatters.formatWeekday(day))));
   };
 
+  /** "Mon 11, Tue 12 and Thu 14", for the dates of one request. */
+  const formatDayList = (dates: readonly string[]): string => {
+    // The Spanish abbreviation in "mar 5" also reads as March.
+    const weekdayWidth = language === 'es' ? 'long' : 'short';
+    const formatDay = (date: string): string =>
+      `${dateFormatters.formatWeekday(getWeekday(date), weekdayWidth)}\u00A0${parseDate(date).date()}`;
+    return formatList(dates.map(formatDay));
+  };
+
   /** "York Blvd & Avenue 50", "York Blvd y Avenue 50" */
   const formatIntersection = (label: string): string =>
     splitIntersectionLabel(label).join(t('intersectionSeparator'));
@@ -75,6 +84,7 @@ function createFormatters(language: Language) {
     formatDistance,
     formatList,
     formatWeekdays,
+    formatDayList,
     formatIntersection,
     formatCar,
   };

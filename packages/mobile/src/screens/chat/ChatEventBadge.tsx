@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components';
 import { countDaysBetween, getServiceDate, getWeekday, useFormatters } from '../../i18n';
 import type { ChatEvent } from '../../services/api';
-import { useDayListFormatter } from './useDayListFormatter';
 
 const DAYS_PER_WEEK = 7;
 const MAX_LISTED_DATE_COUNT = 2;
@@ -35,8 +34,7 @@ function useRideDatesText({ rideDates, occurredAt }: ChatEvent): string {
 
 export function ChatEventBadge({ event, name }: { event: ChatEvent; name: string }) {
   const { t } = useTranslation('chat', { keyPrefix: 'events' });
-  const { formatDate, formatMoney, formatTimestampTime } = useFormatters();
-  const formatDayList = useDayListFormatter();
+  const { formatDate, formatDayList, formatMoney, formatTimestampTime } = useFormatters();
   const dates = useRideDatesText(event);
   const time = formatTimestampTime(event.occurredAt);
   const actor = event.actor ?? 'neighbor';

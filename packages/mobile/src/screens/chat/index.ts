@@ -1,6 +1,6 @@
 export { ChatScreen } from './ChatScreen';
 export { QuickReplies } from './QuickReplies';
+export { UnreadBadge } from './UnreadBadge';
 export { useChatPrefetch } from './useChatPrefetch';
-export { useDayListFormatter } from './useDayListFormatter';
 export { useLatestMessage } from './useMessagePages';
 export { useUnreadCount } from './useUnreadCount';

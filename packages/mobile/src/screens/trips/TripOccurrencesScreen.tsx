@@ -10,20 +10,10 @@ import {
   Section,
   Text,
 } from '../../components';
-import { addDays, getWeekStart, useFormatters } from '../../i18n';
+import { addDays, groupByWeek, useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
-import { api, type TripOccurrence } from '../../services/api';
+import { api } from '../../services/api';
 import { OccurrenceRow } from './myTrip/OccurrenceRow';
-
-/** Returns pairs of a week's first date and that week's occurrences. */
-function groupOccurrencesByWeek(occurrences: readonly TripOccurrence[]) {
-  const weeks = new Map<string, TripOccurrence[]>();
-  for (const occurrence of occurrences) {
-    const weekStart = getWeekStart(occurrence.rideDate);
-    weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), occurrence]);
-  }
-  return [...weeks];
-}
 
 /** The bookable dates of a driver's trip, each of which can be skipped. */
 export function TripOccurrencesScreen({ navigation, route }: RootScreenProps<'TripOccurrences'>) {
@@ -52,7 +42,7 @@ export function TripOccurrencesScreen({ navigation, route }: RootScreenProps<'Tr
               <Text variant="small" color="textMuted">
                 {t('occurrences.message')}
               </Text>
-              {groupOccurrencesByWeek(items).map(([weekStart, occurrences]) => (
+              {[...groupByWeek(items, item => item.rideDate)].map(([weekStart, occurrences]) => (
                 <Section key={weekStart} title={formatDateRange(weekStart, addDays(weekStart, 6))}>
                   <ListGroup>
                     {occurrences.map(item => (

@@ -1,6 +1,6 @@
 // The dates and meeting times that the request form offers.
 
-import { addDays, addMinutes, countMinutesBetween, getWeekStart, parseTime } from '../../../i18n';
+import { addDays, addMinutes, countMinutesBetween, groupByWeek, parseTime } from '../../../i18n';
 import type { DateOption, MatchDetail } from '../../../services/api';
 
 const MEET_TIME_STEP_MINUTES = 5;
@@ -37,11 +37,9 @@ export function listAvailableDates({ dateOptions }: MatchDetail): string[] {
 
 /** Groups the date options by the Sunday-to-Saturday week of their meeting. */
 export function groupDatesByWeek(match: MatchDetail, meetTime: string): MeetDateOption[][] {
-  const weeks = new Map<string, MeetDateOption[]>();
-  for (const option of match.dateOptions) {
-    const meetDate = getMeetDate(option.rideDate, match.driverWindowStart, meetTime);
-    const weekStart = getWeekStart(meetDate);
-    weeks.set(weekStart, [...(weeks.get(weekStart) ?? []), { ...option, meetDate }]);
-  }
-  return [...weeks.values()];
+  const options = match.dateOptions.map(option => ({
+    ...option,
+    meetDate: getMeetDate(option.rideDate, match.driverWindowStart, meetTime),
+  }));
+  return [...groupByWeek(options, option => option.meetDate).values()];
 }

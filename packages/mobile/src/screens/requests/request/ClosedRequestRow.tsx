@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar, Badge, CountBadge, ListRow } from '../../../components';
+import { Avatar, Badge, ListRow } from '../../../components';
 import { useUserName } from '../../../hooks';
 import { addDays, capitalizeText, useFormatters } from '../../../i18n';
 import type { RootNavigation } from '../../../navigation/types';
 import type { RideRequest } from '../../../services/api';
-import { useDayListFormatter, useUnreadCount } from '../../chat';
+import { UnreadBadge, useUnreadCount } from '../../chat';
 import { findCurrentRide } from './findCurrentRide';
 import { findPartialAcceptance } from './findPartialAcceptance';
 
 /** A request that is no longer pending. It opens its ride if it has one, otherwise its chat. */
 export function ClosedRequestRow({ request }: { request: RideRequest }) {
   const { id: requestId, neighbor, status, rideDates, rides } = request;
-  const { t } = useTranslation(['requests', 'rides']);
+  const { t } = useTranslation('requests');
   const navigation = useNavigation<RootNavigation>();
-  const { formatDateRange } = useFormatters();
-  const formatDayList = useDayListFormatter();
+  const { formatDateRange, formatDayList } = useFormatters();
   const name = useUserName()(neighbor);
   const unreadCount = useUnreadCount(requestId);
   const ride = findCurrentRide(request);
@@ -61,13 +59,7 @@ export function ClosedRequestRow({ request }: { request: RideRequest }) {
           />
         )
       }
-      trailing={
-        unreadCount > 0 && (
-          <View accessible role="img" aria-label={t('rides:unread', { count: unreadCount })}>
-            <CountBadge count={unreadCount} />
-          </View>
-        )
-      }
+      trailing={<UnreadBadge count={unreadCount} />}
       hasChevron={false}
       onPress={openRequest}
     />

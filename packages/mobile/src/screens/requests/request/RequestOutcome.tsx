@@ -4,15 +4,15 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Stack } from '../../../components';
+import { useFormatters } from '../../../i18n';
 import type { RideRequest } from '../../../services/api';
-import { useDayListFormatter } from '../../chat';
 import { findPartialAcceptance } from './findPartialAcceptance';
 
 /** How a request was closed; renders nothing while it is pending. */
 export function RequestOutcome({ request }: { request: RideRequest }) {
   const { status } = request;
   const { t } = useTranslation('requests');
-  const formatDayList = useDayListFormatter();
+  const { formatDayList } = useFormatters();
   const partialAcceptance = findPartialAcceptance(request);
   if (status === 'pending') return null;
 

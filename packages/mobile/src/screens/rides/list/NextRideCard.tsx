@@ -12,10 +12,10 @@ import {
   StreetSigns,
   Text,
 } from '../../../components';
+import { useIsNarrowWindow } from '../../../hooks';
 import type { RootNavigation } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import type { Occurrence } from '../occurrences';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useRideText } from '../useRideText';
 
 const MAX_AVATAR_COUNT = 3;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { Badge, CountBadge, DateTile, ListRow } from '../../../components';
+import { Badge, DateTile, ListRow } from '../../../components';
 import { getServiceDate } from '../../../i18n';
 import type { RootNavigation } from '../../../navigation/types';
+import { UnreadBadge } from '../../chat';
 import type { Occurrence } from '../occurrences';
 import { RideStatusBadge } from '../RideStatusBadge';
 import { joinParts, useRideText } from '../useRideText';
@@ -37,13 +37,7 @@ export function OccurrenceRow({ rides, unreadCount }: { rides: Occurrence; unrea
           <RideStatusBadge rides={rides} />
         )
       }
-      trailing={
-        unreadCount > 0 && (
-          <View accessible role="img" aria-label={t('unread', { count: unreadCount })}>
-            <CountBadge count={unreadCount} />
-          </View>
-        )
-      }
+      trailing={<UnreadBadge count={unreadCount} />}
       hasChevron={false}
       onPress={() => navigation.navigate('Ride', { rideId: ride.id })}
     />

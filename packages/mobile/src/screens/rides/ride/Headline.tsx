@@ -1,8 +1,7 @@
 import { Row, Stack, Text } from '../../../components';
-import { useAnnouncement, useIsLargeText } from '../../../hooks';
+import { useAnnouncement, useIsLargeText, useIsNarrowWindow } from '../../../hooks';
 import type { Occurrence } from '../occurrences';
 import { RideStatusBadge } from '../RideStatusBadge';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 interface HeadlineProps {
   title: string;

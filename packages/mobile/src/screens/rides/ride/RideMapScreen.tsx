@@ -2,9 +2,9 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapSheetScreen } from '../../../components';
+import { useIsNarrowWindow } from '../../../hooks';
 import { selectDriverLocation, useAppSelector } from '../../../store';
 import { getRidePhase, type Occurrence, type RidePhase } from '../occurrences';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { DriverOverlay } from './DriverOverlay';
 import { getMeetingPoint, isNearBounds } from './geometry';
 import { MeetingMarkers } from './MeetingMarkers';

@@ -16,16 +16,16 @@ import {
   renderScreen,
 } from '../../../../test';
 import { Text } from '../../../components/content/Text';
+import { useIsNarrowWindow } from '../../../hooks';
 import { api, type DriverLocation, type RideDetail } from '../../../services/api';
 import { receiveFrame, type AppStore } from '../../../store';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { RideScreen } from './RideScreen';
 
 // Every text on the screen is a Text, so its calls show which parts have rendered.
 jest.mock('../../../components/content/Text', () => ({
   Text: jest.fn(jest.requireActual('../../../components/content/Text').Text),
 }));
-jest.mock('../useIsNarrowWindow');
+jest.mock('../../../hooks/useIsNarrowWindow');
 
 beforeEach(() => {
   jest.mocked(useIsNarrowWindow).mockReturnValue(false);

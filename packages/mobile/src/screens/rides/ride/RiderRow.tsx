@@ -2,11 +2,10 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, IconButton, ListRow, Row } from '../../../components';
-import { useIsLargeText } from '../../../hooks';
+import { useIsLargeText, useIsNarrowWindow } from '../../../hooks';
 import type { Ride } from '../../../services/api';
 import { spacing } from '../../../theme';
 import { useChatPrefetch } from '../../chat';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { joinParts, useRideText } from '../useRideText';
 import { ChatButton } from './ChatButton';
 import { useRideMenu } from './useRideMenu';

@@ -7,7 +7,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -19,12 +18,10 @@ import {
   useActionMenu,
   type IconComponent,
 } from '../../../components';
+import { useIsNarrowWindow } from '../../../hooks';
 import { parseTime } from '../../../i18n';
 import type { Trip } from '../../../services/api';
 import { useTripFormatters } from '../useTripFormatters';
-
-// In a narrower window, the icon would make both lines of text wrap.
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 interface TripSelectorProps {
   openTrips: readonly Trip[];
@@ -46,7 +43,8 @@ export function TripSelector({ openTrips, selectedTrip, onSelect }: TripSelector
   const { formatRoute, formatSchedule, formatSpokenRoute } = useTripFormatters();
   const navigation = useNavigation();
   const showMenu = useActionMenu();
-  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  // In a narrow window, the icon would make both lines of text wrap.
+  const hasIcon = !useIsNarrowWindow();
   if (openTrips.length === 0) return null;
 
   const buildOption = (trip: Trip | undefined) => ({

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** On the smallest phones, headlines use the next smaller text variant. */
+/** True on the smallest phones, where layouts use smaller headlines and omit decoration. */
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }
