@@ -18,12 +18,18 @@ import type { Language } from './types';
 moment.locale('en');
 
 const DATE_PATTERNS = {
-  en: { short: 'ddd, MMM D', long: 'dddd, MMMM D', monthDay: 'MMM D', monthYear: 'MMMM YYYY' },
+  en: {
+    short: 'ddd, MMM D',
+    long: 'dddd, MMMM D',
+    monthYear: 'MMMM YYYY',
+    range: { date: 'ddd, MMM D', monthDay: 'MMM D', month: 'MMM' },
+  },
   es: {
     short: 'ddd D [de] MMM',
     long: 'dddd D [de] MMMM',
-    monthDay: 'D [de] MMM',
     monthYear: 'MMMM [de] YYYY',
+    // A range is a heading, and above a row of weekdays "mar" reads as Tuesday.
+    range: { date: 'ddd D [de] MMMM', monthDay: 'D [de] MMMM', month: 'MMMM' },
   },
 } as const;
 
@@ -75,14 +81,15 @@ export function createDateFormatters(language: Language, t: TFunction) {
     return capitalizeText(formatDate(date));
   };
 
-  /** "Jan 11–15", "Jan 29–Feb 2"; the short date when both dates are equal. */
+  /** "Jan 11–15", "Jan 29–Feb 2", "11–15 de enero"; one date with its weekday when both dates are equal. */
   const formatDateRange = (start: string, end: string): string => {
-    if (start === end) return formatDate(start);
+    const { date, monthDay, month } = patterns.range;
+    if (start === end) return formatPattern(start, date);
     if (!parseDate(start).isSame(parseDate(end), 'month')) {
-      return `${formatPattern(start, patterns.monthDay)}–${formatPattern(end, patterns.monthDay)}`;
+      return `${formatPattern(start, monthDay)}–${formatPattern(end, monthDay)}`;
     }
     return t('time.dayRange', {
-      month: formatPattern(start, 'MMM'),
+      month: formatPattern(start, month),
       startDay: formatPattern(start, 'D'),
       endDay: formatPattern(end, 'D'),
     });

@@ -65,11 +65,28 @@ describe('formatRelativeDate', () => {
 
 describe('formatDateRange', () => {
   it('writes a shared month once', () => {
-    expect(es.formatDateRange('2027-01-11', '2027-01-15')).toBe('11–15 de ene');
+    expect(es.formatDateRange('2027-01-11', '2027-01-15')).toBe('11–15 de enero');
   });
 
   it('writes both months when they differ', () => {
     expect(en.formatDateRange('2027-01-29', '2027-02-02')).toBe('Jan 29–Feb 2');
+  });
+
+  it.each([
+    ['2027-01-11', '2027-01-11', 'lun 11 de enero'],
+    ['2027-02-28', '2027-03-06', '28 de febrero–6 de marzo'],
+  ])('spells out the Spanish months from %s to %s', (start, end, expected) => {
+    expect(es.formatDateRange(start, end)).toBe(expected);
+  });
+});
+
+describe('formatDayList', () => {
+  it('spells out only the Spanish weekdays', () => {
+    const dates = ['2027-01-04', '2027-01-05'];
+    expect([en.formatDayList(dates), es.formatDayList(dates)]).toEqual([
+      'Mon\u00A04 and Tue\u00A05',
+      'lunes\u00A04 y martes\u00A05',
+    ]);
   });
 });
 

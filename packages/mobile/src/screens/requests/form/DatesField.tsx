@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DateTile, FieldError, IconButton, Row, Stack, Text, TextLink } from '../../../components';
-import { useAnnouncement } from '../../../hooks';
+import { useAnnouncement, useIsNarrowWindow } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { sizes, spacing } from '../../../theme';
 import { toggleDate } from '../toggleDate';
@@ -39,6 +39,7 @@ interface DatesFieldProps {
 export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
   const { t } = useTranslation('requests');
   const { formatDateRange } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const [initialWeekIndex] = useState(() =>
     weeks.findIndex(week => week.some(({ rideDate }) => value.includes(rideDate))),
   );
@@ -51,6 +52,11 @@ export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
   const [firstOption, lastOption] = [week[0], week.at(-1)];
   const title =
     firstOption && lastOption && formatDateRange(firstOption.meetDate, lastOption.meetDate);
+  const nextWeekProps = {
+    label: t('form.nextWeek'),
+    isDisabled: weekIndex === lastWeekIndex,
+    onPress: () => setSelectedWeekIndex(weekIndex + 1),
+  };
   useAnnouncement(selectedWeekIndex === undefined ? undefined : title);
 
   return (
@@ -66,14 +72,12 @@ export function DatesField({ weeks, value, error, onChange }: DatesFieldProps) {
             onPress={() => setSelectedWeekIndex(weekIndex - 1)}
           />
         )}
-        {lastWeekIndex > 0 && (
-          <TextLink
-            label={t('form.nextWeek')}
-            trailingIcon={ChevronRight}
-            isDisabled={weekIndex === lastWeekIndex}
-            onPress={() => setSelectedWeekIndex(weekIndex + 1)}
-          />
-        )}
+        {lastWeekIndex > 0 &&
+          (isNarrow ? (
+            <IconButton icon={ChevronRight} {...nextWeekProps} />
+          ) : (
+            <TextLink trailingIcon={ChevronRight} {...nextWeekProps} />
+          ))}
       </Row>
       <Stack gap="s">
         <Row isWrapping style={{ gap }}>
