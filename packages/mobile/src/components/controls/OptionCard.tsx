@@ -1,33 +1,29 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { createThemedStyles, opacity, radius, spacing } from '../../theme';
-import { Icon, type IconComponent } from '../content/Icon';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from './Touchable';
 
 interface OptionCardProps {
   title: string;
   subtitle?: string;
-  icon?: IconComponent;
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** A radio option. Group options in `<Stack role="radiogroup" aria-label={…}>`. */
 export function OptionCard(props: OptionCardProps) {
-  const { title, subtitle, icon, isSelected, isDisabled, onPress } = props;
+  const { title, subtitle, isSelected, onPress } = props;
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard, isDisabled && styles.disabled]}
+      style={[styles.card, isSelected && styles.selectedCard]}
     >
-      {icon && <Icon icon={icon} color={isSelected ? 'primary' : 'text'} />}
       <View style={styles.labels}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && (
@@ -62,7 +58,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.primary,
   },
-  disabled: { opacity: opacity.disabled },
   labels: { flex: 1 },
   radio: {
     width: 20,

@@ -10,7 +10,6 @@ import { IconButton } from './IconButton';
 
 interface StepperRowProps {
   label: string;
-  subtitle?: string;
   value: number;
   minimum: number;
   maximum: number;
@@ -19,7 +18,7 @@ interface StepperRowProps {
 
 /** A ListGroup row that changes an integer by one. */
 export function StepperRow(props: StepperRowProps) {
-  const { label, subtitle, value, minimum, maximum, onChange } = props;
+  const { label, value, minimum, maximum, onChange } = props;
   const { t } = useTranslation();
   const changeValue = (nextValue: number): void => {
     onChange(nextValue);
@@ -29,7 +28,6 @@ export function StepperRow(props: StepperRowProps) {
   return (
     <ListRow
       title={label}
-      subtitle={subtitle}
       trailing={
         <Row gap="xs">
           <IconButton

@@ -63,21 +63,17 @@ export function Header({ title, backKind, leading, trailing }: HeaderProps) {
 
 interface LargeHeaderProps {
   title: string;
-  trailing?: ReactNode;
   /** Shown below the title, such as UnderlinedTabs. */
   children?: ReactNode;
 }
 
 /** The header of a tab screen. */
-export function LargeHeader({ title, trailing, children }: LargeHeaderProps) {
+export function LargeHeader({ title, children }: LargeHeaderProps) {
   return (
     <View style={[styles.largeHeader, !children && styles.titleOnly]}>
-      <Row gap="m" justify="space-between">
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
-        {trailing}
-      </Row>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
       {children}
     </View>
   );

@@ -55,11 +55,10 @@ export function CarMarker(marker: Omit<MarkerProps, 'children'>) {
 interface IntersectionMarkerProps {
   coordinates: Coordinates;
   label: string;
-  onPress?: () => void;
 }
 
 /** Street signs whose pole stands on `coordinates`. */
-export function IntersectionMarker({ coordinates, label, onPress }: IntersectionMarkerProps) {
+export function IntersectionMarker({ coordinates, label }: IntersectionMarkerProps) {
   const styles = useStyles();
   const { Marker } = usePlatform().map;
   const { formatIntersection } = useFormatters();
@@ -72,7 +71,6 @@ export function IntersectionMarker({ coordinates, label, onPress }: Intersection
       anchor={{ x: 0.5, y: 1 - POINT_SIZE / 2 / height }}
       zIndex={2}
       accessibilityLabel={formatIntersection(label)}
-      onPress={onPress}
     >
       <View aria-hidden style={[styles.intersection, { height }]}>
         <View>

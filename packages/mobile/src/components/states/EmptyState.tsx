@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -17,11 +17,9 @@ export interface EmptyStateProps {
   message?: string;
   /** The next step. */
   action?: ButtonProps;
-  /** Shown below the action. */
-  children?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   const isInSheet = useContext(SheetHeightContext) !== null;
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const minWindowHeight = MIN_WINDOW_HEIGHT_FOR_SHEET_ILLUSTRATION * fontScale;
@@ -40,7 +38,6 @@ export function EmptyState({ illustration, title, message, action, children }: E
         )}
       </Stack>
       {action && <Button isCompact={isCompact} {...action} />}
-      {children}
     </Stack>
   );
 }

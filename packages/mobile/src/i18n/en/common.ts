@@ -13,7 +13,6 @@ export const common = {
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
-    edit: 'Edit',
     goBack: 'Go back',
     more: 'More options',
     notNow: 'Not now',

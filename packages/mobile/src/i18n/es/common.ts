@@ -16,7 +16,6 @@ export const common: Translation<typeof source> = {
     continue: 'Continuar',
     delete: 'Eliminar',
     done: 'Listo',
-    edit: 'Editar',
     goBack: 'Regresar',
     more: 'Más opciones',
     notNow: 'Ahora no',
