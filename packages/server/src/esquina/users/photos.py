@@ -17,6 +17,8 @@ from esquina.users.photo_urls import is_photo_token_valid, rotate_photo_signing_
 MAX_PHOTO_MEGABYTES = 15
 MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024
 MAX_PHOTO_MEGAPIXELS = 65
+# A decoded megapixel takes about 12 MB while it is cropped. Only JPEG decodes at a reduced scale.
+MAX_DECODED_MEGAPIXELS = 16
 PHOTO_SIZE = (512, 512)
 
 _ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -72,9 +74,9 @@ def _decode_photo(upload: BinaryIO) -> Image.Image:
 
 def _crop_photo(image: Image.Image) -> Image.Image:
     # Only the header has been read so far. Pillow's own limit is almost three times as high.
-    if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
-        raise Image.DecompressionBombError(f"size {image.size} exceeds MAX_PHOTO_MEGAPIXELS")
+    _validate_resolution(image, MAX_PHOTO_MEGAPIXELS)
     image.draft("RGB", PHOTO_SIZE)
+    _validate_resolution(image, MAX_DECODED_MEGAPIXELS)
     square = ImageOps.fit(image.convert("RGBA"), PHOTO_SIZE, Image.Resampling.LANCZOS)
     # A new image inherits no metadata, and gives transparent pixels a background.
     photo = Image.new("RGB", PHOTO_SIZE, "white")
@@ -82,3 +84,8 @@ def _crop_photo(image: Image.Image) -> Image.Image:
     # `exif_transpose` rewrites all of an image's tags and fails on a damaged one, so it gets one.
     photo.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation, 1)
     return ImageOps.exif_transpose(photo)
+
+
+def _validate_resolution(image: Image.Image, max_megapixels: int) -> None:
+    if image.width * image.height > max_megapixels * 1_000_000:
+        raise ApiError(errors.PHOTO_RESOLUTION_TOO_HIGH, "photo", megapixels=max_megapixels)
