@@ -84,3 +84,11 @@ def test_request_report_about_a_deleted_account_is_accepted(ride_request, driver
     driver.delete("/me").raise_for_status()
 
     assert post_request_report(rider, ride_request).status_code == 204
+
+
+def test_report_that_is_edited_before_its_retry_is_mailed_again(report, runtime, rider):
+    send_report_mails(runtime)
+    rider.post("/reports", json={**report, "details": "It happened twice."}).raise_for_status()
+    send_report_mails(runtime)
+
+    assert "It happened twice." in runtime.mailer.sent_mails[1].text_body

@@ -24,17 +24,17 @@ _REPORTS_QUERY = (
 
 
 def create_report(session: Session, reporter: User, draft: ReportCreate) -> None:
-    _insert_report(session, reporter, get_neighbor(session, reporter, draft.user_id).id, draft)
+    _save_report(session, reporter, get_neighbor(session, reporter, draft.user_id).id, draft)
 
 
 def create_request_report(
     session: Session, reporter: User, request_id: UUID, draft: ReportFields
 ) -> None:
     request = get_request(session, reporter, request_id)
-    _insert_report(session, reporter, request.get_neighbor_id(reporter.id), draft)
+    _save_report(session, reporter, request.get_neighbor_id(reporter.id), draft)
 
 
-def _insert_report(
+def _save_report(
     session: Session, reporter: User, reported_user_id: UUID | None, draft: ReportFields
 ) -> None:
     statement = insert(Report).values(
@@ -48,6 +48,10 @@ def _insert_report(
     report = session.get_one(Report, draft.id)
     if (report.reporter_id, report.reported_user_id) != (reporter.id, reported_user_id):
         raise ApiError(ID_CONFLICT)
+    if (report.reason, report.details) != (draft.reason, draft.details):
+        # The reporter edited the form after a lost response.
+        report.reason, report.details = draft.reason, draft.details
+        report.mailed_at = report.resolved_at = report.resolution = None
     enqueue_task(session, TaskName.SEND_REPORT_MAILS)
 
 
