@@ -1,5 +1,6 @@
 import pytest
 
+from esquina.core.i18n import Locale
 from esquina.realtime import connection
 from tests.support.messages import build_message_body, list_bodies, send_message
 
@@ -156,3 +157,21 @@ def test_exceeding_the_frame_rate_closes_the_socket_with_4429(open_socket, drive
         socket.send_frame("location.update", **POINT)
 
     assert socket.receive_close_code() == 4429
+
+
+def test_oversized_frame_is_refused_in_the_users_language(open_socket, create_user):
+    socket = open_socket(create_user(locale=Locale.ES))
+
+    socket.connection.send(" " * (connection.MAX_FRAME_BYTES + 1))
+
+    assert socket.receive_close_frame().reason == "Eso pesa demasiado para enviarlo."
+
+
+def test_excess_frame_is_refused_in_the_users_language(open_socket, create_user, monkeypatch):
+    monkeypatch.setattr(connection, "MAX_FRAME_COUNT_PER_MINUTE", 1)
+    socket = open_socket(create_user(locale=Locale.ES))
+
+    for _ in range(2):
+        socket.send_frame("location.update", **POINT)
+
+    assert socket.receive_close_frame().reason.startswith("Son demasiados intentos")

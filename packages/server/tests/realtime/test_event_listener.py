@@ -23,11 +23,11 @@ def publish_events(runtime, user, event_count, padding_bytes=0):
 
 @pytest.fixture
 def wait_for_listener(socket_app, socket_url):
-    def wait():
+    def wait_until_connected():
         wait_until(lambda: socket_app.state.event_listener.is_connected)
 
-    yield wait
-    wait()
+    yield wait_until_connected
+    wait_until_connected()
 
 
 def test_redis_disconnect_closes_sockets_with_1013(open_socket, runtime, rider, wait_for_listener):

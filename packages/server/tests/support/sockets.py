@@ -63,7 +63,10 @@ class SocketClient:
             pass
 
     def receive_close_code(self):
-        """Return the close code. Fails if another frame comes first."""
+        return self.receive_close_frame().code
+
+    def receive_close_frame(self):
+        """Fails if another frame comes first."""
         with pytest.raises(ConnectionClosed) as closure:
             self.receive_frame()
-        return closure.value.rcvd.code
+        return closure.value.rcvd

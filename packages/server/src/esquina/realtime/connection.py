@@ -9,6 +9,8 @@ from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from fastapi.websockets import WebSocketState
 
+from esquina.core.errors import BODY_TOO_LARGE, RATE_LIMITED
+from esquina.core.i18n import Locale
 from esquina.core.runtime import Runtime
 from esquina.realtime.errors import CloseCode, SocketCloseError
 from esquina.realtime.event_listener import EventListener
@@ -30,7 +32,7 @@ async def serve_connection(websocket: WebSocket, runtime: Runtime, listener: Eve
         await _exchange_frames(websocket, runtime, listener)
     except* SocketCloseError as group:
         error = next(error for error in group.exceptions if isinstance(error, SocketCloseError))
-        await _close_socket(websocket, error.code)
+        await _close_socket(websocket, error)
     except* WebSocketDisconnect:
         pass
 
@@ -65,10 +67,11 @@ async def _receive_frames(
     """Handle one frame at a time, which keeps a client's messages in order."""
     arrival_times: deque[float] = deque(maxlen=MAX_FRAME_COUNT_PER_MINUTE)
     while True:
-        frame = await _receive_frame(websocket)
+        frame = await _receive_frame(websocket, handler.locale)
         now = time.monotonic()
         if len(arrival_times) == arrival_times.maxlen and now - arrival_times[0] < 60:
-            raise SocketCloseError(CloseCode.LIMIT_EXCEEDED)
+            reason = RATE_LIMITED.render(handler.locale, minutes=1)
+            raise SocketCloseError(CloseCode.LIMIT_EXCEEDED, reason)
         arrival_times.append(now)
         if error_frame := await run_in_threadpool(handler.handle_frame, frame):
             subscription.enqueue_frame(error_frame.model_dump_json())
@@ -77,12 +80,12 @@ async def _receive_frames(
 async def _receive_first_frame(websocket: WebSocket) -> str:
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-            return await _receive_frame(websocket)
+            return await _receive_frame(websocket, Locale.EN)
     except TimeoutError:
         raise SocketCloseError(CloseCode.AUTHENTICATION_TIMEOUT) from None
 
 
-async def _receive_frame(websocket: WebSocket) -> str:
+async def _receive_frame(websocket: WebSocket, locale: Locale) -> str:
     message = await websocket.receive()
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect(message["code"])
@@ -90,14 +93,14 @@ async def _receive_frame(websocket: WebSocket) -> str:
     if frame is None:
         raise SocketCloseError(CloseCode.UNSUPPORTED_DATA)
     if len(frame.encode()) > MAX_FRAME_BYTES:
-        raise SocketCloseError(CloseCode.FRAME_TOO_LARGE)
+        raise SocketCloseError(CloseCode.FRAME_TOO_LARGE, BODY_TOO_LARGE.render(locale))
     return frame
 
 
-async def _close_socket(websocket: WebSocket, code: CloseCode) -> None:
+async def _close_socket(websocket: WebSocket, error: SocketCloseError) -> None:
     if WebSocketState.DISCONNECTED in (websocket.client_state, websocket.application_state):
         return
     # A client that has stopped reading never takes the close frame either.
     with suppress(TimeoutError, WebSocketDisconnect):
         async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
-            await websocket.close(code)
+            await websocket.close(error.code, error.reason)

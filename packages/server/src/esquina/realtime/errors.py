@@ -13,8 +13,9 @@ class CloseCode(IntEnum):
 
 
 class SocketCloseError(Exception):
-    """Ends a connection with `code`."""
+    """Ends a connection with `code`. `reason` is localized text of at most 123 bytes."""
 
-    def __init__(self, code: CloseCode) -> None:
+    def __init__(self, code: CloseCode, reason: str = "") -> None:
         super().__init__(code.name)
         self.code = code
+        self.reason = reason

@@ -39,13 +39,13 @@ class FrameHandler:
         except (ValidationError, ApiError):
             raise SocketCloseError(CloseCode.UNAUTHENTICATED) from None
         self._caller = Caller(runtime, self.auth_session_id)
-        self._locale = Locale.EN
+        self.locale = Locale.EN
 
     def verify_session(self) -> UUID:
         """Return the user's ID, or close the socket if the session is revoked."""
         try:
             with self._caller.begin_transaction() as (_, user):
-                self._locale = user.locale
+                self.locale = user.locale
                 return user.id
         except ApiError:
             raise SocketCloseError(CloseCode.UNAUTHENTICATED) from None
@@ -81,7 +81,7 @@ class FrameHandler:
                 raise ApiError(INVALID_VALUE, "type")
 
     def _build_error_frame(self, frame_json: str, error: ApiError) -> ErrorFrame:
-        error_frame = ErrorFrame(error=error.build_body(self._locale))
+        error_frame = ErrorFrame(error=error.build_body(self.locale))
         with suppress(ValidationError):
             error_frame.message_id = _FrameId.model_validate_json(frame_json).id
         return error_frame
