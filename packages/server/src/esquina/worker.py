@@ -26,6 +26,7 @@ TaskFunction = Callable[[Runtime], None]
 # that is lost or repeated does no harm. Its Celery name, and its `TaskName`, is its function name.
 PERIODIC_TASKS: dict[TaskFunction, timedelta] = {
     trip_tasks.archive_past_trips: timedelta(minutes=5),
+    matching_tasks.rescan_full_trips: timedelta(hours=1),
     matching_tasks.notify_new_matches: timedelta(seconds=15),
     request_tasks.expire_ride_requests: timedelta(seconds=30),
     ride_tasks.end_abandoned_rides: timedelta(seconds=30),

@@ -1,4 +1,4 @@
-from esquina.matching.tasks import notify_new_matches
+from esquina.matching.tasks import notify_new_matches, rescan_full_trips
 from tests.support.api_user import MONDAY, book_rides, read_json
 
 
@@ -42,6 +42,23 @@ def test_freed_seat_notifies_a_rider_who_had_no_match(
     assert list_notification_kinds(second_rider) == []
 
     rider.change_ride(ride, "cancel")
+    notify_new_matches(runtime)
+
+    assert list_notification_kinds(second_rider) == ["match_found"]
+
+
+def test_date_that_becomes_bookable_notifies_a_rider_who_had_no_match(
+    runtime, clock, driver, rider, rider_trip, second_rider, list_notification_kinds
+):
+    driver_trip = driver.post_trip("driver", seatsTotal=1, days=[1])
+    mondays = [MONDAY, "2027-01-18", "2027-01-25", "2027-02-01"]
+    book_rides(driver, driver_trip, rider, rider_trip, rideDates=mondays)
+    second_rider.post_trip("rider")
+    notify_new_matches(runtime)
+    assert list_notification_kinds(second_rider) == []
+
+    clock.move_to(f"{MONDAY} 01:00")
+    rescan_full_trips(runtime)
     notify_new_matches(runtime)
 
     assert list_notification_kinds(second_rider) == ["match_found"]

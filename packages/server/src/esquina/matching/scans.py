@@ -1,11 +1,13 @@
 """Processes the `MatchScan` queue, notifying the owners of each new trip pair once."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from esquina.core.clock import get_local_date, get_now
 from esquina.core.outbox import publish_event
 from esquina.matching.candidates import build_criteria
 from esquina.matching.models import NotifiedMatch
@@ -13,9 +15,13 @@ from esquina.matching.schemas import MatchEvent
 from esquina.matching.service import Match, find_matches
 from esquina.notifications.models import NotificationKind
 from esquina.notifications.service import NotificationDraft, create_notifications
+from esquina.rides.models import TripOccurrence
 from esquina.trips.models import MatchScan, Role, Trip, TripStatus
+from esquina.trips.schedule import WEEKLY_BOOKING_HORIZON
+from esquina.trips.service import enqueue_match_scan
 
 _SCAN_LOCK_KEY = func.hashtext("match_scans")
+_SHARED_SCAN_LOCK_QUERY = select(func.pg_advisory_xact_lock_shared(_SCAN_LOCK_KEY))
 
 
 def lock_scan_queue(session: Session) -> None:
@@ -26,9 +32,23 @@ def lock_scan_queue(session: Session) -> None:
     session.execute(select(func.pg_advisory_xact_lock(_SCAN_LOCK_KEY)))
 
 
+def enqueue_full_trip_scans(session: Session) -> None:
+    """Rescan the trips whose only free seat can be on a date that has just become bookable."""
+    session.execute(_SHARED_SCAN_LOCK_QUERY)
+    # Such a trip is full on the same weekday a week earlier.
+    first_date = get_local_date(get_now()) + WEEKLY_BOOKING_HORIZON - timedelta(weeks=1)
+    trip_ids = session.scalars(
+        select(TripOccurrence.trip_id)
+        .where(TripOccurrence.ride_date >= first_date, TripOccurrence.seats_available == 0)
+        .distinct()
+    )
+    for trip_id in trip_ids.all():
+        enqueue_match_scan(session, trip_id)
+
+
 def process_next_scan(session: Session) -> bool:
     """Process the oldest scan that no other worker holds. Returns False if there is none."""
-    session.execute(select(func.pg_advisory_xact_lock_shared(_SCAN_LOCK_KEY)))
+    session.execute(_SHARED_SCAN_LOCK_QUERY)
     scan = session.scalar(
         select(MatchScan).order_by(MatchScan.id).limit(1).with_for_update(skip_locked=True)
     )

@@ -1,5 +1,10 @@
 from esquina.core.runtime import Runtime
-from esquina.matching.scans import process_next_scan
+from esquina.matching.scans import enqueue_full_trip_scans, process_next_scan
+
+
+def rescan_full_trips(runtime: Runtime) -> None:
+    with runtime.begin_transaction() as session:
+        enqueue_full_trip_scans(session)
 
 
 def notify_new_matches(runtime: Runtime) -> None:
