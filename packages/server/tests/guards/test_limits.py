@@ -6,6 +6,7 @@ import pytest
 
 from esquina.auth import sign_in_codes
 from esquina.geocoding.router import SEARCH_RATE_LIMIT
+from esquina.matching.router import MATCH_RATE_LIMIT
 from esquina.messages.service import MESSAGE_RATE_LIMIT
 from esquina.moderation.router import REPORT_RATE_LIMIT
 from esquina.ride_requests.router import REQUEST_RATE_LIMIT
@@ -23,6 +24,9 @@ from tests.support.sign_in import SignInFlow
         ("searchPlaces", SEARCH_RATE_LIMIT, 600),
         ("reverseGeocode", SEARCH_RATE_LIMIT, 600),
         ("listIntersections", SEARCH_RATE_LIMIT, 600),
+        ("listMatches", MATCH_RATE_LIMIT, 600),
+        ("listMatchSuggestions", MATCH_RATE_LIMIT, 600),
+        ("getMatch", MATCH_RATE_LIMIT, 600),
         ("createTrip", TRIP_SAVE_RATE_LIMIT, 60),
         ("createReturnTrip", TRIP_SAVE_RATE_LIMIT, 60),
         ("updateTrip", TRIP_SAVE_RATE_LIMIT, 60),
