@@ -1,37 +1,24 @@
-"""Two trips that go the same way, and the dates on which they can be booked."""
+"""A driver's trip and a rider's trip whose ends and windows match."""
 
-from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from decimal import Decimal
-from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_local_date, get_now
 from esquina.core.errors import ApiError
 from esquina.core.geometry import calculate_distance_miles
-from esquina.core.statements import build_any_id_filter, inline_constant
 from esquina.matching.candidates import MATCH_RADIUS_MILES
 from esquina.matching.errors import MATCH_NOT_FOUND
 from esquina.matching.overlap import Overlap, find_overlap, list_shared_dates
-from esquina.matching.schemas import DateAvailability, DateOption
 from esquina.rides.booking import Booking
-from esquina.rides.models import Ride, RideState
-from esquina.rides.occurrences import count_available_seats, load_occurrences
 from esquina.trips.cost import build_cost_basis, calculate_max_share
 from esquina.trips.models import Role, Trip, TripStatus
 from esquina.trips.schedule import WEEKLY_BOOKING_HORIZON, convert_to_instant
 from esquina.trips.service import load_trips
 from esquina.users.visibility import is_user_visible
-
-_BOOKED_RIDER_DATES_QUERY = select(Ride.rider_trip_id, Ride.rider_date).where(
-    build_any_id_filter(Ride.rider_trip_id, "trip_ids"),
-    Ride.rider_date >= bindparam("first_date"),
-    Ride.state != inline_constant(RideState.CANCELLED),
-)
 
 
 @dataclass(frozen=True)
@@ -98,49 +85,3 @@ def get_trip_pair(session: Session, own_trip: Trip, other_trip_id: UUID) -> Trip
     if pair is None or not pair.list_shared_dates():
         raise ApiError(MATCH_NOT_FOUND)
     return pair
-
-
-class AvailabilityCalendar:
-    """The seats and existing rides of several pairs, loaded with at most two queries."""
-
-    def __init__(self, session: Session, pairs: Collection[TripPair]) -> None:
-        self._session = session
-        self._rider_trip_ids = list({pair.rider_trip.id for pair in pairs})
-        self._now = get_now()
-        self._occurrences = load_occurrences(session, {pair.driver_trip.id for pair in pairs})
-
-    def list_date_options(self, pair: TripPair) -> list[DateOption]:
-        return [
-            DateOption(ride_date=ride_date, availability=self._get_availability(pair, ride_date))
-            for ride_date in pair.list_shared_dates()
-        ]
-
-    def list_available_dates(self, pair: TripPair) -> list[date]:
-        return [
-            ride_date
-            for ride_date in pair.list_shared_dates()
-            if self._get_availability(pair, ride_date) is DateAvailability.AVAILABLE
-        ]
-
-    def count_next_free_seats(self, pair: TripPair) -> int:
-        """Return the free seats on the first shared date that has any."""
-        seat_counts = (
-            count_available_seats(pair.driver_trip, ride_date, self._occurrences)
-            for ride_date in pair.list_shared_dates()
-        )
-        return next(filter(None, seat_counts), 0)
-
-    @cached_property
-    def _booked_rider_dates(self) -> Collection[tuple[UUID | None, date]]:
-        first_date = get_local_date(self._now) - timedelta(days=1)
-        parameters = {"trip_ids": self._rider_trip_ids, "first_date": first_date}
-        return set(self._session.execute(_BOOKED_RIDER_DATES_QUERY, parameters))
-
-    def _get_availability(self, pair: TripPair, ride_date: date) -> DateAvailability:
-        if (pair.rider_trip.id, pair.get_rider_date(ride_date)) in self._booked_rider_dates:
-            return DateAvailability.BOOKED
-        if not count_available_seats(pair.driver_trip, ride_date, self._occurrences):
-            return DateAvailability.FULL
-        if not pair.is_within_booking_horizon(ride_date, self._now):
-            return DateAvailability.TOO_EARLY
-        return DateAvailability.AVAILABLE

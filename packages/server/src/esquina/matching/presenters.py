@@ -5,8 +5,9 @@ from sqlalchemy.orm import Session
 from esquina.core.errors import ApiError
 from esquina.core.geometry import PUBLIC_DECIMALS, Point, calculate_distance_miles, round_point
 from esquina.matching import schemas
+from esquina.matching.availability import AvailabilityCalendar
 from esquina.matching.errors import MATCH_NOT_FOUND
-from esquina.matching.pairs import AvailabilityCalendar, TripPair, build_trip_pair
+from esquina.matching.pairs import TripPair, build_trip_pair
 from esquina.matching.service import Match
 from esquina.matching.suggestions import MatchSuggestion
 from esquina.ride_requests.queries import find_pending_request

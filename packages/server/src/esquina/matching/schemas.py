@@ -25,7 +25,7 @@ class DistanceBand(StrEnum):
 
 
 class DateAvailability(StrEnum):
-    """`booked`: the rider has a ride that day. `too_early`: beyond the 28-day booking horizon."""
+    """`booked`: either user has a conflicting ride. `too_early`: beyond the booking horizon."""
 
     AVAILABLE = auto()
     FULL = auto()

@@ -11,10 +11,11 @@ from sqlalchemy.orm import Session
 
 from esquina.core.clock import get_now
 from esquina.core.statements import build_any_id_filter
-from esquina.matching.pairs import AvailabilityCalendar, TripPair
+from esquina.matching.availability import AvailabilityCalendar
+from esquina.matching.pairs import TripPair
+from esquina.matching.schemas import DateAvailability
 from esquina.ride_requests import queries
 from esquina.ride_requests.models import RideRequest
-from esquina.rides.booking import has_ride_conflict, load_current_rides
 from esquina.rides.models import Ride, RideState
 from esquina.rides.queries import build_participant_filter, build_ride_query
 from esquina.trips.schedule import get_day_index, get_first_open_date
@@ -51,8 +52,6 @@ def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggesti
     requests = session.scalars(_REQUESTS_QUERY, {"request_ids": request_ids}).all()
     pairs = queries.load_trip_pairs(session, requests)
     calendar = AvailabilityCalendar(session, pairs.values())
-    trips = [trip for pair in pairs.values() for trip in (pair.driver_trip, pair.rider_trip)]
-    current_rides = load_current_rides(session, trips)
     pending_trip_ids = _list_pending_trip_ids(session, user)
 
     suggestions = []
@@ -64,9 +63,10 @@ def find_repeat_suggestions(session: Session, user: User) -> list[RepeatSuggesti
         next_dates = _advance_week(week_dates_by_request_id[request.id], pair)
         ride_dates = [
             day
-            for day in calendar.list_available_dates(pair)
+            for day in pair.list_shared_dates()
             if day in next_dates
-            and not has_ride_conflict(pair.build_booking(day, request.meet_minute), current_rides)
+            and calendar.get_availability(pair, day, request.meet_minute)
+            is DateAvailability.AVAILABLE
         ]
         if ride_dates:
             suggestions.append(RepeatSuggestion(request, pair, ride_dates))
