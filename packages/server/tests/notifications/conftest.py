@@ -8,7 +8,7 @@ from tests.support.notifications import store_notifications
 def notify_rider(runtime, rider, driver):
     """Store a notification for Jordan about Marisol."""
 
-    def store(kind=NotificationKind.OFFER_RECEIVED, **columns):
+    def store_notification(kind=NotificationKind.OFFER_RECEIVED, **columns):
         store_notifications(runtime, rider, kind, driver, **columns)
 
-    return store
+    return store_notification

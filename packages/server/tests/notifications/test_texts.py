@@ -12,6 +12,7 @@ EXPECTED_TYPES = {
     "offer_received": "request",
     "request_accepted": "response",
     "request_partly_accepted": "response",
+    "request_partly_declined": "response",
     "request_declined": "response",
     "request_cancelled": "response",
     "request_expired": "response",

@@ -74,3 +74,14 @@ def test_occurrence_names_only_the_riders_of_its_date(driver, driver_trip, rider
 
     names_by_date = {item["rideDate"]: item["riderNames"] for item in occurrences}
     assert (names_by_date[MONDAY], names_by_date[TUESDAY]) == ([rider_name], [])
+
+
+def test_sender_is_notified_of_a_date_that_the_recipient_skips(
+    driver, driver_trip, rider, rider_trip
+):
+    rider.send_request(rider_trip, driver_trip, rideDates=[MONDAY, TUESDAY])
+
+    driver.post(f"/trips/{driver_trip['id']}/occurrences/{MONDAY}/cancel").raise_for_status()
+
+    [notification] = rider.list_items("/notifications")
+    assert notification["body"] == "No ride on Mon 11."

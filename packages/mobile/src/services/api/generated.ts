@@ -1233,6 +1233,7 @@ export type NotificationKind =
   | 'offer_received'
   | 'request_accepted'
   | 'request_partly_accepted'
+  | 'request_partly_declined'
   | 'request_declined'
   | 'request_cancelled'
   | 'request_expired'

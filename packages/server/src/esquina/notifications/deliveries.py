@@ -13,7 +13,6 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     and_,
-    any_,
     exists,
     literal,
     or_,
@@ -22,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session, aliased
 
 from esquina.core.i18n import Locale
-from esquina.core.statements import NOW
+from esquina.core.statements import NOW, build_any_filter
 from esquina.notifications.models import Notification, NotificationPref
 from esquina.notifications.policies import POLICIES
 from esquina.notifications.schemas import PushNotification
@@ -105,7 +104,7 @@ class Delivery:
 
 def build_id_filter(notification_ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Bind `notification_ids` as one array, since `IN` takes a parameter for each of thousands."""
-    return Notification.id == any_(literal(list(notification_ids), ARRAY(Uuid)))
+    return build_any_filter(Notification.id, literal(list(notification_ids), ARRAY(Uuid)))
 
 
 def list_deliveries(

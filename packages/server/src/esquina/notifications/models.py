@@ -32,6 +32,7 @@ class NotificationKind(StrEnum):
     OFFER_RECEIVED = auto()
     REQUEST_ACCEPTED = auto()
     REQUEST_PARTLY_ACCEPTED = auto()
+    REQUEST_PARTLY_DECLINED = auto()
     REQUEST_DECLINED = auto()
     REQUEST_CANCELLED = auto()
     REQUEST_EXPIRED = auto()

@@ -41,6 +41,9 @@ POLICIES = {
     Kind.REQUEST_PARTLY_ACCEPTED: NotificationPolicy(
         Type.RESPONSE, Subject.REQUEST, MailSchedule.DELAYED
     ),
+    Kind.REQUEST_PARTLY_DECLINED: NotificationPolicy(
+        Type.RESPONSE, Subject.REQUEST, MailSchedule.DELAYED
+    ),
     Kind.REQUEST_DECLINED: NotificationPolicy(Type.RESPONSE, Subject.REQUEST, MailSchedule.DELAYED),
     Kind.REQUEST_CANCELLED: NotificationPolicy(
         Type.RESPONSE, Subject.REQUEST, MailSchedule.IMMEDIATE

@@ -56,7 +56,7 @@ def expire_message_notifications(session: Session, *message_ids: UUID) -> None:
 def expire_ride_notifications(
     session: Session, ride_id: UUID, user_ids: Collection[UUID | None]
 ) -> None:
-    """Expire the set-off and the "Did you ride?" of a ride that has ended or was cancelled."""
+    """Expire the set-off and the "Did you ride?" of a ride that is ended, cancelled or reset."""
     kinds = [NotificationKind.RIDE_STARTED, NotificationKind.RIDE_UNCONFIRMED]
     # `user_ids` selects the rows by index; `ride_id` has none.
     is_about_ride = and_(Notification.user_id.in_(user_ids), Notification.ride_id == ride_id)

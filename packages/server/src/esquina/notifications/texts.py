@@ -58,6 +58,10 @@ TEXTS = {
             "No hay viaje el {unaccepted_dates}. Se ven el {accepted_dates}.",
         ),
     ),
+    NotificationKind.REQUEST_PARTLY_DECLINED: NotificationText(
+        title=LocalizedText("{name} can’t make every day", "{name} no puede todos los días"),
+        body=LocalizedText("No ride on {unaccepted_dates}.", "No hay viaje el {unaccepted_dates}."),
+    ),
     NotificationKind.REQUEST_DECLINED: NotificationText(
         title=LocalizedText("{name} can’t this time", "{name} no puede esta vez"),
         body=LocalizedText("See who else is going your way.", "Mira quién más va por tu rumbo."),

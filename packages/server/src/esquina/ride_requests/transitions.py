@@ -82,6 +82,8 @@ def withdraw_dates(
     elif remaining_dates != current_dates:
         request.set_dates(remaining_dates, request.driver_start_minute)
         publish_event(session, RequestEvent(request_id=request.id), *request.user_ids)
+        if withdrawn_by == request.to_user_id:
+            _notify_declined_dates(session, request, set(current_dates) - set(remaining_dates))
 
 
 def expire_ride_requests(session: Session, *conditions: ColumnElement[bool]) -> None:
@@ -96,3 +98,17 @@ def expire_ride_requests(session: Session, *conditions: ColumnElement[bool]) -> 
     for request in requests.all():
         close_request(session, request, RequestStatus.EXPIRED)
         notify_neighbor(session, NotificationKind.REQUEST_EXPIRED, request, request.to_user_id)
+
+
+def _notify_declined_dates(session: Session, request: RideRequest, ride_dates: set[date]) -> None:
+    """A later acceptance names only the remaining dates, so the sender learns of these now."""
+    draft = NotificationDraft(
+        user_id=request.from_user_id,
+        kind=NotificationKind.REQUEST_PARTLY_DECLINED,
+        neighbor_id=request.to_user_id,
+        request_id=request.id,
+        unaccepted_dates=sorted(
+            convert_to_calendar_date(day, request.meet_minute) for day in ride_dates
+        ),
+    )
+    create_notifications(session, draft)
