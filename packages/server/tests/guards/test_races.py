@@ -12,6 +12,7 @@ from esquina.ride_requests.service import accept_request
 from esquina.rides.models import Ride
 from esquina.trips.models import Trip, TripStatus
 from esquina.trips.schemas import TripUpdate
+from esquina.trips.service import archive_past_trips
 from esquina.use_cases.block_user import block_user
 from esquina.use_cases.delete_account import delete_account
 from esquina.use_cases.delete_trip import delete_trip
@@ -19,7 +20,7 @@ from esquina.use_cases.suspend_user import suspend_user
 from esquina.use_cases.update_trip import update_trip
 from esquina.users.models import User
 from tests.guards.operations import OPERATIONS, PUBLIC_OPERATION_IDS, call_operation
-from tests.support.api_user import build_request_body, build_trip_body, read_error
+from tests.support.api_user import MONDAY, TUESDAY, build_request_body, build_trip_body, read_error
 from tests.support.messages import post_message
 
 WRITE_OPERATION_IDS = [
@@ -36,7 +37,7 @@ IS_BLOCKING_QUERY = text(
 
 @pytest.fixture
 def run_race(runtime):
-    def run(user, write, send_request):
+    def run_interleaved(user, write, send_request):
         """Commit `write(session, user_row)` once `send_request()` waits for it or has finished."""
         with ThreadPoolExecutor(1) as executor, runtime.begin_transaction() as session:
             write(session, session.get_one(User, UUID(user.id)))
@@ -45,7 +46,7 @@ def run_race(runtime):
             wait_until(lambda: response.done() or session.scalar(IS_BLOCKING_QUERY))
         return response.result()
 
-    return run
+    return run_interleaved
 
 
 @pytest.fixture
@@ -176,3 +177,16 @@ def test_route_edit_during_an_accept_is_refused(run_race, driver, rider, rider_t
     response = run_race(driver, write_accept, lambda: rider.put(path, json=body))
 
     assert read_error(response) == (409, "trip_locked")
+
+
+def test_trip_that_is_moved_while_it_is_archived_stays_open(run_race, clock, rider):
+    trip = rider.post_trip("rider", date=MONDAY)
+    clock.move_to(f"{MONDAY} 07:31")
+
+    run_race(
+        rider,
+        lambda session, _: archive_past_trips(session),
+        lambda: rider.put(f"/trips/{trip['id']}", json={**trip, "date": TUESDAY}),
+    )
+
+    assert [item["status"] for item in rider.list_items("/trips")] == ["open"]

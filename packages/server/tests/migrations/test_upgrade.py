@@ -1,12 +1,14 @@
 from pathlib import Path
 
 import pytest
-from sqlalchemy import inspect, text
+from sqlalchemy import bindparam, func, inspect, select, text, update
 
 from dev.servers import create_temporary_database
+from esquina.core.clock import get_now
 from esquina.core.database import create_database_engine
 from esquina.core.settings import DatabaseSettings
 from esquina.migrations.runner import upgrade_database
+from esquina.trips.models import Trip
 
 REVISION_0006_ROWS_PATH = Path(__file__).with_name("revision_0006_rows.sql")
 
@@ -55,3 +57,21 @@ def test_database_upgrades_with_all_its_rows(engine, revision):
     upgrade_database(engine)
 
     assert read_rows(engine, queries) == expected_rows
+
+
+@pytest.mark.parametrize(("is_deleted", "expected_link_count"), [(True, 0), (False, 1)])
+def test_upgrade_unlinks_only_the_trip_back_of_a_deleted_trip(
+    engine, is_deleted, expected_link_count
+):
+    upgrade_database(engine, "0010")
+    with engine.begin() as connection:
+        outbound_id, return_id = connection.scalars(text("SELECT id FROM trips LIMIT 2"))
+        update_trip = update(Trip).where(Trip.id == bindparam("trip_id"))
+        deleted_at = get_now() if is_deleted else None
+        connection.execute(update_trip, {"trip_id": outbound_id, "deleted_at": deleted_at})
+        connection.execute(update_trip, {"trip_id": return_id, "outbound_trip_id": outbound_id})
+
+    upgrade_database(engine)
+
+    with engine.connect() as connection:
+        assert connection.scalar(select(func.count(Trip.outbound_trip_id))) == expected_link_count

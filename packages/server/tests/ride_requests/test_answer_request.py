@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from esquina.trips.tasks import archive_past_trips
 from tests.support.api_user import MONDAY, THURSDAY, TUESDAY, book_rides, read_error, read_json
 
 EVENING = {"windowStart": "17:00", "windowEnd": "17:30"}
@@ -207,3 +208,15 @@ def test_accept_is_refused_once_the_driver_has_set_off(driver, ride_request, sec
     driver.change_ride(second_ride, "start")
 
     assert read_error(answer_request(driver, ride_request, "accept")) == (409, "no_seat_available")
+
+
+def test_request_in_the_hour_that_daylight_saving_time_skips_can_be_accepted(
+    runtime, clock, driver, rider
+):
+    schedule = {"date": "2027-03-14", "windowStart": "02:30", "windowEnd": "03:00"}
+    trips = rider.post_trip("rider", **schedule), driver.post_trip("driver", **schedule)
+    ride_request = rider.send_request(*trips, rideDates=["2027-03-14"], meetTime="02:40")
+    clock.move_to("2027-03-14 03:06")
+    archive_past_trips(runtime)
+
+    assert driver.accept_request(ride_request)["status"] == "accepted"

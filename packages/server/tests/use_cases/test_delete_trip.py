@@ -1,4 +1,6 @@
-from tests.support.api_user import MONDAY, TUESDAY, book_rides, complete_ride
+from uuid import uuid4
+
+from tests.support.api_user import MONDAY, TUESDAY, book_rides, complete_ride, read_error
 
 
 def delete_trip(user, trip):
@@ -52,3 +54,24 @@ def test_live_ride_can_still_be_ended(driver, driver_trip, ride):
     delete_trip(driver, driver_trip)
 
     assert driver.change_ride(ride, "end")["state"] == "ended"
+
+
+def build_return_body():
+    return {"id": str(uuid4()), "windowStart": "17:00", "windowEnd": "17:30"}
+
+
+def test_trip_back_loses_its_link_to_a_deleted_outbound_trip(rider):
+    outbound_trip = rider.post_trip("rider", returnTrip=build_return_body())
+
+    delete_trip(rider, outbound_trip)
+
+    assert [trip["outboundTripId"] for trip in rider.list_items("/trips")] == [None]
+
+
+def test_retry_does_not_restore_a_trip_back_that_was_replaced(rider, rider_trip):
+    path, first_body = f"/trips/{rider_trip['id']}/return", build_return_body()
+    rider.post(path, json=first_body).raise_for_status()
+    delete_trip(rider, first_body)
+    rider.post(path, json=build_return_body()).raise_for_status()
+
+    assert read_error(rider.post(path, json=first_body)) == (409, "return_trip_exists")

@@ -20,7 +20,6 @@ from esquina.trips.schedule import (
     get_first_open_date,
     has_schedule_ended,
     list_bookable_dates,
-    list_day_indexes,
 )
 from esquina.users.models import User
 
@@ -29,7 +28,7 @@ def present_schedule(schedule: Schedule) -> schemas.TripSchedule:
     return schemas.TripSchedule(
         window_start=convert_to_wall_time(schedule.start_minute),
         window_end=convert_to_wall_time(schedule.end_minute),
-        days=None if schedule.single_date else list_day_indexes(schedule.day_mask),
+        days=schedule.weekly_day_indexes,
         date=schedule.single_date,
     )
 

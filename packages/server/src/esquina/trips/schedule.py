@@ -22,6 +22,10 @@ class Schedule(NamedTuple):
     """Bit 0 is Sunday. For a single date, only the bit of its weekday is set."""
     single_date: date | None
 
+    @property
+    def weekly_day_indexes(self) -> list[int] | None:
+        return None if self.single_date else list_day_indexes(self.day_mask)
+
 
 def convert_to_minute(wall_time: time, earliest_minute: int = 0) -> int:
     """Return the first minute from `earliest_minute` on at which a clock shows `wall_time`."""
@@ -89,7 +93,9 @@ def is_scheduled_on(schedule: Schedule, day: date) -> bool:
 def has_schedule_ended(schedule: Schedule, now: datetime) -> bool:
     if schedule.single_date is None:
         return False
-    return convert_to_instant(schedule.single_date, schedule.end_minute) <= now
+    # A start in the hour that daylight saving time skips can be a later instant than the end.
+    minutes = schedule.start_minute, schedule.end_minute
+    return all(convert_to_instant(schedule.single_date, minute) <= now for minute in minutes)
 
 
 def get_first_open_date(start_minute: int, now: datetime) -> date:

@@ -53,6 +53,14 @@ def get_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
     return trip
 
 
+def lock_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
+    """Like `get_own_trip`, with a row lock that excludes `archive_past_trips`."""
+    trip = get_own_trip(session, owner, trip_id)
+    session.flush()
+    session.refresh(trip, with_for_update={"key_share": True})
+    return trip
+
+
 def list_own_trips(session: Session, owner: User) -> Sequence[Trip]:
     """Return the owner's trips by departure time, followed by the recently archived ones."""
     oldest_date = get_local_date(get_now()) - ARCHIVED_TRIP_VISIBILITY
@@ -121,7 +129,7 @@ def build_return_trip_fields(outbound: Trip, window: TripWindow, window_field: s
         dest_lng=outbound.origin_lng,
         window_start=window.window_start,
         window_end=window.window_end,
-        days=None if schedule.single_date else list_day_indexes(schedule.day_mask),
+        days=schedule.weekly_day_indexes,
         date=schedule.single_date,
         seats_total=outbound.seats_total,
     )

@@ -6,6 +6,7 @@ from esquina.core.clock import get_now
 from esquina.core.errors import ApiError
 from esquina.trips.errors import TRIP_NOT_FOUND
 from esquina.trips.models import Trip, TripStatus
+from esquina.trips.service import find_return_trip
 from esquina.use_cases.cancel_commitments import (
     cancel_trip_requests,
     cancel_upcoming_trip_rides,
@@ -24,3 +25,5 @@ def delete_trip(session: Session, owner: User, trip_id: UUID) -> None:
         cancel_trip_requests(session, trip)
         cancel_upcoming_trip_rides(session, trip)
         trip.status, trip.deleted_at = TripStatus.ARCHIVED, get_now()
+        if return_trip := find_return_trip(session, owner, trip):
+            return_trip.outbound_trip_id = None

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from esquina.core.errors import ID_CONFLICT, ApiError
 from esquina.trips import service
+from esquina.trips.errors import RETURN_TRIP_EXISTS
 from esquina.trips.models import Trip
 from esquina.trips.schemas import ReturnTripCreate, TripCreate
 from esquina.use_cases.cancel_commitments import lock_user_and_neighbors
@@ -46,6 +47,8 @@ def post_return_trip(
     outbound = service.get_own_trip(session, owner, outbound_trip_id)
     if stored_trip.outbound_trip_id != outbound.id:
         raise ApiError(ID_CONFLICT)
+    if service.find_return_trip(session, owner, outbound) not in (None, stored_trip):
+        raise ApiError(RETURN_TRIP_EXISTS)
     # An earlier retry without `return_trip` may have deleted it.
     stored_trip.deleted_at = None
     fields = service.build_return_trip_fields(outbound, body, window_field)

@@ -16,7 +16,7 @@ from esquina.trips.round_trip_days import (
     shift_to_outbound_days,
     shift_to_return_days,
 )
-from esquina.trips.schedule import Schedule, has_schedule_ended, list_day_indexes
+from esquina.trips.schedule import Schedule, has_schedule_ended
 from esquina.trips.schemas import TripUpdate
 from esquina.trips.validation import parse_schedule
 from esquina.use_cases.update_trip import update_trip
@@ -99,7 +99,7 @@ def _build_fields(trip: Trip, schedule: Schedule) -> TripUpdate:
         dest_lng=trip.dest_lng,
         window_start=trip.window_start,
         window_end=trip.window_end,
-        days=None if schedule.single_date else list_day_indexes(schedule.day_mask),
+        days=schedule.weekly_day_indexes,
         date=schedule.single_date,
         seats_total=trip.seats_total,
     )

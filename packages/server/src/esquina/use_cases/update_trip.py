@@ -20,7 +20,7 @@ from esquina.users.models import User
 def update_trip(session: Session, owner: User, trip_id: UUID, body: TripUpdate) -> Trip:
     """Apply `body`. Agreed rides never move; pending requests that no longer fit are cancelled."""
     lock_users(session, owner.id)
-    trip = service.get_own_trip(session, owner, trip_id)
+    trip = service.lock_own_trip(session, owner, trip_id)
     validate_trip(body)
     changed_field = _find_changed_locked_field(trip, body)
     if changed_field and list_committed_rides(session, [trip.id]):
