@@ -120,7 +120,7 @@ def log_output(monkeypatch):
 
 @pytest.fixture
 def create_user(client, runtime):
-    def create(first_name="Carla", **columns):
+    def create_api_user(first_name="Carla", **columns):
         defaults = {
             "auth_subject": uuid4().hex,
             "email": f"{uuid4().hex}@example.org",
@@ -136,7 +136,7 @@ def create_user(client, runtime):
             session.flush()
             return ApiUser(client, user, create_session_token(session, runtime.settings, user))
 
-    return create
+    return create_api_user
 
 
 @pytest.fixture

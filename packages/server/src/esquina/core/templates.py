@@ -26,19 +26,19 @@ def create_template_environment() -> Environment:
 def render_page(
     request: Request, template_name: str, locale: Locale, status: int = 200, **context: object
 ) -> HTMLResponse:
-    """Templates write text as `localize(en=..., es=...)`, and start their URLs with `root_url`.
+    """Templates write text as `localize_text(en=..., es=...)`, and start URLs with `root_url`.
 
     `root_url` is relative, so that pages also work behind a proxy that adds a path prefix.
     """
 
-    def localize(en: str, es: str, **values: object) -> str:
+    def localize_text(en: str, es: str, **values: object) -> str:
         return LocalizedText(en, es).render(locale, **values)
 
     root_url = "../" * (request.url.path.count("/") - 1) or "./"
     template = request.app.state.templates.get_template(template_name)
     html = template.render(
         locale=locale,
-        localize=localize,
+        localize_text=localize_text,
         operator_email=request.app.state.runtime.settings.operator_email,
         root_url=root_url,
         **context,
