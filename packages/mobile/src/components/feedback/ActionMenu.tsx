@@ -16,7 +16,7 @@ import {
 import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsOnline } from '../../hooks';
+import { useCurrentUser, useIsOnline } from '../../hooks';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Icon, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -55,6 +55,9 @@ export function useActionMenu(): (options: MenuOptions) => void {
 
 export function ActionMenuProvider({ children }: { children: ReactNode }) {
   const [options, setOptions] = useState<MenuOptions | null>(null);
+  const isSignedIn = useCurrentUser() !== undefined;
+  // Every menu belongs to an account's screen, which the end of its session removes.
+  if (options !== null && !isSignedIn) setOptions(null);
   return (
     <ActionMenuContext value={setOptions}>
       <Stack flex={1} collapsable={false} aria-hidden={options !== null}>

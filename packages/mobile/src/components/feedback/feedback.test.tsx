@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderScreen } from '../../../test';
+import { flushRequests, renderScreen } from '../../../test';
+import { endSession } from '../../store';
 import { Button } from '../controls/Button';
 import { useActionMenu } from './ActionMenu';
 import { useToast } from './Toast';
@@ -14,9 +15,9 @@ function MenuScreen() {
 }
 
 async function openMenu(isOnline = true) {
-  const { user } = await renderScreen(MenuScreen, { isOnline });
+  const { store, user } = await renderScreen(MenuScreen, { isOnline });
   await user.press(screen.getByRole('button', { name: 'Open' }));
-  return { user, action: screen.getByRole('button', { name: 'Pause' }) };
+  return { store, user, action: screen.getByRole('button', { name: 'Pause' }) };
 }
 
 describe('ActionMenu', () => {
@@ -39,6 +40,13 @@ describe('ActionMenu', () => {
     const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
     act(() => void handleBackPress());
     operatingSystem.restore();
+    expect(screen.queryByText('Pause')).toBeNull();
+  });
+
+  it('closes when the session expires', async () => {
+    const { store } = await openMenu();
+    act(() => void store.dispatch(endSession({ isExpired: true })));
+    await flushRequests();
     expect(screen.queryByText('Pause')).toBeNull();
   });
 
