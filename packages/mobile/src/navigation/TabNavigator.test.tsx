@@ -14,7 +14,12 @@ import {
   renderApp,
 } from '../../test';
 import { api } from '../services/api';
-import { endSession, setLanguage, startSession } from '../store';
+import { endSession, setLanguage, startSession, type AppStore } from '../store';
+
+async function refetchAccount(store: AppStore): Promise<void> {
+  act(() => void store.dispatch(api.util.invalidateTags(['Me'])));
+  await flushRequests();
+}
 
 describe('TabNavigator', () => {
   it('shows the cached matches after a cold start before any request returns', async () => {
@@ -83,8 +88,40 @@ describe('TabNavigator', () => {
     http.onPatch('/me').networkError();
     const { store } = await renderApp({ language: 'es' });
     http.resetHistory();
-    act(() => void store.dispatch(api.util.invalidateTags(['Me'])));
-    await flushRequests();
+    await refetchAccount(store);
     expect(getRequestBodies('patch', '/me')).toEqual([{ locale: 'es' }]);
+  });
+
+  it('does not overwrite a language that another phone saved later', async () => {
+    http.onPatch('/me').reply(200, buildAccount({ locale: 'es' }));
+    const { store } = await renderApp({ language: 'es' });
+    http.resetHistory();
+    http.onGet('/me').reply(200, buildAccount({ locale: 'en' }));
+
+    await refetchAccount(store);
+
+    expect(getRequestBodies('patch', '/me')).toEqual([]);
+  });
+
+  it('adopts a language that another phone saved later', async () => {
+    const { store } = await renderApp({ language: 'en' });
+    http.onGet('/me').reply(200, buildAccount({ locale: 'es' }));
+
+    await refetchAccount(store);
+
+    expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+  });
+
+  it('keeps a language that is selected while the previous one is being saved', async () => {
+    const { store } = await renderApp();
+    http.onPatch('/me').reply(({ data }) => {
+      store.dispatch(setLanguage('en'));
+      return [200, buildAccount(JSON.parse(data))];
+    });
+
+    act(() => void store.dispatch(setLanguage('es')));
+    await flushRequests();
+
+    expect(getRequestBodies('patch', '/me')).toEqual([{ locale: 'es' }, { locale: 'en' }]);
   });
 });

@@ -11,8 +11,8 @@ import {
 } from '../store';
 
 /**
- * Saves the language selected on this device to the account, for notifications and mail. Without a
- * selection since the last sign-out, the device adopts the account's language.
+ * Saves a language selected on this device to the account, for notifications and mail. Otherwise
+ * the device adopts the account's language, so the last selection on any device applies to all.
  */
 export function useLanguageSync(): void {
   const dispatch = useAppDispatch();
@@ -24,12 +24,13 @@ export function useLanguageSync(): void {
   const fetchedAt = useAppSelector(state => selectAccountQuery(state).fulfilledTimeStamp);
 
   useEffect(() => {
+    if (accountLanguage !== undefined) dispatch(adoptAccountLanguage(accountLanguage));
+  }, [accountLanguage, dispatch, fetchedAt]);
+
+  useEffect(() => {
+    if (!isSelected || !isOnline || language === null) return;
     if (accountLanguage === undefined || language === accountLanguage) return;
-    if (language === null || !isSelected) {
-      dispatch(adoptAccountLanguage(accountLanguage));
-    } else if (isOnline) {
-      const accountUpdate = { locale: language };
-      void dispatch(api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false }));
-    }
+    const accountUpdate = { locale: language };
+    void dispatch(api.endpoints.updateAccount.initiate({ accountUpdate }, { track: false }));
   }, [accountLanguage, dispatch, fetchedAt, isOnline, isSelected, language]);
 }

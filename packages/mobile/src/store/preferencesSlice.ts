@@ -9,7 +9,7 @@ import { endSession } from './sessionSlice';
 export interface PreferencesState {
   /** Null follows the system language. */
   language: Language | null;
-  /** Whether the user chose `language` since the last sign-out, so that it overrides the account's. */
+  /** True from the user's choice of `language` until the account has it, or until a sign-out. */
   isLanguageSelected: boolean;
   appearance: AppearancePreference;
 }
@@ -28,8 +28,11 @@ export const preferencesSlice = createSlice({
       state.language = action.payload;
       state.isLanguageSelected = true;
     },
+    /** Does nothing while the account lacks the language that was selected on this device. */
     adoptAccountLanguage: (state, action: PayloadAction<Language>) => {
+      if (state.isLanguageSelected && state.language !== action.payload) return;
       state.language = action.payload;
+      state.isLanguageSelected = false;
     },
     setAppearance: (state, action: PayloadAction<AppearancePreference>) => {
       state.appearance = action.payload;
