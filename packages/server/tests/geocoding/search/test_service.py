@@ -113,6 +113,7 @@ def test_search_flags_place_outside_county(search_places, query):
         "100 Main St, New York, NY 10001",
         "Main St & 1st St, Anaheim",
         "100 Main St, Anahiem",
+        "Main St Las Vegas NV 89101",
         "100 main st santa anna",
         "100 Main St, Riverside County",
     ],
@@ -137,6 +138,10 @@ def test_unknown_location_is_not_flagged_for_resembling_outside_city(search_plac
 
 def test_typo_is_corrected_in_intersection_that_ends_with_outside_city(get_first_result):
     assert get_first_result("Wilshre & La Brea")["label"] == "Wilshire Blvd & La Brea Ave"
+
+
+def test_misspelled_cross_street_is_not_read_as_outside_city(search_places):
+    assert not search_places("Sepulveda, Venutra")["isOutsideServiceArea"]
 
 
 def test_five_digit_house_number_after_street_is_not_read_as_zip_code(get_first_result):

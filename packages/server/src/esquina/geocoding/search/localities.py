@@ -11,8 +11,8 @@ from sqlalchemy.orm import Session
 from esquina.core.geometry import Point, calculate_distance_miles
 from esquina.geocoding.models import AreaPoint, Place, PlaceKind, PlaceName
 from esquina.geocoding.normalization import build_place_key
-from esquina.geocoding.search.query_cleanup import Words
-from esquina.geocoding.search.query_parser import ParsedQuery
+from esquina.geocoding.search.query_cleanup import CONNECTOR, Words
+from esquina.geocoding.search.query_parser import ParsedQuery, parse_address
 from esquina.geocoding.search.spelling import (
     build_keys_condition,
     build_prefix_condition,
@@ -95,7 +95,7 @@ class LocalityResolver:
         }
         return matches_by_id.popitem()[1] if len(matches_by_id) == 1 else None
 
-    def build_scope(self, names: Sequence[Words]) -> SearchScope:
+    def build_scope(self, subject: Words, names: Sequence[Words]) -> SearchScope:
         zip_locality = self._localities_by_key.get(self._zip_code or "")
         known = [item for item in [zip_locality, *map(self.find_locality, names)] if item]
         inside = [item for item in known if item.place.kind is not PlaceKind.OUTSIDE]
@@ -103,7 +103,10 @@ class LocalityResolver:
         has_outside_zip = bool(
             self._zip_code and not self._zip_code.startswith(_COUNTY_ZIP_PREFIXES)
         )
-        is_recognized = bool(known) or has_outside_zip or any(map(self._is_outside_typo, names))
+        # After a lone street, as in "Sepulveda, Venutra", a name can be its cross street.
+        is_subject_complete = CONNECTOR in subject or parse_address(subject) is not None
+        has_outside_typo = is_subject_complete and any(map(self._is_outside_typo, names))
+        is_recognized = bool(known) or has_outside_zip or has_outside_typo
         return SearchScope(
             localities=specific or inside,
             is_outside=is_recognized and not inside,

@@ -23,7 +23,7 @@ _UNIT = re.compile(
     rf"|\b(?:{_UNIT_WORDS})(?:[\s.]*\d[\w-]*|[\s.]+[a-z](?:-?\d+)?\b)"
 )
 _COUNTRY = re.compile(r"[\s,]+(?:usa?|united states|estados unidos|ee\.? ?uu)\W*$")
-_HOUSE_NUMBER_OR_COMMA = re.compile(r"^\s*\d+\s|,")
+_HOUSE_NUMBER_COMMA_OR_STATE = re.compile(r"^\s*\d+\s|,|\b(?:az|nv|ny|tx)\s*$")
 _ZIP_CODE = re.compile(r"\b(\d{5})(?:-\d{0,4}|\s?\d{4})?\W*$")
 _PARTIAL_ZIP_CODE = re.compile(r"(,.*|\bca)\s9\d{0,3}$")
 _INTERSECTION_PREFIX = re.compile(
@@ -72,7 +72,7 @@ def _find_zip_code(text: str) -> re.Match[str] | None:
     match = _ZIP_CODE.search(text)
     if match is None or match[1].startswith("9"):
         return match
-    return match if _HOUSE_NUMBER_OR_COMMA.search(text[: match.start()]) else None
+    return match if _HOUSE_NUMBER_COMMA_OR_STATE.search(text[: match.start()]) else None
 
 
 def _split_tokens(part: str) -> Words:

@@ -58,7 +58,7 @@ def _resolve_scopes(
     names = literal.locality_names
     if query.zip_code and resolver.find_locality(literal.subject):
         # "Los Angeles, CA 90042" has no subject.
-        yield _ScopedSubject((), resolver.build_scope((literal.subject, *names)))
+        yield _ScopedSubject((), resolver.build_scope((), (literal.subject, *names)))
         return
 
     known = [item for item in inferred if resolver.find_locality(item.locality_names[0])]
@@ -70,7 +70,7 @@ def _resolve_scopes(
         # The words after the suffix of "200 Spring St Springfield" are an unknown locality.
         interpretations += [item for item in inferred if parse_street_name(item.subject).suffix][:1]
     for item in interpretations:
-        scope = resolver.build_scope(item.locality_names)
+        scope = resolver.build_scope(item.subject, item.locality_names)
         if allow_typo or not scope.has_unknown_locality:
             yield _ScopedSubject(item.subject, scope)
 
