@@ -148,8 +148,13 @@ def test_file_is_removed_with_the_photo_or_the_account(rider, settings, path):
     assert not photo_path.exists()
 
 
-@pytest.mark.parametrize(("image_format", "expected_status"), [("PNG", 422), ("JPEG", 200)])
-def test_only_a_jpeg_can_exceed_16_megapixels(rider, image_format, expected_status):
-    content = encode_image(Image.new("L", (4001, 4000)), image_format)
+@pytest.mark.parametrize(
+    ("image_format", "is_progressive", "expected_status"),
+    [("PNG", False, 422), ("JPEG", True, 422), ("JPEG", False, 200)],
+)
+def test_only_a_baseline_jpeg_can_exceed_16_megapixels(
+    rider, image_format, is_progressive, expected_status
+):
+    content = encode_image(Image.new("L", (4001, 4000)), image_format, progressive=is_progressive)
 
     assert put_photo(rider, content).status_code == expected_status

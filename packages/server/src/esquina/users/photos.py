@@ -17,7 +17,7 @@ from esquina.users.photo_urls import is_photo_token_valid, rotate_photo_signing_
 MAX_PHOTO_MEGABYTES = 15
 MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024
 MAX_PHOTO_MEGAPIXELS = 65
-# A decoded megapixel takes about 12 MB while it is cropped. Only JPEG decodes at a reduced scale.
+# A decoded megapixel takes about 12 MB while it is cropped. Only a baseline JPEG takes less.
 MAX_DECODED_MEGAPIXELS = 16
 PHOTO_SIZE = (512, 512)
 
@@ -75,7 +75,8 @@ def _decode_photo(upload: BinaryIO) -> Image.Image:
 def _crop_photo(image: Image.Image) -> Image.Image:
     # Only the header has been read so far. Pillow's own limit is almost three times as high.
     _validate_resolution(image, MAX_PHOTO_MEGAPIXELS)
-    image.draft("RGB", PHOTO_SIZE)
+    if not image.info.get("progressive"):
+        image.draft("RGB", PHOTO_SIZE)
     _validate_resolution(image, MAX_DECODED_MEGAPIXELS)
     square = ImageOps.fit(image.convert("RGBA"), PHOTO_SIZE, Image.Resampling.LANCZOS)
     # A new image inherits no metadata, and gives transparent pixels a background.
