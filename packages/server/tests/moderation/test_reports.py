@@ -3,6 +3,7 @@ from uuid import uuid4
 from esquina.moderation.router import REPORT_RATE_LIMIT
 from esquina.moderation.tasks import send_report_mails
 from tests.support.api_user import read_error
+from tests.support.moderation import run_command
 
 
 def test_report_is_mailed_to_the_operator(report, runtime, driver, rider):
@@ -92,3 +93,11 @@ def test_report_that_is_edited_before_its_retry_is_mailed_again(report, runtime,
     send_report_mails(runtime)
 
     assert "It happened twice." in runtime.mailer.sent_mails[1].text_body
+
+
+def test_resolved_report_cannot_be_edited(report, runtime, rider):
+    run_command(runtime, "reports", "resolve", report["id"], "Warned")
+
+    response = rider.post("/reports", json={**report, "details": "It happened twice."})
+
+    assert read_error(response) == (409, "id_conflict")

@@ -50,8 +50,9 @@ def _save_report(
         raise ApiError(ID_CONFLICT)
     if (report.reason, report.details) != (draft.reason, draft.details):
         # The reporter edited the form after a lost response.
-        report.reason, report.details = draft.reason, draft.details
-        report.mailed_at = report.resolved_at = report.resolution = None
+        if report.resolved_at:
+            raise ApiError(ID_CONFLICT)
+        report.reason, report.details, report.mailed_at = draft.reason, draft.details, None
     enqueue_task(session, TaskName.SEND_REPORT_MAILS)
 
 
