@@ -22,3 +22,15 @@ def test_date_stays_available_while_the_end_of_the_overlap_is_free(
     rider_trip = rider.post_trip("rider", windowEnd="09:00")
 
     assert get_first_availability(rider, rider_trip, driver_trip) == "available"
+
+
+def test_date_stays_available_between_two_other_rides(create_user, driver, rider):
+    short_trip = {"destLat": 34.09, "destLng": -118.26, "windowEnd": "09:00"}
+    for meet_time in ("07:00", "08:58"):
+        neighbor = create_user()
+        trips = driver.post_trip("driver", **short_trip), neighbor.post_trip("rider", **short_trip)
+        book_rides(driver, trips[0], neighbor, trips[1], meetTime=meet_time)
+    driver_trip = driver.post_trip("driver", **short_trip)
+    rider_trip = rider.post_trip("rider", **short_trip)
+
+    assert get_first_availability(rider, rider_trip, driver_trip) == "available"

@@ -12,6 +12,8 @@ from esquina.matching.schemas import DateAvailability, DateOption
 from esquina.rides.booking import RidesByUserId, has_ride_conflict, load_current_rides
 from esquina.rides.occurrences import count_available_seats, load_occurrences
 
+_CHECK_INTERVAL_MINUTES = 15
+
 
 class AvailabilityCalendar:
     """The seats and existing rides of several pairs, loaded with at most two queries."""
@@ -35,8 +37,9 @@ class AvailabilityCalendar:
         return DateAvailability.AVAILABLE
 
     def list_date_options(self, pair: TripPair) -> list[DateOption]:
-        """No meeting time is chosen yet, so each date is checked at both ends of the overlap."""
-        minutes = pair.overlap.start_minute, pair.overlap.end_minute
+        """No meeting time is chosen yet, so each date is checked throughout the overlap."""
+        start_minute, end_minute = pair.overlap.start_minute, pair.overlap.end_minute
+        minutes = [*range(start_minute, end_minute, _CHECK_INTERVAL_MINUTES), end_minute]
         return [
             DateOption(ride_date=day, availability=self.get_availability(pair, day, *minutes))
             for day in pair.list_shared_dates()
