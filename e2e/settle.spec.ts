@@ -56,9 +56,9 @@ test('acceptance: Mark settled notifies the driver and shows the time', async ({
 
   await getNotificationBanner(driverPage).getByText('Jordan marked $1.46 settled').click();
   await expect(
-    driverPage.getByText(/^Jordan marked this settled on .* at 9:3\d AM$/),
+    driverPage.getByText(/^Jordan marked this settled on .* at 9:3\d\sAM$/),
   ).toBeVisible();
-  await expect(page.getByText(/^You marked this settled on .* at 9:3\d AM$/)).toBeVisible();
+  await expect(page.getByText(/^You marked this settled on .* at 9:3\d\sAM$/)).toBeVisible();
 });
 
 test('neighbors who take turns driving have one net balance', async ({ createUser }) => {

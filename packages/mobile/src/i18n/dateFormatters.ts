@@ -33,9 +33,6 @@ const DATE_PATTERNS = {
   },
 } as const;
 
-// Spanish lines wrap often, and "a. m." must not start one.
-const MERIDIEM_SEPARATORS = { en: ' ', es: '\u00A0' } as const;
-
 /** Spanish weekday and month names are lowercase; use this where one starts a label. */
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -56,9 +53,9 @@ export function createDateFormatters(language: Language, t: TFunction) {
   /** "7:10" */
   const formatClockTime = (time: string): string => parseTime(time).format('h:mm');
 
-  /** "7:10 AM", "7:10 a. m." */
+  /** "7:10 AM", "7:10 a. m.", with a no-break space so that the meridiem never starts a line. */
   const formatTime = (time: string): string =>
-    formatClockTime(time) + MERIDIEM_SEPARATORS[language] + formatMeridiem(time);
+    `${formatClockTime(time)}\u00A0${formatMeridiem(time)}`;
 
   /** "7:00–7:30 AM", "11:30 PM–12:30 AM" */
   const formatTimeWindow = (start: string, end: string): string => {

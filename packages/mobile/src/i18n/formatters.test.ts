@@ -22,9 +22,9 @@ describe('formatDistance', () => {
 
 describe('formatTime', () => {
   it.each([
-    ['07:10', '7:10 AM', '7:10\u00A0a.\u00A0m.'],
-    ['00:05', '12:05 AM', '12:05\u00A0a.\u00A0m.'],
-    ['12:00', '12:00 PM', '12:00\u00A0p.\u00A0m.'],
+    ['07:10', '7:10\u00A0AM', '7:10\u00A0a.\u00A0m.'],
+    ['00:05', '12:05\u00A0AM', '12:05\u00A0a.\u00A0m.'],
+    ['12:00', '12:00\u00A0PM', '12:00\u00A0p.\u00A0m.'],
   ])('formats %s on a 12-hour clock', (time, ...expected) => {
     expect([en.formatTime(time), es.formatTime(time)]).toEqual(expected);
   });
@@ -32,7 +32,7 @@ describe('formatTime', () => {
 
 describe('formatTimeWindow', () => {
   it('writes a shared meridiem once', () => {
-    expect(en.formatTimeWindow('07:00', '07:30')).toBe('7:00–7:30 AM');
+    expect(en.formatTimeWindow('07:00', '07:30')).toBe('7:00–7:30\u00A0AM');
   });
 
   it('writes both meridiems across midnight', () => {
@@ -101,11 +101,11 @@ describe('formatMonth', () => {
 
 describe('formatTimestamp', () => {
   it('omits the date today', () => {
-    expect(en.formatTimestamp('2027-02-02T01:00:00Z')).toBe('5:00 PM');
+    expect(en.formatTimestamp('2027-02-02T01:00:00Z')).toBe('5:00\u00A0PM');
   });
 
   it('applies daylight saving time in Los Angeles', () => {
-    expect(en.formatTimestamp('2027-03-15T14:30:00Z')).toBe('Mon, Mar 15, 7:30 AM');
+    expect(en.formatTimestamp('2027-03-15T14:30:00Z')).toBe('Mon, Mar 15, 7:30\u00A0AM');
   });
 });
 

@@ -205,7 +205,7 @@ describe('without matches', () => {
     await user.press(screen.getByRole('button', { name: 'Invite a neighbor' }));
 
     expect(platform.sharing.shareText).toHaveBeenCalledWith(
-      expect.stringContaining('from Highland Park to Santa Monica (Weekdays · 7:00–7:30 AM)'),
+      expect.stringContaining('from Highland Park to Santa Monica (Weekdays · 7:00–7:30\u00A0AM)'),
     );
   });
 

@@ -29,7 +29,7 @@ it('schedules a reminder 30 minutes before a ride', async () => {
   expect(listReminders()).toMatchObject([
     {
       title: 'Your ride with Marisol is coming up',
-      body: 'York Blvd & Avenue 50 · 7:10 AM',
+      body: 'York Blvd & Avenue 50 · 7:10\u00A0AM',
       data: { subject: 'ride', rideId: 'ride-1' },
       timestamp: Date.parse('2027-01-12T14:40:00Z'),
     },
@@ -49,7 +49,7 @@ it('schedules one reminder for an occurrence with two riders', async () => {
   expect(listReminders()).toMatchObject([
     {
       title: 'Your ride with Ana and Marisol is coming up',
-      body: 'First corner: York Blvd & Avenue 50 · 7:10 AM',
+      body: 'First corner: York Blvd & Avenue 50 · 7:10\u00A0AM',
     },
   ]);
 });

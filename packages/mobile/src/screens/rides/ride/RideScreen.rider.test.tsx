@@ -112,7 +112,7 @@ describe('a live ride', () => {
     expect(jest.mocked(Text).mock.calls.map(([props]) => props.children)).toEqual([
       'About 5 min away',
       'Live',
-      'Be at York Blvd & Avenue 50 by 7:10 AM',
+      'Be at York Blvd & Avenue 50 by 7:10\u00A0AM',
     ]);
   });
 
