@@ -64,9 +64,9 @@ def create_migrated_database() -> Iterator[str]:
 
 
 @contextmanager
-def run_redis_server() -> Iterator[str]:
-    """Yield the URL of a Redis server on a free loopback port."""
-    port = find_free_port()
+def run_redis_server(port: int | None = None) -> Iterator[str]:
+    """Yield the URL of a Redis server on the loopback `port`, by default a free one."""
+    port = port or find_free_port()
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
     with subprocess.Popen(command, stdout=subprocess.DEVNULL) as process:
         try:

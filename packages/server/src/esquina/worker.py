@@ -50,9 +50,10 @@ def create_worker(settings: Settings, push_gateway: PushGateway, mailer: Mailer)
     worker.conf.update(
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
-        task_acks_late=True,
+        # No run needs redelivery, and kombu 5.7's emulation of it crashes the worker when Redis
+        # disconnects with a message unacknowledged.
+        broker_transport_options={"ack_emulation": False},
         task_ignore_result=True,
-        task_reject_on_worker_lost=True,
         worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_prefetch_multiplier=1,
     )
