@@ -1,4 +1,4 @@
-// Lets the screen catalog open any screen as any account.
+// Lets the screen catalog open any screen for every account.
 import type { ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import type { Root } from 'react-dom/client';

@@ -56,6 +56,7 @@ def get_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
 def lock_own_trip(session: Session, owner: User, trip_id: UUID) -> Trip:
     """Like `get_own_trip`, with a row lock that excludes `archive_past_trips`."""
     trip = get_own_trip(session, owner, trip_id)
+    # `refresh` would discard the caller's pending changes to `trip`.
     session.flush()
     session.refresh(trip, with_for_update={"key_share": True})
     return trip
